@@ -19,7 +19,10 @@ export interface LocationAdapter {
 export interface BackgroundLocationAdapter {
   /** Must be called at module scope: the system can start the task with no component mounted. */
   defineTask: (onFix: (fix: DeviceFix) => Promise<void>) => void;
-  /** Idempotent. `notice` is the text of Android's foreground service notification. */
+  /**
+   * Idempotent. `notice` is the text of Android's foreground service notification. Fixes can come
+   * more often than `intervalMs`: every second on iOS in the foreground.
+   */
   startUpdates: (intervalMs: number, notice: { title: string; body: string }) => Promise<void>;
   /** Idempotent. */
   stopUpdates: () => Promise<void>;
