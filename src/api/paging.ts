@@ -1,0 +1,31 @@
+import type { InfiniteData } from '@tanstack/react-query';
+
+/** The part of a TanStack Query result that the loading components read. */
+export interface QueryState<Data = unknown> {
+  data: Data | undefined;
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+/** The result of `useInfiniteQuery`, or of `useQuery` for a list of one page. */
+export interface PagedQuery extends QueryState {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+/** The `useInfiniteQuery` options that follow the API's `nextCursor`. */
+export const CURSOR_PAGING = {
+  initialPageParam: {},
+  getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
+};
+
+export function getPagedItems<Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function fetchNextPageIfIdle(query: PagedQuery): void {
+  if (query.hasNextPage && !query.isFetchingNextPage) {
+    void query.fetchNextPage?.();
+  }
+}

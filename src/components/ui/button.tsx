@@ -1,0 +1,76 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import type { IconName } from '@/constants/icons';
+import { useColors } from '@/hooks/use-colors';
+
+const VARIANTS = {
+  primary: { fillClass: 'bg-accent', color: 'onAccent' },
+  secondary: { fillClass: 'bg-control', color: 'foreground' },
+  inverse: { fillClass: 'bg-foreground', color: 'card' },
+  danger: { fillClass: 'bg-dangerFill', color: 'danger' },
+  plain: { fillClass: 'bg-page/0', color: 'foreground' },
+} as const;
+
+const SIZES = {
+  pill: { boxClass: 'min-h-11 rounded-full px-4', textVariant: 'rowTitle' },
+  small: { boxClass: 'min-h-12 rounded-field px-3', textVariant: 'rowTitle' },
+  regular: { boxClass: 'min-h-14 rounded-button px-6', textVariant: 'strong' },
+  large: { boxClass: 'min-h-[68px] rounded-hero px-6', textVariant: 'header' },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: IconName;
+  /** Shows a spinner in place of the icon and ignores presses. */
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  className,
+}: ButtonProps): ReactElement {
+  const colors = useColors();
+  const { fillClass, color } = VARIANTS[variant];
+  const { boxClass, textVariant } = SIZES[size];
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      onPress={() => {
+        onPress();
+      }}
+      className={clsx(
+        'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
+        fillClass,
+        boxClass,
+        isDisabled && 'opacity-50',
+        className,
+      )}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isBusy && icon && <Icon name={icon} color={color} size={size === 'large' ? 24 : 20} />}
+      <Text variant={textVariant} color={color} className="shrink text-center">
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,49 @@
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+export interface FieldFrameProps {
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  className?: string;
+}
+
+export const FIELD_BOX_CLASS =
+  'min-h-14 flex-row items-center gap-2.5 rounded-field border bg-card px-4';
+
+/** Puts a label above an input, and its error or hint below. */
+export function FieldFrame({
+  label,
+  isLabelHidden = false,
+  error,
+  hint,
+  className,
+  children,
+}: FieldFrameProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
+  return (
+    <View className={clsx('gap-1.5', className)}>
+      {!isLabelHidden && (
+        <Text variant="label" color="secondary">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="label" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type PressableProps, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-3';
+
+export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string | null;
+  /** An `IconTile` or `Initials`. */
+  leading?: ReactNode;
+  /** Replaces the chevron that a row with `onPress` ends with. */
+  trailing?: ReactNode;
+  value?: string;
+  isDestructive?: boolean;
+  onPress?: () => void;
+}
+
+/** A row without side padding, for a `RowGroup`, `GroupedRow`, `Card` or `Sheet`. */
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  value,
+  isDestructive = false,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="rowTitle" color={isDestructive ? 'danger' : 'foreground'}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text variant="paragraph" color="secondary" numberOfLines={2} className="max-w-[40%]">
+          {value}
+        </Text>
+      )}
+      {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
+      {trailing === undefined && onPress && <Icon name="chevronEnd" color="secondary" />}
+    </>
+  );
+  if (!onPress) {
+    return <View className={ROW_CLASS}>{content}</View>;
+  }
+  return (
+    <Pressable
+      role="button"
+      onPress={() => {
+        onPress();
+      }}
+      className={`${ROW_CLASS} active:opacity-60`}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}

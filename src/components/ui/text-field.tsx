@@ -1,0 +1,93 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { clsx } from 'clsx';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useState,
+} from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { FIELD_BOX_CLASS, FieldFrame, type FieldFrameProps } from '@/components/ui/field-frame';
+import { Icon } from '@/components/ui/icon';
+import { IsInSheetContext } from '@/components/ui/sheet-frame';
+import type { IconName } from '@/constants/icons';
+import { getTextStyle, type TextVariant } from '@/constants/typography';
+import { useColors } from '@/hooks/use-colors';
+import { useLanguage } from '@/hooks/use-language';
+
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style'> {
+  icon?: IconName;
+  trailing?: ReactNode;
+  textVariant?: TextVariant;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  className,
+  icon,
+  trailing,
+  textVariant = 'body',
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const { fontFamily, fontSize, writingDirection } = getTextStyle(textVariant, useLanguage());
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = (
+    use(IsInSheetContext) ? BottomSheetTextInput : TextInput
+  ) as ComponentType<InputProps>;
+  const borderClass = isFocused ? 'border-foreground' : 'border-border';
+
+  return (
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      error={error}
+      hint={hint}
+      className={className}
+    >
+      <View className={clsx(FIELD_BOX_CLASS, error ? 'border-danger' : borderClass)}>
+        {icon && <Icon name={icon} color="secondary" />}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.secondary}
+          cursorColor={colors.foreground}
+          maxFontSizeMultiplier={2}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={{
+            flex: 1,
+            minWidth: 0,
+            minHeight: inputProps.multiline ? 104 : 54,
+            paddingVertical: inputProps.multiline ? 14 : 8,
+            outlineWidth: 0,
+            outlineStyle: 'solid',
+            fontFamily,
+            fontSize,
+            color: colors.foreground,
+            textAlign: writingDirection === 'rtl' ? 'right' : 'left',
+            textAlignVertical: inputProps.multiline ? 'top' : 'center',
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { describeError } from '@/api/errors';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { SHADOWS } from '@/constants/colors';
+import { ColorScope } from '@/providers/color-scope';
+
+const TOAST_ICONS = { success: 'checkCircle', info: 'info', danger: 'error' } as const;
+
+type ToastTone = keyof typeof TOAST_ICONS;
+
+function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): ReactElement {
+  return (
+    <ColorScope scheme="dark" className="max-w-full px-5">
+      <View
+        style={SHADOWS.floating}
+        className="flex-row items-center gap-2.5 rounded-field bg-control px-4 py-3"
+      >
+        <Icon name={TOAST_ICONS[tone]} color={tone} />
+        <Text variant="control" className="shrink">
+          {message}
+        </Text>
+      </View>
+    </ColorScope>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
+  info: ({ text1 }) => <ToastCard tone="info" message={text1} />,
+  danger: ({ text1 }) => <ToastCard tone="danger" message={text1} />,
+};
+
+// Above the tab bar and a form's button, so that a toast covers no navigation control.
+const BOTTOM_OFFSET = 92;
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+export function showToast(message: string, tone: ToastTone = 'success'): void {
+  Toast.show({ type: tone, text1: message, visibilityTime: tone === 'success' ? 2500 : 5000 });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error), 'danger');
+}
