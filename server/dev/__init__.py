@@ -1,0 +1,1 @@
+"""Development tooling. Production works with this package deleted."""

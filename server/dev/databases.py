@@ -1,0 +1,55 @@
+"""Creating, migrating and dropping the databases of development and tests."""
+
+from pathlib import Path
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from psycopg import sql
+
+from shiftmark.core.database import CONNECT_TIMEOUT_S, parse_database_url
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+DEFAULT_DATABASE_URL = "postgresql:///shiftmark_dev"
+
+
+def replace_database_name(database_url: str, name: str) -> str:
+    url = parse_database_url(database_url).set(drivername="postgresql", database=name)
+    return url.render_as_string(hide_password=False)
+
+
+def create_database_if_missing(database_url: str) -> None:
+    name = _get_database_name(database_url)
+    with _connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+            connection.execute(statement.format(sql.Identifier(name)))
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(_get_database_name(database_url))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
+
+
+def _get_database_name(database_url: str) -> str:
+    name = parse_database_url(database_url).database
+    if not name:
+        raise SystemExit(f"DATABASE_URL must name a database, as in {DEFAULT_DATABASE_URL}")
+    return name
+
+
+def _connect_to_server(database_url: str) -> psycopg.Connection:
+    return psycopg.connect(
+        replace_database_name(database_url, "postgres"),
+        autocommit=True,
+        connect_timeout=CONNECT_TIMEOUT_S,
+    )

@@ -1,0 +1,1 @@
+"""The Shiftmark API and its background jobs."""

@@ -1,0 +1,1 @@
+"""Address search and the import of OpenStreetMap extracts."""

@@ -1,0 +1,1 @@
+"""The managers' queue of pending requests and flagged punches."""

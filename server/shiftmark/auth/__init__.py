@@ -1,0 +1,1 @@
+"""Sign-in by e-mailed code, auth sessions and role dependencies."""

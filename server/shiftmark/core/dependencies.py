@@ -1,0 +1,50 @@
+from collections.abc import AsyncIterator
+from typing import Annotated, cast
+
+from fastapi import BackgroundTasks, Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.core.database import create_session
+from shiftmark.core.errors import ApiError
+from shiftmark.core.services import Services
+from shiftmark.core.settings import Settings
+from shiftmark.core.transactions import run_after_commit_callbacks
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    return cast(Settings, connection.app.state.settings)
+
+
+async def get_services(connection: HTTPConnection) -> Services:
+    return cast(Services, connection.app.state.services)
+
+
+async def get_client_ip(connection: HTTPConnection) -> str | None:
+    return connection.client.host if connection.client else None
+
+
+ClientIpDep = Annotated[str | None, Depends(get_client_ip)]
+SettingsDep = Annotated[Settings, Depends(get_settings)]
+ServicesDep = Annotated[Services, Depends(get_services)]
+
+
+async def get_session(
+    services: ServicesDep, background_tasks: BackgroundTasks
+) -> AsyncIterator[AsyncSession]:
+    async with create_session(services.engine) as session:
+        # Background tasks run after the response, so an unreachable Redis cannot delay it. An
+        # exception discards them.
+        background_tasks.add_task(run_after_commit_callbacks, session, services)
+        try:
+            yield session
+        except ApiError as error:
+            if error.commits_transaction:
+                await session.commit()
+                error.background_tasks = background_tasks
+            raise
+        await session.commit()
+
+
+# With the default scope the commit would follow the response, and a failed commit would be a 200.
+SessionDep = Annotated[AsyncSession, Depends(get_session, scope="function")]

@@ -1,0 +1,40 @@
+from typing import Literal, Self
+
+from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of the settings that migrations and CLI commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+    database_pool_size: PositiveInt = 10
+
+    @classmethod
+    def load(cls) -> Self:
+        """Read the environment, or exit with one line per missing or invalid variable."""
+        try:
+            return cls()
+        except ValidationError as error:
+            lines = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+            raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None
+
+
+class Settings(DatabaseSettings):
+    redis_url: str = Field(pattern=r"^rediss?://")
+    redis_key_prefix: str = "shiftmark:"
+    secret_key: SecretStr
+    file_storage_url: str = Field(pattern=r"^(file|s3)://")
+    job_interval_seconds: PositiveFloat = 60
+
+    smtp_host: str
+    smtp_port: PositiveInt
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str
+
+    sign_in_limit_per_client: PositiveInt = 1500
+    daily_invitation_limit: PositiveInt = 2000

@@ -1,0 +1,1 @@
+"""Corrections that change, add or void a shift."""

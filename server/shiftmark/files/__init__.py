@@ -1,0 +1,1 @@
+"""Uploaded receipts and documents."""

@@ -1,0 +1,1 @@
+"""The latest position of members who share it."""

@@ -1,0 +1,69 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from shiftmark.auth.models import User
+from shiftmark.core.database import Entity
+from shiftmark.organisations.models import Organisation
+
+
+class Role(StrEnum):
+    WORKER = "worker"
+    MANAGER = "manager"
+    ADMIN = "admin"
+
+
+class MemberStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REMOVED = "removed"
+
+
+MANAGER_ROLES = (Role.MANAGER, Role.ADMIN)
+
+
+class Member(Entity):
+    """A user in an organisation. The row outlives removal and deletion, as its shifts do."""
+
+    __tablename__ = "members"
+    __table_args__ = (
+        Index(
+            "uq_members_email",
+            "email",
+            "organisation_id",
+            unique=True,
+            postgresql_where=text("email <> ''"),
+        ),
+        Index(
+            "uq_members_active_user",
+            "user_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(None, "organisation_id", "name", "id"),
+        Index(None, "organisation_id", "role"),
+    )
+
+    organisation_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
+    # None until the invitation is accepted, and again after the account is purged.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # The e-mail address, for a member who was invited without a name and has not joined.
+    name: Mapped[str]
+    # Empty after the account is purged.
+    email: Mapped[str]
+    employee_number: Mapped[str | None]
+    role: Mapped[Role] = mapped_column(default=Role.WORKER)
+    status: Mapped[MemberStatus]
+    share_live_location: Mapped[bool] = mapped_column(default=False)
+    notify_decisions: Mapped[bool] = mapped_column(default=True)
+    notify_reminders: Mapped[bool] = mapped_column(default=True)
+    notify_new_requests: Mapped[bool] = mapped_column(default=True)
+
+    organisation: Mapped[Organisation] = relationship(lazy="raise_on_sql")
+    user: Mapped[User | None] = relationship(lazy="raise_on_sql")
+
+    @property
+    def is_manager(self) -> bool:
+        return self.role in MANAGER_ROLES

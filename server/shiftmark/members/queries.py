@@ -1,0 +1,40 @@
+"""Member look-ups that other features call."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from shiftmark.core.errors import NotFoundError
+from shiftmark.members.models import Member
+
+# Built once: every punch runs it.
+LOCK_MEMBER_STATEMENT = (
+    select(Member)
+    .options(joinedload(Member.organisation, innerjoin=True))
+    .where(Member.id == bindparam("member_id"))
+    .with_for_update(of=Member, key_share=True)
+    .execution_options(populate_existing=True)
+)
+
+
+async def lock_member(session: AsyncSession, member_id: UUID) -> Member:
+    """Serialise writes for one member until the transaction ends.
+
+    Returns the member as committed by the previous lock holder, with its organisation loaded.
+    """
+    return (await session.scalars(LOCK_MEMBER_STATEMENT, {"member_id": member_id})).one()
+
+
+async def get_member(session: AsyncSession, *, organisation_id: UUID, member_id: UUID) -> Member:
+    """Return a member in any status. Raises NotFoundError outside `organisation_id`."""
+    member = await session.get(Member, member_id)
+    if member is None or member.organisation_id != organisation_id:
+        raise NotFoundError
+    return member
+
+
+def build_member_search_filter(query: str) -> ColumnElement[bool]:
+    columns = (Member.name, Member.email, Member.employee_number)
+    return or_(*(column.icontains(query, autoescape=True) for column in columns))

@@ -1,0 +1,1 @@
+"""The lock that makes past shifts final."""

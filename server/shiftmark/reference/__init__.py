@@ -1,0 +1,1 @@
+"""Lists of time zones, countries and currencies."""

@@ -1,0 +1,1 @@
+"""The lifecycle that every kind of request shares."""

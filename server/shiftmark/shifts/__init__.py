@@ -1,0 +1,1 @@
+"""Shifts, timesheets and the clock state."""

@@ -1,0 +1,3 @@
+from shiftmark.core.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,1 @@
+"""Sites and the members assigned to them."""

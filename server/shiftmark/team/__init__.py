@@ -1,0 +1,1 @@
+"""The managers' board of who is working."""

@@ -1,0 +1,10 @@
+from hypothesis import settings
+
+pytest_plugins = [
+    "tests.support.database_fixtures",
+    "tests.support.app_fixtures",
+    "tests.support.member_fixtures",
+]
+
+settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+settings.load_profile("seeded")
