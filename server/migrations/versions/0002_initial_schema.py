@@ -142,6 +142,77 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("open", "on_break", "closed", name="shiftstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_break_min", sa.Integer(), nullable=False),
+        sa.Column("unpaid_break_min", sa.Integer(), nullable=False),
+        sa.Column("net_min", sa.Integer(), nullable=True),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "verified",
+                "unreviewed",
+                "accepted",
+                "rejected",
+                name="shiftreviewstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("auto_closed", sa.Boolean(), nullable=False),
+        sa.Column("corrected", sa.Boolean(), nullable=False),
+        sa.Column("voided", sa.Boolean(), nullable=False),
+        sa.Column("offsite_request_id", sa.Uuid(), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(state = 'closed') = (end_at IS NOT NULL)", name=op.f("ck_shifts_closed_has_end_at")
+        ),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_shifts_end_after_start")),
+        sa.CheckConstraint("net_min >= 0", name=op.f("ck_shifts_net_min")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_shifts_member_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_shifts_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_shifts_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_member_id_date_start_at"),
+        "shifts",
+        ["member_id", "date", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_shifts_open_start_at",
+        "shifts",
+        ["start_at"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'closed'"),
+    )
+    op.create_index(
+        op.f("ix_shifts_organisation_id_date"), "shifts", ["organisation_id", "date"], unique=False
+    )
+    op.create_index(
+        "uq_shifts_open_member",
+        "shifts",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("state <> 'closed'"),
+    )
+    op.create_table(
         "site_assignments",
         sa.Column("site_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -156,11 +227,130 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_site_assignments_member_id"), "site_assignments", ["member_id"], unique=False
     )
+    op.create_table(
+        "punches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("local_id", sa.Uuid(), nullable=True),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "in",
+                "out",
+                "break_start",
+                "break_end",
+                name="punchkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("break_paid", sa.Boolean(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("site_lat", sa.Double(), nullable=False),
+        sa.Column("site_lon", sa.Double(), nullable=False),
+        sa.Column("site_radius_m", sa.Integer(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("gps", "wifi", "system", name="punchmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("is_distance_rounded", sa.Boolean(), nullable=False),
+        sa.Column("accuracy_m", sa.Integer(), nullable=True),
+        sa.Column("wifi_name", sa.Text(), nullable=True),
+        sa.Column("mocked", sa.Boolean(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column(
+            "verdict",
+            sa.Enum("verified", "flagged", name="verdict", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reasons", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "none",
+                "accepted",
+                "rejected",
+                name="punchreviewstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("review_comment", sa.Text(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'break_start') = (break_paid IS NOT NULL)", name=op.f("ck_punches_break_paid")
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_punches_member_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_punches_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["members.id"], name=op.f("fk_punches_reviewer_id")
+        ),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_punches_shift_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_punches_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_punches")),
+        sa.UniqueConstraint("member_id", "local_id", name=op.f("uq_punches_member_id_local_id")),
+        sa.UniqueConstraint(
+            "member_id", "sequence_number", name=op.f("uq_punches_member_id_sequence_number")
+        ),
+    )
+    op.create_index(
+        "ix_punches_awaiting_review",
+        "punches",
+        ["organisation_id", "received_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("verdict = 'flagged' AND review_status = 'none'"),
+    )
+    op.create_index(
+        op.f("ix_punches_reviewer_id"),
+        "punches",
+        ["reviewer_id"],
+        unique=False,
+        postgresql_where=sa.text("reviewer_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_punches_shift_id"), "punches", ["shift_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_punches_shift_id"), table_name="punches")
+    op.drop_index(
+        op.f("ix_punches_reviewer_id"),
+        table_name="punches",
+        postgresql_where=sa.text("reviewer_id IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_punches_awaiting_review",
+        table_name="punches",
+        postgresql_where=sa.text("verdict = 'flagged' AND review_status = 'none'"),
+    )
+    op.drop_table("punches")
     op.drop_index(op.f("ix_site_assignments_member_id"), table_name="site_assignments")
     op.drop_table("site_assignments")
+    op.drop_index(
+        "uq_shifts_open_member", table_name="shifts", postgresql_where=sa.text("state <> 'closed'")
+    )
+    op.drop_index(op.f("ix_shifts_organisation_id_date"), table_name="shifts")
+    op.drop_index(
+        "ix_shifts_open_start_at",
+        table_name="shifts",
+        postgresql_where=sa.text("state <> 'closed'"),
+    )
+    op.drop_index(op.f("ix_shifts_member_id_date_start_at"), table_name="shifts")
+    op.drop_table("shifts")
     op.drop_index(op.f("ix_sites_organisation_id_name_id"), table_name="sites")
     op.drop_table("sites")
     op.drop_index("uq_members_email", table_name="members", postgresql_where=sa.text("email <> ''"))

@@ -1,0 +1,32 @@
+"""Derives a punch's time from a device clock that may be wrong, over a link that may be slow."""
+
+from datetime import datetime, timedelta
+
+from shiftmark.punches.errors import OutOfOrderError, PunchTooOldError
+
+LATENCY_TOLERANCE = timedelta(seconds=60)
+MAX_PUNCH_AGE = timedelta(days=366)
+
+
+def compute_punch_time(
+    *,
+    device_at: datetime,
+    device_sent_at: datetime,
+    received_at: datetime,
+    previous_punch_at: datetime | None,
+) -> datetime:
+    """Return the time of the tap on the server's clock.
+
+    The result lies between `previous_punch_at` and `received_at`.
+    """
+    is_device_clock_accurate = abs(received_at - device_sent_at) <= LATENCY_TOLERANCE
+    age = (received_at if is_device_clock_accurate else device_sent_at) - device_at
+    if age > MAX_PUNCH_AGE:
+        raise PunchTooOldError
+
+    at = received_at - max(age, timedelta(0))
+    if previous_punch_at is None:
+        return at
+    if previous_punch_at - at > LATENCY_TOLERANCE:
+        raise OutOfOrderError
+    return max(at, previous_punch_at)
