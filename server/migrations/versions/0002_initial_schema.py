@@ -142,6 +142,74 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "offsite",
+                "leave",
+                "expense",
+                "correction",
+                name="requestkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("local_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="approvalstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=True),
+        sa.Column("review_comment", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_requests_member_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_requests_organisation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["members.id"], name=op.f("fk_requests_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_requests")),
+        sa.UniqueConstraint(
+            "member_id", "kind", "local_id", name=op.f("uq_requests_member_id_kind_local_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_requests_member_id_kind_created_at"),
+        "requests",
+        ["member_id", "kind", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_requests_organisation_id_kind_status"),
+        "requests",
+        ["organisation_id", "kind", "status"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_requests_pending",
+        "requests",
+        ["organisation_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
@@ -226,6 +294,80 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_site_assignments_member_id"), "site_assignments", ["member_id"], unique=False
+    )
+    op.create_table(
+        "expenses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_key", sa.Text(), nullable=False),
+        sa.Column("merchant", sa.Text(), nullable=False),
+        sa.Column("spent_on", sa.Date(), nullable=False),
+        sa.Column("total", sa.Numeric(), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "travel",
+                "meals",
+                "supplies",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ocr_confidence", sa.Double(), nullable=True),
+        sa.CheckConstraint("total > 0 AND total <= 10000", name=op.f("ck_expenses_total")),
+        sa.ForeignKeyConstraint(
+            ["id"], ["requests.id"], name=op.f("fk_expenses_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
+    )
+    op.create_index(op.f("ix_expenses_receipt_key"), "expenses", ["receipt_key"], unique=False)
+    op.create_index(op.f("ix_expenses_spent_on"), "expenses", ["spent_on"], unique=False)
+    op.create_table(
+        "leave_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "annual", "sick", "unpaid", "other", name="leavetype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("days", sa.Double(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("document_key", sa.Text(), nullable=True),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_leave_requests_date_order")),
+        sa.ForeignKeyConstraint(
+            ["id"], ["requests.id"], name=op.f("fk_leave_requests_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leave_requests")),
+    )
+    op.create_index(
+        op.f("ix_leave_requests_document_key"), "leave_requests", ["document_key"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leave_requests_end_date_start_date"),
+        "leave_requests",
+        ["end_date", "start_date"],
+        unique=False,
+    )
+    op.create_table(
+        "offsite_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("from_time", sa.Time(), nullable=False),
+        sa.Column("to_time", sa.Time(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.CheckConstraint("to_time > from_time", name=op.f("ck_offsite_requests_time_order")),
+        sa.ForeignKeyConstraint(
+            ["id"], ["requests.id"], name=op.f("fk_offsite_requests_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offsite_requests")),
     )
     op.create_table(
         "punches",
@@ -338,6 +480,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("verdict = 'flagged' AND review_status = 'none'"),
     )
     op.drop_table("punches")
+    op.drop_table("offsite_requests")
+    op.drop_index(op.f("ix_leave_requests_end_date_start_date"), table_name="leave_requests")
+    op.drop_index(op.f("ix_leave_requests_document_key"), table_name="leave_requests")
+    op.drop_table("leave_requests")
+    op.drop_index(op.f("ix_expenses_spent_on"), table_name="expenses")
+    op.drop_index(op.f("ix_expenses_receipt_key"), table_name="expenses")
+    op.drop_table("expenses")
     op.drop_index(op.f("ix_site_assignments_member_id"), table_name="site_assignments")
     op.drop_table("site_assignments")
     op.drop_index(
@@ -351,6 +500,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_shifts_member_id_date_start_at"), table_name="shifts")
     op.drop_table("shifts")
+    op.drop_index(
+        "ix_requests_pending", table_name="requests", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_index(op.f("ix_requests_organisation_id_kind_status"), table_name="requests")
+    op.drop_index(op.f("ix_requests_member_id_kind_created_at"), table_name="requests")
+    op.drop_table("requests")
     op.drop_index(op.f("ix_sites_organisation_id_name_id"), table_name="sites")
     op.drop_table("sites")
     op.drop_index("uq_members_email", table_name="members", postgresql_where=sa.text("email <> ''"))

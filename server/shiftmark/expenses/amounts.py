@@ -23,5 +23,5 @@ def parse_amount(text: str) -> Decimal | None:
 
 def get_decimal_count(currency: str) -> int:
     """Return the number of decimals that an amount in `currency` is stored with."""
-    # CLDR gives 0 for some currencies whose receipts still show cents, such as RSD.
+    # CLDR gives 0 for some currencies whose receipts can still show decimals, such as ALL.
     return max(2, get_currency_precision(currency))
