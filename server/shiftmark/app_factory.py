@@ -16,6 +16,7 @@ from shiftmark.core.middleware import (
 from shiftmark.core.services import Services
 from shiftmark.core.settings import Settings
 from shiftmark.corrections.router import router as corrections_router
+from shiftmark.events.router import event_documentation
 from shiftmark.events.router import router as events_router
 from shiftmark.expenses.router import router as expenses_router
 from shiftmark.exports.router import router as exports_router
@@ -81,6 +82,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         title="Shiftmark",
         version="1.0.0",
         responses=ERROR_RESPONSES,
+        webhooks=event_documentation,
         generate_unique_id_function=lambda route: route.name,
         lifespan=close_engine_at_shutdown,
         # Both documentation pages load scripts from a third-party host.

@@ -2,10 +2,10 @@ from obstore.store import LocalStore, ObjectStore, S3Store
 
 from shiftmark.core.celery import CeleryJobQueue
 from shiftmark.core.database import create_database_engine
-from shiftmark.core.redis import RedisEventPublisher
 from shiftmark.core.services import Services
 from shiftmark.core.settings import Settings
 from shiftmark.core.smtp import SmtpMailSender
+from shiftmark.events.publisher import RedisEventPublisher
 from shiftmark.notifications.socket_push_sender import SocketPushSender
 
 

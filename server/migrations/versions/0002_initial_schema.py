@@ -142,6 +142,123 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_token"), "device_tokens", ["token"], unique=False)
+    op.create_table(
+        "live_positions",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_live_positions_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_live_positions_organisation_id"),
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_live_positions")),
+    )
+    op.create_index(
+        op.f("ix_live_positions_organisation_id_member_id"),
+        "live_positions",
+        ["organisation_id", "member_id"],
+        unique=False,
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "long_shift",
+                "auto_closed",
+                "punch_accepted",
+                "punch_rejected",
+                "shift_corrected",
+                "shift_added",
+                "shift_voided",
+                "request_submitted",
+                "request_approved",
+                "request_rejected",
+                "account_deleted",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "subject_type",
+            sa.Enum(
+                "shift",
+                "offsite",
+                "leave",
+                "expense",
+                "correction",
+                "member",
+                name="subjecttype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_date", sa.Date(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("muted", sa.Boolean(), nullable=False),
+        sa.Column("push_retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["members.id"], name=op.f("fk_notifications_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_push_retry_at"),
+        "notifications",
+        ["push_retry_at"],
+        unique=False,
+        postgresql_where=sa.text("push_retry_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
@@ -506,6 +623,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_requests_organisation_id_kind_status"), table_name="requests")
     op.drop_index(op.f("ix_requests_member_id_kind_created_at"), table_name="requests")
     op.drop_table("requests")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_push_retry_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("push_retry_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_live_positions_organisation_id_member_id"), table_name="live_positions")
+    op.drop_table("live_positions")
+    op.drop_index(op.f("ix_device_tokens_token"), table_name="device_tokens")
+    op.drop_table("device_tokens")
     op.drop_index(op.f("ix_sites_organisation_id_name_id"), table_name="sites")
     op.drop_table("sites")
     op.drop_index("uq_members_email", table_name="members", postgresql_where=sa.text("email <> ''"))

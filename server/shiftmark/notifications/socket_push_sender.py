@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import JsonValue
 
 from shiftmark.core.services import EventPublisher
+from shiftmark.events.channels import get_member_channel
 
 
 class SocketPushSender:
@@ -16,4 +17,4 @@ class SocketPushSender:
         self, member_id: UUID, title: str, body: str, data: Mapping[str, JsonValue]
     ) -> None:
         event = {"type": "notification", "title": title, "body": body, **data}
-        await self._event_publisher.publish(f"member:{member_id}", event)
+        await self._event_publisher.publish(get_member_channel(member_id), event)

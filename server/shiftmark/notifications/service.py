@@ -1,0 +1,93 @@
+"""Creating and purging notifications, in the caller's transaction."""
+
+from collections.abc import Iterable
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import delete, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.members.models import MANAGER_ROLES, Member, MemberStatus
+from shiftmark.notifications.models import Notification, NotificationKind, Subject
+from shiftmark.notifications.pushes import PUSH_RETRY_DELAY, send_pushes_after_commit
+
+
+async def create_notification(
+    session: AsyncSession,
+    *,
+    member_id: UUID,
+    kind: NotificationKind,
+    subject: Subject,
+    actor_id: UUID | None = None,
+    comment: str | None = None,
+) -> None:
+    """Notify `member_id`, unless that member has left the organisation."""
+    recipient = await session.get_one(Member, member_id)
+    if recipient.status is MemberStatus.ACTIVE:
+        await _notify_members(session, [recipient], kind, subject, actor_id, comment)
+
+
+async def notify_managers(
+    session: AsyncSession, *, actor: Member, kind: NotificationKind, subject: Subject
+) -> None:
+    """Notify the managers of the organisation of `actor`, other than `actor`."""
+    managers = await session.scalars(
+        select(Member).where(
+            Member.organisation_id == actor.organisation_id,
+            Member.role.in_(MANAGER_ROLES),
+            Member.status == MemberStatus.ACTIVE,
+            Member.id != actor.id,
+        )
+    )
+    await _notify_members(session, managers, kind, subject, actor.id, comment=None)
+
+
+async def purge_notifications(session: AsyncSession, *, member_id: UUID) -> None:
+    """Delete the notifications that `member_id` received and those that name that member."""
+    await session.execute(
+        delete(Notification).where(
+            or_(Notification.member_id == member_id, Notification.actor_id == member_id)
+        )
+    )
+
+
+async def _notify_members(
+    session: AsyncSession,
+    recipients: Iterable[Member],
+    kind: NotificationKind,
+    subject: Subject,
+    actor_id: UUID | None,
+    comment: str | None,
+) -> None:
+    notifications = []
+    for recipient in recipients:
+        is_muted = not _is_push_enabled(recipient, kind)
+        notifications.append(
+            Notification(
+                member_id=recipient.id,
+                kind=kind,
+                subject_type=subject.type,
+                subject_id=subject.id,
+                subject_date=subject.date,
+                actor_id=actor_id,
+                comment=comment,
+                muted=is_muted,
+                push_retry_at=None if is_muted else datetime.now(UTC) + PUSH_RETRY_DELAY,
+            )
+        )
+    session.add_all(notifications)
+    await session.flush()
+    send_pushes_after_commit(session, [item.id for item in notifications if not item.muted])
+
+
+def _is_push_enabled(member: Member, kind: NotificationKind) -> bool:
+    match kind:
+        case NotificationKind.ACCOUNT_DELETED:
+            # It starts a deadline after which data is gone, so it has no switch.
+            return True
+        case NotificationKind.LONG_SHIFT | NotificationKind.AUTO_CLOSED:
+            return member.notify_reminders
+        case NotificationKind.REQUEST_SUBMITTED:
+            return member.notify_new_requests
+        case _:
+            return member.notify_decisions
