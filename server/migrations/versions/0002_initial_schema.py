@@ -128,6 +128,7 @@ def upgrade() -> None:
         sa.Column("wifi_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("network_ips", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("radius_m BETWEEN 25 AND 2000", name=op.f("ck_sites_radius_m")),
         sa.ForeignKeyConstraint(
