@@ -161,6 +161,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_device_tokens_token"), "device_tokens", ["token"], unique=False)
     op.create_table(
+        "files",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cleanup_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_files_member_id")),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"], ["organisations.id"], name=op.f("fk_files_organisation_id")
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_files")),
+    )
+    op.create_index(op.f("ix_files_cleanup_at"), "files", ["cleanup_at"], unique=False)
+    op.create_index(
+        op.f("ix_files_member_id_created_at"), "files", ["member_id", "created_at"], unique=False
+    )
+    op.create_table(
         "live_positions",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
@@ -583,9 +603,38 @@ def upgrade() -> None:
         postgresql_where=sa.text("reviewer_id IS NOT NULL"),
     )
     op.create_index(op.f("ix_punches_shift_id"), "punches", ["shift_id"], unique=False)
+    op.create_table(
+        "receipt_readings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_key", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "done", "failed", name="readingstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("deadline_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("merchant", sa.Text(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("total", sa.Numeric(), nullable=True),
+        sa.Column("currency", sa.String(length=3), nullable=True),
+        sa.Column("confidence", sa.Double(), nullable=True),
+        sa.Column("unsure_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["receipt_key"],
+            ["files.key"],
+            name=op.f("fk_receipt_readings_receipt_key"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipt_readings")),
+        sa.UniqueConstraint("receipt_key", name=op.f("uq_receipt_readings_receipt_key")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("receipt_readings")
     op.drop_index(op.f("ix_punches_shift_id"), table_name="punches")
     op.drop_index(
         op.f("ix_punches_reviewer_id"),
@@ -639,6 +688,9 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_live_positions_organisation_id_member_id"), table_name="live_positions")
     op.drop_table("live_positions")
+    op.drop_index(op.f("ix_files_member_id_created_at"), table_name="files")
+    op.drop_index(op.f("ix_files_cleanup_at"), table_name="files")
+    op.drop_table("files")
     op.drop_index(op.f("ix_device_tokens_token"), table_name="device_tokens")
     op.drop_table("device_tokens")
     op.drop_index(op.f("ix_sites_organisation_id_name_id"), table_name="sites")

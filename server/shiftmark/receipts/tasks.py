@@ -1,3 +1,4 @@
 from shiftmark.core.jobs import Job
+from shiftmark.receipts.service import read_receipt
 
-JOBS: list[Job] = []
+JOBS = [Job(read_receipt)]

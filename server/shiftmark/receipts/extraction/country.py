@@ -1,0 +1,99 @@
+"""Infers where a receipt was printed, which settles its date order and an unprinted currency."""
+
+import re
+from collections import Counter
+from collections.abc import Iterator, Sequence
+
+from shiftmark.receipts.extraction.finding import Finding
+from shiftmark.receipts.extraction.keywords import compile_keywords
+from shiftmark.receipts.extraction.layout import Line
+
+# Names of taxes, company registers and legal forms. The likeliest country comes first.
+KEYWORDS_BY_COUNTRIES = {
+    "DE AT CH LI": "mwst, ust, summe, rückgeld, rechnung",
+    "FR BE LU CH MA TN RO": "tva, ttc",
+    "ES IT PT MX CL CO AR": "iva, i v a",
+    "NL BE": "btw, totaal",
+    "SE DK": "moms",
+    "CZ SK": "dph",
+    "AE": "dubai, abu dhabi, sharjah, uae",
+    "AU": "abn",
+    "BR": "cnpj",
+    "CA": "hst, tvq",
+    "DK": "cvr",
+    "ES PT": "nif",
+    "FI": "alv, yhteensä",
+    "FR": "siret",
+    "HR": "oib",
+    "HU": "áfa, adószám, összesen",
+    "IN": "gstin, cgst, pvt ltd",
+    "MX": "rfc",
+    "MY": "sdn bhd, berhad",
+    "MY ID SG BN": "jalan, jln",
+    "NO": "mva",
+    "PL": "ptu, paragon fiskalny",
+    "RO": "bon fiscal",
+    "SA": "riyadh, jeddah, saudi arabia",
+    "SG": "pte ltd",
+    "TR": "kdv, topkdv",
+    "US": "sales tax",
+    "JP": "消費税, 領収書, 領収証",
+}
+US_STATES = """AL AK AZ AR CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT NC
+    ND NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY"""
+# Postal codes and telephone numbers with a national format.
+FORMAT_BY_COUNTRIES = {
+    "US": re.compile(rf"[A-Za-z]{{4}}[, ]+(?:{'|'.join(US_STATES.split())})[., ]+\d{{5}}\b"),
+    "CA": re.compile(r"\b[A-Z]\d[A-Z] \d[A-Z]\d\b"),
+    "GB": re.compile(r"\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$", re.MULTILINE),
+    "US CA": re.compile(r"(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d-)[2-9]\d\d ?- ?\d{4}(?![\d-])"),
+}
+COUNTRY_BY_CALLING_CODE = {
+    "20": "EG", "27": "ZA", "30": "GR", "31": "NL", "32": "BE", "33": "FR", "34": "ES", "36": "HU",
+    "39": "IT", "40": "RO", "41": "CH", "43": "AT", "44": "GB", "45": "DK", "46": "SE", "47": "NO",
+    "48": "PL", "49": "DE", "52": "MX", "55": "BR", "60": "MY", "61": "AU", "62": "ID", "63": "PH",
+    "64": "NZ", "65": "SG", "66": "TH", "81": "JP", "82": "KR", "86": "CN", "90": "TR", "91": "IN",
+    "351": "PT", "352": "LU", "353": "IE", "354": "IS", "358": "FI", "385": "HR", "420": "CZ",
+    "421": "SK", "852": "HK", "962": "JO", "965": "KW", "966": "SA", "971": "AE", "974": "QA",
+}  # fmt: skip
+COUNTRY_BY_DOMAIN = {
+    **{country.lower(): country for country in COUNTRY_BY_CALLING_CODE.values()},
+    "uk": "GB",
+    "ca": "CA",
+}
+
+KEYWORD_PATTERN_BY_COUNTRIES = {
+    countries: compile_keywords(keywords) for countries, keywords in KEYWORDS_BY_COUNTRIES.items()
+}
+CALLING_CODE_PATTERN = re.compile(rf"\+ ?({'|'.join(COUNTRY_BY_CALLING_CODE)})[\d ()\-]{{8}}")
+DOMAIN_PATTERN = re.compile(
+    rf"(?:www\.|@|//)[a-z\d.\-]+\.({'|'.join(COUNTRY_BY_DOMAIN)})\b(?!\.\w)"
+)
+VAT_NUMBER_PATTERN = re.compile(
+    r"\b(AT|BE|CH|CZ|DE|DK|FR|GB|IE|IT|NL|PL|SE|SK)[UE]?[ \-]?[\d .]{8}"
+)
+
+
+def find_country(lines: Sequence[Line], *, home_country: str | None) -> Finding[str] | None:
+    """Return the country with the most clues. `home_country` only breaks a tie."""
+    votes = Counter(_find_clues(lines))
+    if not votes:
+        return Finding(home_country, is_confirmed=False) if home_country else None
+    country = max(votes, key=lambda country: (votes[country], country == home_country))
+    return Finding(country, is_confirmed=True)
+
+
+def _find_clues(lines: Sequence[Line]) -> Iterator[str]:
+    text = "\n".join(line.text for line in lines)
+    normalised_text = "\n".join(line.normalised_text for line in lines)
+    yield from sorted(set(VAT_NUMBER_PATTERN.findall(text)))
+    for calling_code in sorted(set(CALLING_CODE_PATTERN.findall(text))):
+        yield COUNTRY_BY_CALLING_CODE[calling_code]
+    for domain in sorted(set(DOMAIN_PATTERN.findall(normalised_text))):
+        yield COUNTRY_BY_DOMAIN[domain]
+    for countries, pattern in FORMAT_BY_COUNTRIES.items():
+        if pattern.search(text):
+            yield from countries.split()
+    for countries, pattern in KEYWORD_PATTERN_BY_COUNTRIES.items():
+        if pattern.search(normalised_text):
+            yield from countries.split()

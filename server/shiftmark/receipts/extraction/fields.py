@@ -1,0 +1,40 @@
+from collections.abc import Sequence
+from datetime import date
+
+from babel.numbers import get_currency_precision
+
+from shiftmark.core.receipt_reader import ReceiptField, ReceiptFields
+from shiftmark.receipts.extraction.amounts import find_amounts
+from shiftmark.receipts.extraction.country import find_country
+from shiftmark.receipts.extraction.currency import find_currency
+from shiftmark.receipts.extraction.dates import find_date
+from shiftmark.receipts.extraction.layout import TextBox, group_lines
+from shiftmark.receipts.extraction.merchant import find_merchant
+from shiftmark.receipts.extraction.total import find_total
+
+
+def extract_fields(
+    boxes: Sequence[TextBox], *, home_country: str | None, today: date
+) -> ReceiptFields:
+    """Return the fields of a receipt, or empty fields when `boxes` is some other text."""
+    lines = group_lines(boxes)
+    country = find_country(lines, home_country=home_country)
+    currency = find_currency(lines, country=country, today=today)
+    fraction_digits = get_currency_precision(currency.value) if currency else 2
+    amounts = find_amounts(lines, fraction_digits=fraction_digits)
+    total = find_total(amounts)
+    purchase_date = find_date(lines, country=country, currency=currency, today=today)
+    if total is None and not (amounts and purchase_date):
+        return ReceiptFields()
+
+    merchant = find_merchant(lines)
+    findings = zip(ReceiptField, (merchant, purchase_date, total, currency), strict=True)
+    return ReceiptFields(
+        merchant=merchant.value if merchant else None,
+        date=purchase_date.value if purchase_date else None,
+        total=total.value if total else None,
+        currency=currency.value if currency else None,
+        unsure_fields=tuple(
+            field for field, finding in findings if finding and not finding.is_confirmed
+        ),
+    )

@@ -1,0 +1,19 @@
+import re
+
+from shiftmark.receipts.extraction.layout import normalise_text
+
+
+def split_keywords(keywords: str) -> list[str]:
+    """Return the normalised phrases of the comma-separated `keywords`, longest first."""
+    return sorted((normalise_text(phrase) for phrase in keywords.split(",")), key=len, reverse=True)
+
+
+def compile_keywords(keywords: str) -> re.Pattern[str]:
+    """Return a pattern that finds any phrase of `keywords` as whole words in normalised text.
+
+    The words of a phrase may be joined or punctuated: "sub total" also finds "sub-total".
+    """
+    phrases = (
+        r"[ .\-]*".join(map(re.escape, phrase.split())) for phrase in split_keywords(keywords)
+    )
+    return re.compile(rf"(?<![a-z])(?:{'|'.join(phrases)})(?![a-z])", re.IGNORECASE)

@@ -1,0 +1,106 @@
+"""Classifies the words printed beside an amount."""
+
+import re
+from enum import Enum, auto
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+from shiftmark.receipts.extraction.keywords import compile_keywords, split_keywords
+from shiftmark.receipts.extraction.layout import normalise_text
+
+
+class Role(Enum):
+    COUNT = auto()
+    AMOUNT_DUE = auto()
+    CHANGE = auto()
+    ROUNDING = auto()
+    DISCOUNT = auto()
+    SUBTOTAL = auto()
+    TAX = auto()
+    SURCHARGE = auto()
+    CASH = auto()
+    PAYMENT = auto()
+    TOTAL = auto()
+    ITEM = auto()
+
+
+# The first role that matches wins, so "total tax" is a tax and "change due" is change.
+KEYWORDS_BY_ROLE = {
+    Role.COUNT: """qty, quantity, item count, total item, total items, points, punkte, puntos,
+        punti, anzahl, aantal, remaining balance, card balance, new balance, suggested""",
+    Role.AMOUNT_DUE: """grand total, final total, rounded total, total rounded, after rounding,
+        after adj, after adjustment, nett total, total due, amount due, balance due, payable,
+        to pay, zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, à payer, à régler,
+        total ttc, a pagar, importe total, totale complessivo, da pagare, te betalen, do zapłaty,
+        k úhradě, k platbě, na úhradu, att betala, at betale, å betale, maksettava, fizetendő,
+        de plată, za platiti, za plačilo, genel toplam""",
+    Role.CHANGE: """change, rückgeld, wechselgeld, zurück, restgeld, retour, rendu, monnaie, cambio,
+        devolución, resto, troco, wisselgeld, terug, reszta, vráceno, vrátit, tillbaka, växel,
+        byttepenge, tilbake, takaisin, visszajáró, para üstü, baki, kembali, お釣り, お釣, 找零""",
+    Role.ROUNDING: """rounding, round, rnd, adj, adjustment, rundung, arrondi, redondeo,
+        arrotondamento, afronding, zaokrouhlení, avrundning, öresavrundning, kerekítés""",
+    Role.DISCOUNT: """discount, disc, saving, savings, saved, coupon, rabatt, rabat, nachlass,
+        ersparnis, remise, descuento, ahorro, desconto, sconto, korting, sleva""",
+    Role.SUBTOTAL: """sub total, subtotal, subttl, taxable, zwischensumme, netto, nettobetrag,
+        nettoumsatz, sous total, ht, base imponible, base imp, imponibile, subtotale, subtotaal,
+        mezisoučet, delsumma, opodatkowana, ara toplam, 小計, 小计""",
+    Role.TAX: """tax, taxes, vat, gst, sst, hst, pst, cgst, sgst, mwst, ust, steuer, tva, tps, tvq,
+        iva, i v a, btw, ptu, dph, moms, mva, alv, áfa, pdv, ddv, kdv, topkdv, 消費税""",
+    Role.SURCHARGE: """tip, gratuity, grat, service, svc, surcharge, trinkgeld, pourboire, propina,
+        servicio, servizio, coperto, gorjeta, fooi, dricks""",
+    Role.CASH: """cash, tender, tendered, received, bar, bargeld, barzahlung, gegeben, espèces,
+        efectivo, entregado, contanti, contante, dinheiro, numerário, contant, gotówka, hotovost,
+        kontant, käteinen, készpénz, numerar, nakit, tunai, お預り, 現金, 现金""",
+    Role.PAYMENT: """paid, payment, card, credit, debit, visa, mastercard, master, maestro, amex,
+        contactless, eftpos, girocard, karte, kreditkarte, kartenzahlung, carte, cb, paiement,
+        tarjeta, pagado, carta, bancomat, pagato, pagamento, cartão, multibanco, pin, pinnen,
+        betaald, karta, kort, bankkort, kortti, bankkártya""",
+    Role.TOTAL: """total, totl, ttl, amount, amt, balance, summe, gesamt, gesamtbetrag,
+        gesamtsumme, betrag, brutto, montant, importe, totale, importo, totaal, bedrag, suma, razem,
+        celkem, spolu, celkom, totalt, summa, sum, i alt, belopp, yhteensä, összesen, ukupno,
+        skupaj, kokku, toplam, jumlah, 合計, 合计, 总计""",
+}
+PATTERN_BY_ROLE = {role: compile_keywords(keywords) for role, keywords in KEYWORDS_BY_ROLE.items()}
+
+INCLUDING_KEYWORDS = """incl, inc, including, includes, included, inclusive, with, after, inkl,
+    inklusive, incluido, inclusa, inclus, inclusief, con, mit, včetně"""
+EXCLUDING_KEYWORDS = "excl, ex, excluding, excluded, exclusive, before, exkl, ohne, hors, sin, bez"
+INCLUDING_PATTERN = compile_keywords(INCLUDING_KEYWORDS)
+EXCLUDING_PATTERN = compile_keywords(EXCLUDING_KEYWORDS)
+
+# Real words that are one letter from a keyword, and must not be corrected into it.
+NEAR_KEYWORDS = "charge, ground, pound, serving, pesto, torta, tarte, metro, toast, summer"
+KNOWN_WORDS = sorted(
+    {
+        word
+        for keywords in (
+            *KEYWORDS_BY_ROLE.values(),
+            INCLUDING_KEYWORDS,
+            EXCLUDING_KEYWORDS,
+            NEAR_KEYWORDS,
+        )
+        for phrase in split_keywords(keywords)
+        for word in re.findall(r"[a-z]{5,}", phrase)
+    }
+)
+
+
+def classify_label(label: str) -> Role:
+    text = re.sub(r"[a-z01]{5,}", _correct_word, normalise_text(label))
+    roles = (role for role, pattern in PATTERN_BY_ROLE.items() if pattern.search(text))
+    role = next(roles, Role.ITEM)
+    if role not in (Role.TAX, Role.SURCHARGE, Role.DISCOUNT, Role.TOTAL):
+        return role
+    total_match = PATTERN_BY_ROLE[Role.TOTAL].search(text)
+    if total_match and EXCLUDING_PATTERN.search(text, total_match.end()):
+        return Role.SUBTOTAL
+    if total_match and INCLUDING_PATTERN.search(text, total_match.end()):
+        return Role.TOTAL
+    return role
+
+
+def _correct_word(match: re.Match[str]) -> str:
+    """Return the keyword that is one misread character from the matched word, if any."""
+    nearest = process.extractOne(match[0], KNOWN_WORDS, scorer=Levenshtein.distance, score_cutoff=1)
+    return nearest[0] if nearest else match[0]

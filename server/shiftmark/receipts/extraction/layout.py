@@ -1,0 +1,78 @@
+"""Groups recognised text boxes into the printed lines of a receipt."""
+
+import cmath
+import re
+import unicodedata
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from functools import cached_property
+from statistics import median
+
+from anyascii import anyascii
+
+# Two boxes share a line when their centres are within this fraction of the text height.
+LINE_TOLERANCE = 0.5
+
+
+@dataclass(frozen=True)
+class TextBox:
+    """A run of text. Points are complex numbers, x + yj, with y growing down the image."""
+
+    text: str
+    start: complex
+    end: complex
+    height: float
+
+    @property
+    def centre(self) -> complex:
+        return (self.start + self.end) / 2
+
+
+@dataclass(frozen=True)
+class Line:
+    """The boxes of one printed line, from left to right."""
+
+    boxes: tuple[TextBox, ...]
+
+    @cached_property
+    def text(self) -> str:
+        # Two spaces, so that numbers in adjacent columns are not read as one grouped number.
+        return unicodedata.normalize("NFKC", "  ".join(box.text for box in self.boxes))
+
+    @cached_property
+    def normalised_text(self) -> str:
+        return normalise_text(self.text)
+
+    @property
+    def height(self) -> float:
+        return median(box.height for box in self.boxes)
+
+
+def normalise_text(text: str) -> str:
+    """Return `text` in lower-case ASCII with single spaces, for keyword matching."""
+    return re.sub(r"\s+", " ", anyascii(re.sub(r"[€£¥₹]", " ", text))).lower().strip()
+
+
+def group_lines(boxes: Sequence[TextBox]) -> list[Line]:
+    """Return the lines from top to bottom, whatever the rotation of the photo."""
+    rows: list[list[TextBox]] = []
+    for box in sorted(_rotate_upright(boxes), key=lambda box: box.centre.imag):
+        if rows and all(_is_on_same_line(box, other) for other in rows[-1]):
+            rows[-1].append(box)
+        else:
+            rows.append([box])
+    return [Line(tuple(sorted(row, key=lambda box: box.start.real))) for row in rows]
+
+
+def _rotate_upright(boxes: Sequence[TextBox]) -> list[TextBox]:
+    # Long boxes weigh more: the detector measures their angle more precisely.
+    direction = sum((box.end - box.start) * abs(box.end - box.start) for box in boxes)
+    rotation = cmath.rect(1, -cmath.phase(direction))
+    return [replace(box, start=box.start * rotation, end=box.end * rotation) for box in boxes]
+
+
+def _is_on_same_line(first: TextBox, second: TextBox) -> bool:
+    height = (first.height + second.height) / 2
+    overlap = min(first.end.real, second.end.real) - max(first.start.real, second.start.real)
+    offset = abs(first.centre.imag - second.centre.imag)
+    return overlap < height and offset < height * LINE_TOLERANCE

@@ -1,0 +1,44 @@
+"""The words that tell a business name from the other lines at the top of a receipt."""
+
+import re
+
+from shiftmark.receipts.extraction.keywords import compile_keywords
+
+LEGAL_FORM_PATTERN = compile_keywords(
+    """ltd, limited, llc, llp, plc, inc, corp, pty ltd, pte ltd, pvt ltd, co ltd, gmbh,
+    gmbh & co kg, ohg, ag, sarl, s a r l, sas, eurl, s.a, s.l, s.l.u, s.a.u, s r l, s.p.a, snc, lda,
+    ltda, b.v, bv, n.v, s r o, sp z o o, kft, d o o, ab, oy, aps, a/s, sdn bhd, sdn, bhd, berhad,
+    s/b, plt"""
+)
+TRADE_PATTERN = compile_keywords(
+    """restaurant, restaurants, restaurante, ristorante, restoran, trattoria, pizzeria, brasserie,
+    bistro, grill, grille, diner, kitchen, cuisine, cafe, caffe, coffee, bar, pub, bakery,
+    bäckerei, boulangerie, hotel, gasthaus, gasthof, market, markt, mart, supermarket, supermarkt,
+    supermercado, supermarché, store, stores, shop, kedai, pharmacy, apotheke, apotek, pharmacie,
+    farmacia, hardware, stationery, books, electrical, machinery, motor, food, foods, trading,
+    enterprise, enterprises, perniagaan, syarikat, marketing, retail, services, supplies, supply,
+    centre, center, company, co, corporation, group, holdings, international, industries"""
+)
+ADDRESS_PATTERN = compile_keywords(
+    """street, st, road, rd, avenue, ave, av, avda, blvd, boulevard, drive, dr, lane, highway, hwy,
+    parkway, suite, floor, level, unit, lot, rue, quai, calle, plaza, paseo, via, viale, piazza,
+    corso, rua, ul, jalan, jln, jl, lorong, taman"""
+)
+STREET_SUFFIX_PATTERN = re.compile(
+    r"(?:strasse|str|platz|weg|allee|gasse|straat|laan|plein|gatan|vagen|gade|vej|katu)\.? ?\d"
+)
+BOILERPLATE_PATTERN = compile_keywords(
+    """receipt, invoice, bill, copy, duplicate, reprint, order, table, guest, guests, server,
+    cashier, check, date, tel, telephone, phone, fax, email, vat, gst, abn, reg no, co no,
+    company no, thank, thanks, welcome, dine in, take away, take out, posted, paid, survey,
+    feedback, rechnung, quittung, kassenbon, beleg, kundenbeleg, tisch, willkommen, danke, dank,
+    telefon, ticket, facture, bienvenue, merci, siret, factura, fatura, bienvenido, gracias, nif,
+    cif, scontrino, documento commerciale, grazie, kassabon, welkom, paragon, nip, účtenka, kvitto,
+    kvittering, välkommen, resit, 領収書, 領収証"""
+)
+# Words that introduce the name on its own line.
+INTRODUCTION_PATTERN = compile_keywords(
+    """welcome to, thank you for shopping at, thank you for visiting, thank you for choosing,
+    thank you for dining at, owned by, operated by, managed by, willkommen bei, willkommen im,
+    bienvenue chez, bienvenido a, bienvenidos a, benvenuti da, welkom bij"""
+)
