@@ -9,7 +9,6 @@ from shiftmark.core.jobs import Job, run_job
 from shiftmark.core.services import Services
 from shiftmark.core.settings import Settings
 from shiftmark.files import tasks as files_tasks
-from shiftmark.live_positions import tasks as live_positions_tasks
 from shiftmark.members import tasks as members_tasks
 from shiftmark.metadata import load_metadata
 from shiftmark.notifications import tasks as notifications_tasks
@@ -20,7 +19,6 @@ JOBS = (
     *account_tasks.JOBS,
     *auth_tasks.JOBS,
     *files_tasks.JOBS,
-    *live_positions_tasks.JOBS,
     *members_tasks.JOBS,
     *notifications_tasks.JOBS,
     *receipts_tasks.JOBS,

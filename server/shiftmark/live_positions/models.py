@@ -2,9 +2,10 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shiftmark.core.database import Base
+from shiftmark.members.models import Member
 
 
 class LivePosition(Base):
@@ -18,3 +19,9 @@ class LivePosition(Base):
     lat: Mapped[float]
     lon: Mapped[float]
     at: Mapped[datetime]
+
+    member: Mapped[Member] = relationship(lazy="raise_on_sql")
+
+    @property
+    def member_name(self) -> str:
+        return self.member.name

@@ -1,3 +1,0 @@
-from shiftmark.core.jobs import Job
-
-JOBS: list[Job] = []
