@@ -1,12 +1,6 @@
 import { z } from 'zod';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 
-import { createPersistOptions } from '@/stores/validated-persistence';
-
-const draftsSchema = z.record(z.string(), z.unknown());
+import { createAccountStore } from '@/stores/account-store';
 
 /** Unsent form values by draft key. Each form validates its own values when it restores them. */
-export const useDrafts = create<z.infer<typeof draftsSchema>>()(
-  persist(() => ({}), createPersistOptions('drafts', 1, draftsSchema)),
-);
+export const useDrafts = createAccountStore('drafts', 1, z.record(z.string(), z.unknown()), {});

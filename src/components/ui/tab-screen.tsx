@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
 
-interface TabScreenProps {
+export interface TabScreenProps {
   title: string;
   actions?: ReactNode;
   /** Stays under the title while the body scrolls. */
@@ -35,3 +35,6 @@ export function TabScreen({ title, actions, toolbar, children }: TabScreenProps)
     </View>
   );
 }
+
+/** What a tab with several sections hands to the section that draws its `TabScreen`. */
+export type TabSectionProps = Pick<TabScreenProps, 'title' | 'toolbar'>;

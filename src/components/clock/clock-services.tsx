@@ -1,0 +1,3 @@
+export function ClockServices(): null {
+  return null;
+}

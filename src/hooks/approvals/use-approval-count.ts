@@ -1,0 +1,3 @@
+export function useApprovalCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+import { ExportScreen } from '@/screens/exports/export-screen';
+
+export const exportScreens = { Export: ExportScreen };

@@ -1,0 +1,3 @@
+import { ImportScreen } from '@/screens/imports/import-screen';
+
+export const importScreens = { Import: ImportScreen };

@@ -1,0 +1,3 @@
+import { InboxScreen } from '@/screens/inbox/inbox-screen';
+
+export const inboxScreens = { Inbox: InboxScreen };

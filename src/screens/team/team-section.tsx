@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
+
+export function TeamSection(props: TabSectionProps): ReactElement {
+  return <TabScreen {...props}>{null}</TabScreen>;
+}
