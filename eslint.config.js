@@ -102,6 +102,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Stand-ins implement asynchronous interfaces with synchronous state.
+    files: ['dev/**'],
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
     files: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',

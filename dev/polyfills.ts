@@ -1,0 +1,6 @@
+import { TextInput } from 'react-native';
+
+/** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
+export function installPolyfills(): void {
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}

@@ -1,0 +1,33 @@
+import type { DeviceFix } from '@/adapters/location';
+import type { Coordinates } from '@/lib/geo';
+
+import type { PositionPreset, Zone } from './types';
+
+const METRES_PER_LATITUDE_DEGREE = 111_195;
+
+/** Returns the point `distanceM` south-east of `origin`. */
+export function offsetCoordinates(origin: Coordinates, distanceM: number): Coordinates {
+  const latOffset = (distanceM * Math.SQRT1_2) / METRES_PER_LATITUDE_DEGREE;
+  return {
+    lat: origin.lat - latOffset,
+    lon: origin.lon + latOffset / Math.cos((origin.lat * Math.PI) / 180),
+  };
+}
+
+export function computeFix(preset: PositionPreset, { centre, radiusM }: Zone): DeviceFix | null {
+  const fix = { ...offsetCoordinates(centre, radiusM * 0.4), accuracyM: 10, mocked: false };
+  switch (preset) {
+    case 'in_zone':
+      return fix;
+    case 'outside':
+      return { ...fix, ...offsetCoordinates(centre, radiusM + 300) };
+    case 'far':
+      return { ...fix, ...offsetCoordinates(centre, 90_000) };
+    case 'weak':
+      return { ...fix, accuracyM: 300 };
+    case 'mocked':
+      return { ...fix, mocked: true };
+    case 'none':
+      return null;
+  }
+}
