@@ -93,6 +93,8 @@ export const ICONS = {
   void: { ios: 'nosign', android: 'block' },
   warning: { ios: 'exclamationmark.triangle.fill', android: 'warning' },
   wifi: { ios: 'wifi', android: 'wifi' },
+  zoomIn: { ios: 'plus.magnifyingglass', android: 'zoom_in' },
+  zoomOut: { ios: 'minus.magnifyingglass', android: 'zoom_out' },
 } as const satisfies Record<string, { ios: SFSymbol; android: AndroidSymbol }>;
 
 export type IconName = keyof typeof ICONS;

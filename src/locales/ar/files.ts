@@ -1,4 +1,9 @@
 import type { files as source } from '@/locales/en/files';
 import type { Translation } from '@/locales/translation';
 
-export const files: Translation<typeof source> = {};
+export const files: Translation<typeof source> = {
+  open: 'فتح {{name}}',
+  openFailed: 'تعذّر فتح الملف. تحقّق من اتصالك وحاول مرة أخرى.',
+  zoomIn: 'تكبير',
+  zoomOut: 'تصغير',
+};

@@ -1,0 +1,96 @@
+import { Image, type ImageSource } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ZoomView } from '@/components/files/zoom-view';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { PALETTES } from '@/constants/colors';
+import { ColorScope } from '@/providers/color-scope';
+
+interface ImageViewerProps {
+  source: ImageSource;
+  title: string;
+  onClose: () => void;
+}
+
+/** Covers the screen with a zoomable image for as long as it is mounted. */
+export function ImageViewer({ source, title, onClose }: ImageViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <ColorScope scheme="dark" className="flex-1 justify-center bg-page">
+          {status === 'loading' && (
+            <View className="absolute inset-0 justify-center">
+              <ActivityIndicator aria-label={t('common.loading')} color={PALETTES.dark.secondary} />
+            </View>
+          )}
+          {status === 'failed' ? (
+            <EmptyState
+              icon="offline"
+              title={t('common.loadFailed')}
+              message={t('files.openFailed')}
+              action={{
+                label: t('common.retry'),
+                icon: 'retry',
+                variant: 'secondary',
+                onPress: () => {
+                  setStatus('loading');
+                },
+              }}
+            />
+          ) : (
+            <ZoomView>
+              <Image
+                accessible
+                alt={title}
+                source={source}
+                contentFit="contain"
+                allowDownscaling={false}
+                style={{ flex: 1 }}
+                onLoad={() => {
+                  setStatus('loaded');
+                }}
+                onError={() => {
+                  setStatus('failed');
+                }}
+              />
+            </ZoomView>
+          )}
+          <View
+            className="absolute end-5 start-5 flex-row items-center gap-2"
+            style={{ top: insets.top + 8 }}
+          >
+            <IconButton
+              icon="close"
+              variant="control"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+            <View className="min-h-11 shrink justify-center rounded-full bg-control px-4">
+              <Text role="heading" variant="rowTitle" numberOfLines={1}>
+                {title}
+              </Text>
+            </View>
+          </View>
+        </ColorScope>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
