@@ -4,6 +4,7 @@ pytest_plugins = [
     "tests.support.database_fixtures",
     "tests.support.app_fixtures",
     "tests.support.member_fixtures",
+    "tests.punches.fixtures",
 ]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)

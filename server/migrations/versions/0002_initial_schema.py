@@ -402,6 +402,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_shifts_member_id_end_at"),
+        "shifts",
+        ["member_id", "end_at"],
+        unique=False,
+        postgresql_where=sa.text("corrected AND NOT voided"),
+    )
+    op.create_index(
         "ix_shifts_open_start_at",
         "shifts",
         ["start_at"],
@@ -664,6 +671,11 @@ def downgrade() -> None:
         "ix_shifts_open_start_at",
         table_name="shifts",
         postgresql_where=sa.text("state <> 'closed'"),
+    )
+    op.drop_index(
+        op.f("ix_shifts_member_id_end_at"),
+        table_name="shifts",
+        postgresql_where=sa.text("corrected AND NOT voided"),
     )
     op.drop_index(op.f("ix_shifts_member_id_date_start_at"), table_name="shifts")
     op.drop_table("shifts")

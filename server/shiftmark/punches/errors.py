@@ -46,3 +46,8 @@ class PunchOverlapError(OutOfOrderError):
 class SiteUnavailableError(PunchConflictError):
     code = "site_unavailable"
     message = mark_translatable("This site is archived or no longer assigned to you.")
+
+
+class PunchInLockedPeriodError(PunchConflictError):
+    code = "period_locked"
+    message = mark_translatable("That day is already locked for payroll.")

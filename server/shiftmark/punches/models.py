@@ -77,6 +77,8 @@ class Punch(Entity):
 
     @property
     def sync_delay_min(self) -> int:
+        if self.method == PunchMethod.SYSTEM:
+            return 0
         return max(0, (self.received_at - self.at) // timedelta(minutes=1))
 
     @property

@@ -9,24 +9,18 @@ MAX_PUNCH_AGE = timedelta(days=366)
 
 
 def compute_punch_time(
-    *,
-    device_at: datetime,
-    device_sent_at: datetime,
-    received_at: datetime,
-    previous_punch_at: datetime | None,
+    *, device_at: datetime, device_sent_at: datetime, received_at: datetime
 ) -> datetime:
-    """Return the time of the tap on the server's clock.
-
-    The result lies between `previous_punch_at` and `received_at`.
-    """
+    """Return the time of the tap on the server's clock, which is never after `received_at`."""
     is_device_clock_accurate = abs(received_at - device_sent_at) <= LATENCY_TOLERANCE
     age = (received_at if is_device_clock_accurate else device_sent_at) - device_at
     if age > MAX_PUNCH_AGE:
         raise PunchTooOldError
+    return received_at - max(age, timedelta(0))
 
-    at = received_at - max(age, timedelta(0))
-    if previous_punch_at is None:
-        return at
+
+def enforce_punch_order(at: datetime, *, previous_punch_at: datetime) -> datetime:
+    """Return `at`, or `previous_punch_at` if network jitter made `at` slightly earlier."""
     if previous_punch_at - at > LATENCY_TOLERANCE:
         raise OutOfOrderError
     return max(at, previous_punch_at)

@@ -31,16 +31,6 @@ def create_reason(code: ReasonCode, **values: int) -> Reason:
     return {"code": code, "values": values}
 
 
-def has_reason(reasons: Iterable[Reason], code: ReasonCode) -> bool:
-    return any(reason["code"] == code for reason in reasons)
-
-
-def apply_offsite_cover(reasons: Iterable[Reason]) -> list[Reason]:
-    """Return `reasons` with the `offsite_cover` note instead of `outside_zone`."""
-    remaining = [reason for reason in reasons if reason["code"] != ReasonCode.OUTSIDE_ZONE]
-    return [*remaining, create_reason(ReasonCode.OFFSITE_COVER)]
-
-
 def derive_verdict(reasons: Iterable[Reason]) -> Verdict:
     is_flagged = any(reason["code"] != ReasonCode.OFFSITE_COVER for reason in reasons)
     return Verdict.FLAGGED if is_flagged else Verdict.VERIFIED

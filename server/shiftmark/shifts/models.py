@@ -9,6 +9,7 @@ from shiftmark.members.models import Member
 from shiftmark.organisations.models import Organisation
 from shiftmark.punches.models import Punch
 from shiftmark.shifts.enums import ShiftReviewStatus, ShiftState
+from shiftmark.shifts.limits import AUTO_CLOSE_DURATION
 from shiftmark.sites.models import Site
 
 
@@ -25,6 +26,7 @@ class Shift(Entity):
         ),
         Index("ix_shifts_open_start_at", "start_at", postgresql_where=text("state <> 'closed'")),
         Index(None, "member_id", "date", "start_at"),
+        Index(None, "member_id", "end_at", postgresql_where=text("corrected AND NOT voided")),
         Index(None, "organisation_id", "date"),
         CheckConstraint("(state = 'closed') = (end_at IS NOT NULL)", name="closed_has_end_at"),
         CheckConstraint("end_at >= start_at", name="end_after_start"),
@@ -81,6 +83,14 @@ class Shift(Entity):
     @property
     def punch_local_ids(self) -> list[UUID]:
         return [punch.local_id for punch in self.punches if punch.local_id is not None]
+
+    def is_auto_close_due(self, now: dt.datetime) -> bool:
+        return self.is_open and now - self.start_at >= AUTO_CLOSE_DURATION
+
+    def can_continue_at(self, at: dt.datetime) -> bool:
+        """True if a break or clock-out made at `at` belongs here, however late it arrives."""
+        is_repairable = self.auto_closed and not self.corrected
+        return (self.is_open or is_repairable) and at - self.start_at <= AUTO_CLOSE_DURATION
 
 
 # A literal, because the generic plan of a prepared statement cannot match a partial index.

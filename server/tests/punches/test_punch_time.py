@@ -3,18 +3,17 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from shiftmark.punches.errors import OutOfOrderError, PunchTooOldError
-from shiftmark.punches.punch_time import compute_punch_time
+from shiftmark.punches.punch_time import compute_punch_time, enforce_punch_order
 
 TAP_AT = datetime(2027, 3, 1, 8, 0, 59, tzinfo=UTC)
 ZERO = timedelta(0)
 
 
-def compute_time(*, clock_offset=ZERO, queue_delay=ZERO, latency=ZERO, previous_punch_at=None):
+def compute_time(*, clock_offset=ZERO, queue_delay=ZERO, latency=ZERO):
     return compute_punch_time(
         device_at=TAP_AT + clock_offset,
         device_sent_at=TAP_AT + clock_offset + queue_delay,
         received_at=TAP_AT + queue_delay + latency,
-        previous_punch_at=previous_punch_at,
     )
 
 
@@ -43,7 +42,6 @@ def test_punch_time_is_never_later_than_its_receipt(clock_offset):
         device_at=TAP_AT + clock_offset + timedelta(seconds=30),
         device_sent_at=TAP_AT + clock_offset,
         received_at=TAP_AT,
-        previous_punch_at=None,
     )
 
     assert at == TAP_AT
@@ -52,12 +50,12 @@ def test_punch_time_is_never_later_than_its_receipt(clock_offset):
 def test_punch_60_s_before_the_previous_punch_takes_its_time():
     previous_punch_at = TAP_AT + timedelta(seconds=60)
 
-    assert compute_time(previous_punch_at=previous_punch_at) == previous_punch_at
+    assert enforce_punch_order(TAP_AT, previous_punch_at=previous_punch_at) == previous_punch_at
 
 
 def test_punch_61_s_before_the_previous_punch_is_out_of_order():
     with pytest.raises(OutOfOrderError):
-        compute_time(previous_punch_at=TAP_AT + timedelta(seconds=61))
+        enforce_punch_order(TAP_AT, previous_punch_at=TAP_AT + timedelta(seconds=61))
 
 
 def test_punch_aged_366_days_is_accepted():

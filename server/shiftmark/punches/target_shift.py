@@ -1,0 +1,89 @@
+"""Finds or creates the shift that a punch belongs to, or refuses the punch."""
+
+from datetime import datetime, timedelta
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.members.models import Member
+from shiftmark.period_lock.guard import is_date_locked
+from shiftmark.punches.context import PunchContext
+from shiftmark.punches.enums import PunchKind
+from shiftmark.punches.errors import (
+    AlreadyOnBreakError,
+    NoOpenShiftError,
+    NotOnBreakError,
+    PunchInLockedPeriodError,
+    PunchOverlapError,
+    ShiftAlreadyOpenError,
+    SiteUnavailableError,
+)
+from shiftmark.shifts.auto_close import auto_close_shift
+from shiftmark.shifts.models import Shift
+from shiftmark.shifts.queries import has_overlapping_shift
+
+ONE_MINUTE = timedelta(minutes=1)
+
+
+async def start_shift(
+    session: AsyncSession, context: PunchContext, *, member: Member, at: datetime
+) -> Shift:
+    """Return a new shift for a clock-in at `at`. It is not in the session yet."""
+    if context.shift is not None and context.shift.is_open:
+        raise ShiftAlreadyOpenError
+    if context.named_site is None:
+        raise SiteUnavailableError
+
+    shift = Shift(
+        organisation_id=member.organisation_id,
+        member_id=member.id,
+        site=context.named_site,
+        date=at.astimezone(member.organisation.zone_info).date(),
+        start_at=at,
+    )
+    if await is_date_locked(session, organisation=member.organisation, day=shift.date):
+        raise PunchInLockedPeriodError
+    if await _overlaps_corrected_shift(session, context, shift, end_at=at + ONE_MINUTE):
+        raise PunchOverlapError
+    return shift
+
+
+async def continue_shift(
+    session: AsyncSession, context: PunchContext, *, member: Member, kind: PunchKind, at: datetime
+) -> Shift:
+    """Return the shift for a break or clock-out at `at`, without its auto-close if it had one."""
+    shift = context.shift
+    if shift is None or not shift.can_continue_at(at):
+        raise NoOpenShiftError
+
+    device_punches = shift.punches[:-1] if shift.auto_closed else shift.punches
+    is_on_break = device_punches[-1].kind == PunchKind.BREAK_START
+    if kind == PunchKind.BREAK_START and is_on_break:
+        raise AlreadyOnBreakError
+    if kind == PunchKind.BREAK_END and not is_on_break:
+        raise NotOnBreakError
+
+    if await _overlaps_corrected_shift(session, context, shift, end_at=at):
+        # No later punch could close this shift, and while it is open the member cannot clock in.
+        if shift.is_open:
+            await auto_close_shift(session, shift, member=member)
+        raise PunchOverlapError
+
+    if shift.auto_closed:
+        if await is_date_locked(session, organisation=member.organisation, day=shift.date):
+            raise PunchInLockedPeriodError
+        shift.punches = device_punches
+    return shift
+
+
+async def _overlaps_corrected_shift(
+    session: AsyncSession, context: PunchContext, shift: Shift, *, end_at: datetime
+) -> bool:
+    if context.latest_corrected_end_at is None or context.latest_corrected_end_at <= shift.start_at:
+        return False
+    return await has_overlapping_shift(
+        session,
+        member_id=shift.member_id,
+        start_at=shift.start_at,
+        end_at=end_at,
+        excluded_shift_id=shift.id,
+    )

@@ -1,0 +1,33 @@
+"""Keeps a shift's stored columns equal to what its punches imply."""
+
+from collections.abc import Sequence
+
+from shiftmark.punches.enums import PunchMethod, PunchReviewStatus
+from shiftmark.punches.models import Punch
+from shiftmark.shifts.enums import ShiftReviewStatus
+from shiftmark.shifts.models import Shift
+from shiftmark.shifts.totals import compute_shift_totals
+
+
+def derive_shift(shift: Shift) -> None:
+    """Update an uncorrected shift after its punches have changed."""
+    totals = compute_shift_totals(shift.punches)
+    shift.state = totals.state
+    shift.end_at = totals.end_at
+    shift.paid_break_min = totals.paid_break_min
+    shift.unpaid_break_min = totals.unpaid_break_min
+    shift.net_min = totals.net_min
+    shift.auto_closed = shift.punches[-1].method == PunchMethod.SYSTEM
+    shift.review_status = derive_review_status(shift.punches)
+
+
+def derive_review_status(punches: Sequence[Punch]) -> ShiftReviewStatus:
+    if any(punch.is_awaiting_review for punch in punches):
+        return ShiftReviewStatus.UNREVIEWED
+    statuses = {punch.review_status for punch in punches}
+    if PunchReviewStatus.REJECTED in statuses:
+        return ShiftReviewStatus.REJECTED
+    # A shift without punches rests on a manager's correction, so it is not called verified.
+    if PunchReviewStatus.ACCEPTED in statuses or not punches:
+        return ShiftReviewStatus.ACCEPTED
+    return ShiftReviewStatus.VERIFIED

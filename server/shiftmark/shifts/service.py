@@ -1,0 +1,127 @@
+from datetime import UTC, date, datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload, selectinload
+
+from shiftmark.core.errors import NotFoundError
+from shiftmark.core.pagination import PageParams, fetch_page
+from shiftmark.members.models import Member
+from shiftmark.members.queries import get_member, lock_member
+from shiftmark.punches.models import Punch
+from shiftmark.shifts.auto_close import auto_close_overdue_shift
+from shiftmark.shifts.models import Shift
+from shiftmark.shifts.queries import find_open_shift
+from shiftmark.shifts.schemas import ClockRead, DayTotals, Timesheet
+from shiftmark.shifts.weeks import list_week_dates
+from shiftmark.sites.models import Site, SiteAssignment
+
+
+async def get_visible_member(
+    session: AsyncSession, *, viewer: Member, member_id: UUID | None
+) -> Member:
+    """Return the member whose time `viewer` asks for: themselves, or anyone for a manager."""
+    if member_id is None or member_id == viewer.id:
+        return viewer
+    if not viewer.is_manager:
+        raise NotFoundError
+    return await get_member(session, organisation_id=viewer.organisation_id, member_id=member_id)
+
+
+async def get_clock(session: AsyncSession, *, member: Member) -> ClockRead:
+    shift = await find_open_shift(session, member.id)
+    if shift is not None and shift.is_auto_close_due(datetime.now(UTC)):
+        # Without this, a stopped job would leave the app offering punches that are refused.
+        await auto_close_overdue_shift(session, member=await lock_member(session, member.id))
+        shift = await find_open_shift(session, member.id)
+
+    sites = await session.scalars(
+        select(Site)
+        .join(SiteAssignment)
+        .where(SiteAssignment.member_id == member.id, ~Site.archived)
+        .order_by(Site.name, Site.id)
+    )
+    days = await _sum_days(session, member.id, _list_week_dates(member, None))
+    last_punch_local_id = await session.scalar(
+        select(Punch.local_id)
+        .where(Punch.member_id == member.id, Punch.local_id.is_not(None))
+        .order_by(Punch.sequence_number.desc())
+        .limit(1)
+    )
+    return ClockRead(
+        shift=shift,
+        sites=sites.all(),
+        week_start_date=days[0].date,
+        week_net_min=sum(day.net_min for day in days),
+        last_punch_local_id=last_punch_local_id,
+    )
+
+
+async def get_timesheet(
+    session: AsyncSession, *, member: Member, day: date | None, page_params: PageParams
+) -> Timesheet:
+    """Return the week that contains `day`, or the current week."""
+    dates = _list_week_dates(member, day)
+    days = await _sum_days(session, member.id, dates)
+    page = await fetch_page(
+        session,
+        select(Shift)
+        .where(_build_timesheet_filter(member.id, dates))
+        .options(joinedload(Shift.site), selectinload(Shift.punches)),
+        page_params,
+        order_by=[Shift.start_at, Shift.id],
+        descending=True,
+    )
+    return Timesheet(
+        items=page.items,
+        next_cursor=page.next_cursor,
+        week_start_date=dates[0],
+        net_min=sum(day.net_min for day in days),
+        days=days,
+    )
+
+
+async def get_shift_detail(session: AsyncSession, *, viewer: Member, shift_id: UUID) -> Shift:
+    shift = await session.scalar(
+        select(Shift)
+        .where(Shift.organisation_id == viewer.organisation_id, Shift.id == shift_id)
+        .options(
+            joinedload(Shift.site),
+            joinedload(Shift.member),
+            selectinload(Shift.punches).options(joinedload(Punch.site), joinedload(Punch.reviewer)),
+        )
+    )
+    if shift is None or not (viewer.is_manager or shift.member_id == viewer.id):
+        raise NotFoundError
+    return shift
+
+
+def _list_week_dates(member: Member, day: date | None) -> list[date]:
+    organisation = member.organisation
+    today = datetime.now(organisation.zone_info).date()
+    return list_week_dates(day or today, week_start=organisation.week_start)
+
+
+def _build_timesheet_filter(member_id: UUID, dates: list[date]) -> ColumnElement[bool]:
+    return and_(
+        Shift.member_id == member_id, Shift.date.between(dates[0], dates[-1]), ~Shift.voided
+    )
+
+
+async def _sum_days(session: AsyncSession, member_id: UUID, dates: list[date]) -> list[DayTotals]:
+    minute_sums = [
+        func.coalesce(func.sum(column).filter(Shift.end_at.is_not(None)), 0).label(column.key)
+        for column in (Shift.net_min, Shift.paid_break_min, Shift.unpaid_break_min)
+    ]
+    rows = await session.execute(
+        select(Shift.date, func.count().label("shift_count"), *minute_sums)
+        .where(_build_timesheet_filter(member_id, dates))
+        .group_by(Shift.date)
+    )
+    totals_by_date = {
+        day: DayTotals(date=day, shift_count=0, net_min=0, paid_break_min=0, unpaid_break_min=0)
+        for day in dates
+    }
+    totals_by_date.update({row.date: DayTotals.model_validate(row) for row in rows})
+    return list(totals_by_date.values())

@@ -1,0 +1,64 @@
+from tests.punches.builders import format_time
+from tests.support.builders import create_site
+
+
+async def test_member_without_punches_is_off_the_clock(phone):
+    clock = await phone.get_clock("Wed 08:00")
+
+    assert (clock["shift"], clock["weekNetMin"], clock["lastPunchLocalId"]) == (None, 0, None)
+
+
+async def test_clock_lists_only_assigned_unarchived_sites(phone, session, organisation, worker):
+    await create_site(session, organisation, name="Unassigned")
+    await create_site(session, organisation, name="Archived", members=[worker], archived=True)
+
+    clock = await phone.get_clock("Mon 08:00")
+
+    assert [site["name"] for site in clock["sites"]] == ["Riverside Depot"]
+
+
+async def test_clock_returns_the_running_break(phone):
+    await phone.record_punch("in", "Mon 09:00")
+    await phone.record_punch("break_start", "Mon 11:00", breakPaid=True)
+
+    shift = (await phone.get_clock("Mon 11:05"))["shift"]
+
+    assert shift["state"] == "on_break"
+    assert shift["runningBreak"] == {"startAt": format_time("Mon 11:00"), "paid": True}
+
+
+async def test_shift_lists_the_local_ids_of_its_punches_in_order(phone):
+    punches = [
+        await phone.record_punch(kind, "Mon 09:00") for kind in ("in", "break_start", "break_end")
+    ]
+
+    shift = (await phone.get_clock("Mon 09:05"))["shift"]
+
+    assert shift["punchLocalIds"] == [punch["localId"] for punch in punches]
+
+
+async def test_clock_names_the_last_punch_after_its_shift_has_closed(phone):
+    shift = await phone.record_shift("Mon 09:00", "Mon 17:00")
+
+    clock = await phone.get_clock("Mon 18:00")
+
+    assert clock["lastPunchLocalId"] == shift["punchLocalIds"][-1]
+
+
+async def test_clock_sums_the_closed_shifts_of_this_week(phone):
+    await phone.record_shift("2027-02-28 09:00", "2027-02-28 17:00")
+    await phone.record_shift("Mon 09:00", "Mon 12:00")
+    await phone.record_punch("in", "Tue 09:00")
+
+    clock = await phone.get_clock("Tue 15:00")
+
+    assert (clock["weekStartDate"], clock["weekNetMin"]) == ("2027-03-01", 180)
+
+
+async def test_clock_applies_an_auto_close_that_the_job_has_missed(phone):
+    await phone.record_punch("in", "Mon 09:00")
+
+    clock = await phone.get_clock("Tue 09:00")
+
+    assert clock["shift"] is None
+    assert (await phone.get_only_shift())["autoClosed"] is True
