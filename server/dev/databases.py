@@ -1,11 +1,14 @@
 """Creating, migrating and dropping the databases of development and tests."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
+from sqlalchemy import make_url
 
 from shiftmark.core.database import CONNECT_TIMEOUT_S, parse_database_url
 
@@ -47,9 +50,19 @@ def _get_database_name(database_url: str) -> str:
     return name
 
 
-def _connect_to_server(database_url: str) -> psycopg.Connection:
-    return psycopg.connect(
-        replace_database_name(database_url, "postgres"),
-        autocommit=True,
-        connect_timeout=CONNECT_TIMEOUT_S,
-    )
+@contextmanager
+def _connect_to_server(database_url: str) -> Iterator[psycopg.Connection]:
+    """Connect to the maintenance database, or exit with one line that gives the cause and fix."""
+    try:
+        with psycopg.connect(
+            replace_database_name(database_url, "postgres"),
+            autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_S,
+        ) as connection:
+            yield connection
+    except (psycopg.OperationalError, psycopg.errors.InsufficientPrivilege) as error:
+        cause = str(error).splitlines()[0].rpartition("failed: ")[2]
+        raise SystemExit(
+            f"Cannot use PostgreSQL at {make_url(database_url)} ({cause}). Start it, create your "
+            'role with `sudo -u postgres createuser --createdb "$USER"`, or set DATABASE_URL.'
+        ) from None

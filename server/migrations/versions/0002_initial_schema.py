@@ -26,6 +26,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organisations")),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_expires_at"),
+        "rate_limit_counters",
+        ["expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email_hash", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -114,8 +137,41 @@ def upgrade() -> None:
         "members",
         ["email", "organisation_id"],
         unique=True,
-        postgresql_where=sa.text("email <> ''"),
+        postgresql_where=sa.text("members.email <> ''"),
     )
+    op.create_table(
+        "passkey_challenges",
+        sa.Column("challenge", sa.LargeBinary(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passkey_challenges_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("challenge", name=op.f("pk_passkey_challenges")),
+    )
+    op.create_index(
+        op.f("ix_passkey_challenges_expires_at"), "passkey_challenges", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("credential_id", sa.LargeBinary(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    op.create_index(op.f("ix_passkeys_user_id"), "passkeys", ["user_id"], unique=False)
     op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -179,6 +235,23 @@ def upgrade() -> None:
     op.create_index(op.f("ix_files_cleanup_at"), "files", ["cleanup_at"], unique=False)
     op.create_index(
         op.f("ix_files_member_id_created_at"), "files", ["member_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "invitation_mails",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "ar", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_invitation_mails_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_invitation_mails")),
+    )
+    op.create_index(
+        op.f("ix_invitation_mails_due_at"), "invitation_mails", ["due_at"], unique=False
     )
     op.create_table(
         "live_positions",
@@ -700,6 +773,8 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_live_positions_organisation_id_member_id"), table_name="live_positions")
     op.drop_table("live_positions")
+    op.drop_index(op.f("ix_invitation_mails_due_at"), table_name="invitation_mails")
+    op.drop_table("invitation_mails")
     op.drop_index(op.f("ix_files_member_id_created_at"), table_name="files")
     op.drop_index(op.f("ix_files_cleanup_at"), table_name="files")
     op.drop_table("files")
@@ -707,7 +782,13 @@ def downgrade() -> None:
     op.drop_table("device_tokens")
     op.drop_index(op.f("ix_sites_organisation_id_name_id"), table_name="sites")
     op.drop_table("sites")
-    op.drop_index("uq_members_email", table_name="members", postgresql_where=sa.text("email <> ''"))
+    op.drop_index(op.f("ix_passkeys_user_id"), table_name="passkeys")
+    op.drop_table("passkeys")
+    op.drop_index(op.f("ix_passkey_challenges_expires_at"), table_name="passkey_challenges")
+    op.drop_table("passkey_challenges")
+    op.drop_index(
+        "uq_members_email", table_name="members", postgresql_where=sa.text("members.email <> ''")
+    )
     op.drop_index(
         "uq_members_active_user",
         table_name="members",
@@ -722,4 +803,8 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_users_purge_at"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
+    op.drop_table("rate_limit_counters")
     op.drop_table("organisations")

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from shiftmark.core.database import Entity, get_current_time
+from shiftmark.core.database import Base, Entity, get_current_time
 from shiftmark.core.translation import Language
 
 
@@ -30,3 +30,14 @@ class AuthSession(Entity):
     last_seen_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
 
     user: Mapped[User] = relationship(lazy="raise_on_sql")
+
+
+class SignInCode(Base):
+    """An address's latest code. Both are stored as keyed hashes."""
+
+    __tablename__ = "sign_in_codes"
+
+    email_hash: Mapped[str] = mapped_column(primary_key=True)
+    # None once the code has been used.
+    code_hash: Mapped[str | None]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

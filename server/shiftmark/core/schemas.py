@@ -1,7 +1,7 @@
 """The base class of API schemas, and the bounded input types that features share."""
 
 from datetime import date
-from typing import Annotated
+from typing import Annotated, ClassVar
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
@@ -23,6 +23,17 @@ class Schema(BaseModel):
         from_attributes=True,
         allow_inf_nan=False,
     )
+
+
+class UpdateSchema(Schema):
+    """A PATCH body. Null clears a field in `nullable_fields` and leaves any other unchanged."""
+
+    nullable_fields: ClassVar[frozenset[str]] = frozenset()
+
+    def apply_to(self, row: object, *, exclude: set[str] | None = None) -> None:
+        for name, value in self.model_dump(exclude_unset=True, exclude=exclude).items():
+            if value is not None or name in self.nullable_fields:
+                setattr(row, name, value)
 
 
 def normalise_email(value: str) -> str:

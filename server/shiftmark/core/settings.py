@@ -1,7 +1,13 @@
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, PositiveFloat, PositiveInt, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import BeforeValidator, Field, PositiveFloat, PositiveInt, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+Sha256Fingerprint = Annotated[str, Field(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
+
+
+def _split_at_commas(value: object) -> object:
+    return [item.strip() for item in value.split(",")] if isinstance(value, str) else value
 
 
 class DatabaseSettings(BaseSettings):
@@ -37,4 +43,12 @@ class Settings(DatabaseSettings):
     mail_from: str
 
     sign_in_limit_per_client: PositiveInt = 1500
-    daily_invitation_limit: PositiveInt = 2000
+
+    passkey_domain: str | None = None
+    # The web origin of passkey ceremonies, when it is not https://PASSKEY_DOMAIN.
+    passkey_origin: str | None = None
+    ios_app_id: str | None = None
+    android_package_name: str | None = None
+    android_certificate_fingerprints: Annotated[
+        list[Sha256Fingerprint], NoDecode, BeforeValidator(_split_at_commas)
+    ] = Field(default_factory=list)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -5,7 +6,8 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shiftmark.auth.models import User
-from shiftmark.core.database import Entity
+from shiftmark.core.database import Base, Entity
+from shiftmark.core.translation import Language
 from shiftmark.organisations.models import Organisation
 
 
@@ -22,6 +24,8 @@ class MemberStatus(StrEnum):
 
 
 MANAGER_ROLES = (Role.MANAGER, Role.ADMIN)
+# The predicate of the partial index on `email`. A query must repeat it to use that index.
+HAS_EMAIL = text("members.email <> ''")
 
 
 class Member(Entity):
@@ -34,7 +38,7 @@ class Member(Entity):
             "email",
             "organisation_id",
             unique=True,
-            postgresql_where=text("email <> ''"),
+            postgresql_where=HAS_EMAIL,
         ),
         Index(
             "uq_members_active_user",
@@ -67,3 +71,15 @@ class Member(Entity):
     @property
     def is_manager(self) -> bool:
         return self.role in MANAGER_ROLES
+
+
+class InvitationMail(Base):
+    """An invitation e-mail that has not been sent yet."""
+
+    __tablename__ = "invitation_mails"
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
+    language: Mapped[Language]
+    due_at: Mapped[datetime] = mapped_column(index=True)
+
+    member: Mapped[Member] = relationship(lazy="raise_on_sql")

@@ -6,8 +6,9 @@ from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from shiftmark.auth.models import User
 from shiftmark.core.errors import NotFoundError
-from shiftmark.members.models import Member
+from shiftmark.members.models import Member, MemberStatus, Role
 
 # Built once: every punch runs it.
 LOCK_MEMBER_STATEMENT = (
@@ -38,3 +39,30 @@ async def get_member(session: AsyncSession, *, organisation_id: UUID, member_id:
 def build_member_search_filter(query: str) -> ColumnElement[bool]:
     columns = (Member.name, Member.email, Member.employee_number)
     return or_(*(column.icontains(query, autoescape=True) for column in columns))
+
+
+async def lock_member_and_admins(session: AsyncSession, member: Member) -> None:
+    """Lock before a change of role or status, so that two admins cannot both step down."""
+    await session.execute(
+        select(Member.id)
+        .where(Member.organisation_id == member.organisation_id, Member.role == Role.ADMIN)
+        .order_by(Member.id)
+        .with_for_update(key_share=True)
+    )
+    await lock_member(session, member.id)
+
+
+async def find_colleague_roles(session: AsyncSession, member: Member) -> set[Role]:
+    """Return the roles of the other active members whose accounts are not being deleted."""
+    roles = await session.scalars(
+        select(Member.role)
+        .distinct()
+        .join(Member.user)
+        .where(
+            Member.organisation_id == member.organisation_id,
+            Member.id != member.id,
+            Member.status == MemberStatus.ACTIVE,
+            User.purge_at.is_(None),
+        )
+    )
+    return set(roles)

@@ -1,0 +1,15 @@
+from sqlalchemy import select
+
+from dev.seed.company import seed_company
+from shiftmark.auth.models import User
+from shiftmark.core.database import create_session
+from shiftmark.core.services import Services
+
+
+async def seed_empty_database(services: Services) -> None:
+    """Seed in one transaction. After-commit callbacks are dropped: nobody is connected yet."""
+    async with create_session(services.engine) as session, session.begin():
+        if await session.scalar(select(User.id).limit(1)) is None:
+            company = await seed_company(session)
+            print(f"Seeded {company.organisation.name}.")
+    await services.engine.dispose()

@@ -1,0 +1,27 @@
+"""The development worker and scheduler in one process: `python -m dev.worker`."""
+
+from celery.beat import EmbeddedService
+from redis import Redis, RedisError
+
+from dev.services import create_dev_services
+from dev.settings import DevSettings
+from shiftmark.worker_factory import create_worker
+
+
+def run_worker() -> None:
+    settings = DevSettings.load()
+    try:
+        Redis.from_url(settings.redis_url, socket_connect_timeout=2).ping()
+    except RedisError:
+        print(
+            f"Redis is unreachable at {settings.redis_url}, so jobs and live updates are off. "
+            "Start Redis or set REDIS_URL, then restart."
+        )
+        return
+    celery = create_worker(settings, create_dev_services(settings))
+    EmbeddedService(celery, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    celery.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])
+
+
+if __name__ == "__main__":
+    run_worker()

@@ -1,0 +1,32 @@
+"""The immediate part of account deletion. `purge.py` does the rest after the grace period."""
+
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.auth.models import AuthSession
+from shiftmark.auth.tokens import Caller
+from shiftmark.members.offboarding import offboard_member
+from shiftmark.members.queries import lock_member_and_admins
+from shiftmark.passkeys.models import Passkey
+
+GRACE_PERIOD = timedelta(days=28)
+
+
+async def request_deletion(session: AsyncSession, *, caller: Caller) -> datetime:
+    """Return the purge time. A repeated request does not postpone it."""
+    user, member = caller.user, caller.member
+    purge_at = user.purge_at or datetime.now(UTC) + GRACE_PERIOD
+    if member is not None and user.purge_at is None:
+        await lock_member_and_admins(session, member)
+        await offboard_member(session, member=member)
+    user.purge_at = purge_at
+    await session.execute(delete(Passkey).where(Passkey.user_id == user.id))
+    # Push tokens are deleted with their auth sessions.
+    await session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
+    return purge_at
+
+
+def cancel_deletion(*, caller: Caller) -> None:
+    caller.user.purge_at = None

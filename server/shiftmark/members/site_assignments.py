@@ -1,0 +1,44 @@
+"""Site assignments as seen from one member."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.members.errors import UnknownSiteError
+from shiftmark.members.models import Member
+from shiftmark.members.schemas import MemberSiteRead
+from shiftmark.sites.models import Site, SiteAssignment
+
+
+async def list_member_sites(session: AsyncSession, *, member: Member) -> list[MemberSiteRead]:
+    rows = await session.execute(
+        select(Site.id, Site.name)
+        .join(SiteAssignment)
+        .where(SiteAssignment.member_id == member.id, ~Site.archived)
+        .order_by(Site.name)
+    )
+    return [MemberSiteRead.model_validate(row) for row in rows]
+
+
+async def replace_member_sites(
+    session: AsyncSession, *, member: Member, site_ids: Collection[UUID]
+) -> None:
+    """Assignments to archived sites stay, so that restoring a site restores its team."""
+    known_site_ids = await session.scalars(
+        select(Site.id).where(Site.organisation_id == member.organisation_id, Site.id.in_(site_ids))
+    )
+    if set(known_site_ids) != set(site_ids):
+        raise UnknownSiteError
+    await session.execute(
+        delete(SiteAssignment).where(
+            SiteAssignment.member_id == member.id, SiteAssignment.site_id == Site.id, ~Site.archived
+        )
+    )
+    if site_ids:
+        await session.execute(
+            insert(SiteAssignment).on_conflict_do_nothing(),
+            [{"member_id": member.id, "site_id": site_id} for site_id in site_ids],
+        )

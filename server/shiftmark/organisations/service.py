@@ -1,0 +1,31 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftmark.auth.models import User
+from shiftmark.members.models import Member, MemberStatus, Role
+from shiftmark.members.rules import check_user_has_no_membership
+from shiftmark.organisations.models import Organisation
+from shiftmark.organisations.schemas import OrganisationCreate, OrganisationUpdate
+
+
+async def create_organisation(
+    session: AsyncSession, *, user: User, body: OrganisationCreate
+) -> Member:
+    """Create an organisation, and return `user` as its admin."""
+    await check_user_has_no_membership(session, user=user)
+    admin = Member(
+        organisation=Organisation(**body.model_dump(exclude={"member_name"})),
+        user=user,
+        name=body.member_name,
+        email=user.email,
+        role=Role.ADMIN,
+        status=MemberStatus.ACTIVE,
+    )
+    session.add(admin)
+    await session.flush()
+    return admin
+
+
+def update_organisation(
+    session: AsyncSession, *, organisation: Organisation, body: OrganisationUpdate
+) -> None:
+    body.apply_to(organisation)

@@ -1,0 +1,1 @@
+"""Rate limits, counted in PostgreSQL so that they hold across processes and without Redis."""

@@ -1,0 +1,53 @@
+from datetime import UTC, datetime, timedelta
+from functools import cache
+from importlib.resources import files
+from operator import attrgetter
+from zoneinfo import ZoneInfo
+
+from babel import Locale
+from babel.dates import get_timezone_location
+from babel.numbers import get_currency_name, get_territory_currencies
+
+from shiftmark.core.translation import Language, translate
+from shiftmark.reference.schemas import ReferenceItemRead, TimeZoneRead
+
+
+def list_time_zones(language: Language) -> list[TimeZoneRead]:
+    now = datetime.now(UTC)
+    locale = Locale(language)
+    items = [TimeZoneRead(code="UTC", name="UTC", utc_offset_min=0)]
+    for zone, country in _load_countries_by_zone().items():
+        name = translate(
+            "{city}, {country}",
+            city=get_timezone_location(zone, locale, return_city=True).rpartition("/")[2],
+            country=locale.territories[country],
+        )
+        offset = now.astimezone(zone).utcoffset() or timedelta()
+        offset_min = offset // timedelta(minutes=1)
+        items.append(TimeZoneRead(code=zone.key, name=name, utc_offset_min=offset_min))
+    return sorted(items, key=attrgetter("name"))
+
+
+def list_countries(language: Language) -> list[ReferenceItemRead]:
+    names = Locale(language).territories
+    codes = set(_load_countries_by_zone().values())
+    items = [ReferenceItemRead(code=code, name=names[code]) for code in codes]
+    return sorted(items, key=attrgetter("name"))
+
+
+def list_currencies(language: Language) -> list[ReferenceItemRead]:
+    """Return the currencies that are legal tender in some country today."""
+    countries = set(_load_countries_by_zone().values())
+    codes = {code for country in countries for code in get_territory_currencies(country)}
+    return [
+        ReferenceItemRead(code=code, name=get_currency_name(code, locale=language))
+        for code in sorted(codes)
+    ]
+
+
+@cache
+def _load_countries_by_zone() -> dict[ZoneInfo, str]:
+    """Read IANA's zone.tab, which lists each country's zones without their aliases."""
+    lines = (files("tzdata.zoneinfo") / "zone.tab").read_text(encoding="utf-8").splitlines()
+    rows = (line.split("\t") for line in lines if not line.startswith("#"))
+    return {ZoneInfo(code): country for country, _coordinates, code, *_ in rows}
