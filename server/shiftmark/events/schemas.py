@@ -38,8 +38,11 @@ class HeartbeatEvent(Schema):
 
 
 class ChangeEvent(Schema):
+    """`own` is true for the recipient's own data, and false for the data that managers see."""
+
     type: Literal["change"]
     topic: Topic
+    own: bool
 
 
 class NotificationEvent(PushData):

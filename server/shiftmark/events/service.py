@@ -27,13 +27,14 @@ def publish_event(
 
     A topic in ORGANISATION_WIDE_TOPICS reaches every member instead.
     """
-    event = ChangeEvent(type="change", topic=topic)
+    own_event = ChangeEvent(type="change", topic=topic, own=True)
     if topic in ORGANISATION_WIDE_TOPICS:
-        publish_to_channel(session, get_organisation_channel(organisation_id), event)
+        publish_to_channel(session, get_organisation_channel(organisation_id), own_event)
         return
-    publish_to_channel(session, get_managers_channel(organisation_id), event)
+    managers_event = ChangeEvent(type="change", topic=topic, own=False)
+    publish_to_channel(session, get_managers_channel(organisation_id), managers_event)
     if member_id is not None:
-        publish_to_channel(session, get_member_channel(member_id), event)
+        publish_to_channel(session, get_member_channel(member_id), own_event)
 
 
 def close_revoked_sockets(session: AsyncSession, *, organisation_id: UUID, member_id: UUID) -> None:

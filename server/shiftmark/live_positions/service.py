@@ -7,8 +7,8 @@ from sqlalchemy.orm import joinedload
 
 from shiftmark.core.pagination import PageParams, ResultPage, fetch_page
 from shiftmark.events.channels import get_managers_channel
-from shiftmark.events.schemas import LivePositionEvent
-from shiftmark.events.service import publish_to_channel
+from shiftmark.events.schemas import LivePositionEvent, Topic
+from shiftmark.events.service import publish_event, publish_to_channel
 from shiftmark.live_positions.errors import NotSharingError, NotWorkingError
 from shiftmark.live_positions.models import LivePosition
 from shiftmark.members.queries import lock_member
@@ -29,11 +29,12 @@ async def store_live_position(
     shift = await session.scalar(select(Shift).where(Shift.member_id == member_id, IS_SHIFT_OPEN))
     if shift is None or not _is_working(shift, now):
         raise NotWorkingError
-    await session.merge(
-        LivePosition(
-            member_id=member_id, organisation_id=member.organisation_id, lat=lat, lon=lon, at=now
-        )
-    )
+    position = await session.get(LivePosition, member_id)
+    if position is None:
+        position = LivePosition(member_id=member_id, organisation_id=member.organisation_id)
+        session.add(position)
+        publish_event(session, topic=Topic.LIVE_POSITIONS, organisation_id=member.organisation_id)
+    position.lat, position.lon, position.at = lat, lon, now
     event = LivePositionEvent(type="live_position", member_id=member_id, lat=lat, lon=lon, at=now)
     publish_to_channel(session, get_managers_channel(member.organisation_id), event)
 
