@@ -539,6 +539,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["id"], ["requests.id"], name=op.f("fk_expenses_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(
+            ["receipt_key"], ["files.key"], name=op.f("fk_expenses_receipt_key")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_expenses")),
     )
     op.create_index(op.f("ix_expenses_receipt_key"), "expenses", ["receipt_key"], unique=False)
@@ -559,6 +562,9 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("document_key", sa.Text(), nullable=True),
         sa.CheckConstraint("end_date >= start_date", name=op.f("ck_leave_requests_date_order")),
+        sa.ForeignKeyConstraint(
+            ["document_key"], ["files.key"], name=op.f("fk_leave_requests_document_key")
+        ),
         sa.ForeignKeyConstraint(
             ["id"], ["requests.id"], name=op.f("fk_leave_requests_id"), ondelete="CASCADE"
         ),

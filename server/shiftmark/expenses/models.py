@@ -4,8 +4,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, String
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from shiftmark.files.models import StoredFile
 from shiftmark.requests.models import Request, RequestKind
 
 MAX_TOTAL = 10_000
@@ -26,7 +27,7 @@ class Expense(Request):
     id: Mapped[UUID] = mapped_column(
         ForeignKey("requests.id", ondelete="CASCADE"), primary_key=True
     )
-    receipt_key: Mapped[str] = mapped_column(index=True)
+    receipt_key: Mapped[str] = mapped_column(ForeignKey("files.key"), index=True)
     merchant: Mapped[str]
     spent_on: Mapped[date] = mapped_column(index=True)
     # NUMERIC without a scale keeps the decimals that it is given: two, or three for KWD.
@@ -34,6 +35,8 @@ class Expense(Request):
     currency: Mapped[str] = mapped_column(String(3))
     category: Mapped[ExpenseCategory]
     ocr_confidence: Mapped[float | None]
+
+    receipt: Mapped[StoredFile] = relationship(lazy="joined")
 
     @property
     def subject_date(self) -> date:

@@ -3,8 +3,9 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from shiftmark.files.models import StoredFile
 from shiftmark.requests.models import Request, RequestKind
 
 
@@ -32,7 +33,9 @@ class LeaveRequest(Request):
     # Working days, by the organisation's calendar when the request was sent or last edited.
     days: Mapped[float]
     note: Mapped[str | None]
-    document_key: Mapped[str | None] = mapped_column(index=True)
+    document_key: Mapped[str | None] = mapped_column(ForeignKey("files.key"), index=True)
+
+    document: Mapped[StoredFile | None] = relationship(lazy="joined")
 
     @property
     def subject_date(self) -> date:

@@ -1,0 +1,48 @@
+import datetime
+from typing import Annotated
+
+from pydantic import MISSING, AfterValidator, Field, PlainSerializer, WithJsonSchema
+
+from shiftmark.core.field_messages import FieldError
+from shiftmark.core.schemas import BoundedDate, PlainText, Schema, ShortText
+from shiftmark.core.translation import translate
+from shiftmark.requests.schemas import RequestCreate, RequestRead
+
+
+def _check_whole_minute(value: datetime.time) -> datetime.time:
+    if value.second or value.microsecond or value.tzinfo:
+        raise FieldError(translate("Enter a time in hours and minutes, like 09:30."))
+    return value
+
+
+TimeOfDay = Annotated[
+    datetime.time,
+    AfterValidator(_check_whole_minute),
+    PlainSerializer(lambda value: value.isoformat("minutes"), when_used="json"),
+    WithJsonSchema({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]$"}),
+]
+OffsiteReason = Annotated[PlainText, Field(min_length=10, max_length=2000)]
+
+
+class OffsiteRequestCreate(RequestCreate):
+    date: BoundedDate
+    from_time: TimeOfDay
+    to_time: TimeOfDay
+    place: ShortText
+    reason: OffsiteReason
+
+
+class OffsiteRequestUpdate(Schema):
+    date: BoundedDate | MISSING = MISSING
+    from_time: TimeOfDay | MISSING = MISSING
+    to_time: TimeOfDay | MISSING = MISSING
+    place: ShortText | MISSING = MISSING
+    reason: OffsiteReason | MISSING = MISSING
+
+
+class OffsiteRequestRead(RequestRead):
+    date: datetime.date
+    from_time: TimeOfDay
+    to_time: TimeOfDay
+    place: str
+    reason: str
