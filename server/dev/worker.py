@@ -1,10 +1,13 @@
 """The development worker and scheduler in one process: `python -m dev.worker`."""
 
+from dataclasses import replace
+
 from celery.beat import EmbeddedService
 from redis import Redis, RedisError
 
 from dev.services import create_dev_services
 from dev.settings import DevSettings
+from shiftmark.receipts.ocr_reader import OcrReceiptReader
 from shiftmark.worker_factory import create_worker
 
 
@@ -18,7 +21,9 @@ def run_worker() -> None:
             "Start Redis or set REDIS_URL, then restart."
         )
         return
-    celery = create_worker(settings, create_dev_services(settings))
+    services = replace(create_dev_services(settings), receipt_reader=OcrReceiptReader())
+    celery = create_worker(settings, services)
+    celery.conf.worker_redirect_stdouts = False
     EmbeddedService(celery, thread=True, scheduler_cls="celery.beat:Scheduler").start()
     celery.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])
 

@@ -12,6 +12,8 @@ from shiftmark.organisations.models import Organisation
 from shiftmark.organisations.schemas import OrganisationCreate
 from shiftmark.organisations.service import create_organisation
 from shiftmark.sites.models import Site
+from shiftmark.sites.schemas import SiteCreate
+from shiftmark.sites.service import create_site
 
 SITES = [
     ("Riverside Depot", "Paseo de la Chopera 14, Madrid", 40.3925, -3.6975, 100, ["Depot-Staff"]),
@@ -85,18 +87,18 @@ async def _add_member(session: AsyncSession, admin: Member, person: Invitee) -> 
 
 
 async def _add_sites(session: AsyncSession, admin: Member) -> list[Site]:
-    sites = [
-        Site(
+    return [
+        await create_site(
+            session,
             organisation_id=admin.organisation_id,
-            name=name,
-            address=address,
-            lat=lat,
-            lon=lon,
-            radius_m=radius_m,
-            wifi_names=wifi_names,
+            values=SiteCreate(
+                name=name,
+                address=address,
+                lat=lat,
+                lon=lon,
+                radius_m=radius_m,
+                wifi_names=wifi_names,
+            ),
         )
         for name, address, lat, lon, radius_m, wifi_names in SITES
     ]
-    session.add_all(sites)
-    await session.flush()
-    return sites

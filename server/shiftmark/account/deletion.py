@@ -9,6 +9,8 @@ from shiftmark.auth.models import AuthSession
 from shiftmark.auth.tokens import Caller
 from shiftmark.members.offboarding import offboard_member
 from shiftmark.members.queries import lock_member_and_admins
+from shiftmark.notifications.models import NotificationKind, Subject, SubjectType
+from shiftmark.notifications.service import notify_managers
 from shiftmark.passkeys.models import Passkey
 
 GRACE_PERIOD = timedelta(days=28)
@@ -18,13 +20,18 @@ async def request_deletion(session: AsyncSession, *, caller: Caller) -> datetime
     """Return the purge time. A repeated request does not postpone it."""
     user, member = caller.user, caller.member
     purge_at = user.purge_at or datetime.now(UTC) + GRACE_PERIOD
-    if member is not None and user.purge_at is None:
-        await lock_member_and_admins(session, member)
-        await offboard_member(session, member=member)
-    user.purge_at = purge_at
     await session.execute(delete(Passkey).where(Passkey.user_id == user.id))
     # Push tokens are deleted with their auth sessions.
     await session.execute(delete(AuthSession).where(AuthSession.user_id == user.id))
+    if member is not None and user.purge_at is None:
+        await lock_member_and_admins(session, member)
+        await offboard_member(session, member=member)
+        purge_date = purge_at.astimezone(member.organisation.zone_info).date()
+        subject = Subject(SubjectType.MEMBER, member.id, purge_date)
+        await notify_managers(
+            session, actor=member, kind=NotificationKind.ACCOUNT_DELETED, subject=subject
+        )
+    user.purge_at = purge_at
     return purge_at
 
 

@@ -3,6 +3,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.account.schemas import MeRead, MeUpdate, OwnMemberRead
 from shiftmark.auth.dependencies import require_member
 from shiftmark.auth.tokens import Caller
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.invitations import list_invitations
 from shiftmark.members.offboarding import stop_location_sharing
 from shiftmark.members.queries import lock_member
@@ -29,5 +31,11 @@ async def update_me(session: AsyncSession, *, caller: Caller, body: MeUpdate) ->
         body.apply_to(member, exclude={"language"})
         if body.share_live_location is False:
             await stop_location_sharing(session, member=member)
+        publish_event(
+            session,
+            topic=Topic.MEMBERS,
+            organisation_id=member.organisation_id,
+            member_id=member.id,
+        )
     if body.language is not None:
         caller.user.language = body.language

@@ -10,6 +10,9 @@ from shiftmark.auth.tokens import Caller, build_unexpired_session_filter
 from shiftmark.core.errors import NotFoundError
 from shiftmark.core.pagination import Page, PageParams, fetch_page
 from shiftmark.core.translation import get_language
+from shiftmark.events.service import close_revoked_sockets
+from shiftmark.live_positions.deletion import delete_live_position
+from shiftmark.members.queries import lock_member
 
 
 async def upsert_user(session: AsyncSession, *, email: str) -> User:
@@ -59,3 +62,7 @@ async def revoke_auth_session(
     )
     if revoked_id is None:
         raise NotFoundError
+    if caller.member is not None:
+        member = await lock_member(session, caller.member.id)
+        await delete_live_position(session, member=member)
+        close_revoked_sockets(session, organisation_id=member.organisation_id, member_id=member.id)

@@ -11,6 +11,8 @@ from sqlalchemy.orm import joinedload
 
 from shiftmark.auth.models import User
 from shiftmark.core.errors import NotFoundError
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.errors import DuplicateMemberError, NotInvitedError, TooManyResendsError
 from shiftmark.members.invitation_mails import queue_invitation_mails
 from shiftmark.members.models import HAS_EMAIL, Member, MemberStatus
@@ -67,6 +69,7 @@ async def invite_members(
     if len(members) < len(invitees):
         raise DuplicateMemberError
     await queue_invitation_mails(session, members)
+    publish_event(session, topic=Topic.MEMBERS, organisation_id=manager.organisation_id)
     return members
 
 
@@ -116,6 +119,7 @@ async def accept_invitation(
     member.name = name
     member.status = MemberStatus.ACTIVE
     await session.flush()
+    publish_event(session, topic=Topic.MEMBERS, organisation_id=member.organisation_id)
     return member
 
 

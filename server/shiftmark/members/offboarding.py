@@ -1,21 +1,31 @@
 from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shiftmark.events.service import close_revoked_sockets
+from shiftmark.live_positions.deletion import delete_live_position
 from shiftmark.members.errors import LastAdminError
 from shiftmark.members.models import Member, MemberStatus, Role
 from shiftmark.members.queries import find_colleague_roles
+from shiftmark.punches.erasure import erase_punch_coordinates
+from shiftmark.requests.service import withdraw_pending_requests
+from shiftmark.shifts.auto_close import auto_close_open_shift
 
 
 async def offboard_member(session: AsyncSession, *, member: Member) -> None:
     """End a member's activity, on removal or account deletion. Lock the member and admins first."""
     if member.role is Role.ADMIN:
         await _release_admin(session, admin=member)
+    await auto_close_open_shift(session, member=member)
+    await withdraw_pending_requests(session, member=member)
     await stop_location_sharing(session, member=member)
+    close_revoked_sockets(session, organisation_id=member.organisation_id, member_id=member.id)
 
 
 async def stop_location_sharing(session: AsyncSession, *, member: Member) -> None:
     """Turn sharing off and erase every coordinate that it stored. Lock the member first."""
     member.share_live_location = False
+    await delete_live_position(session, member=member)
+    await erase_punch_coordinates(session, member_id=member.id)
 
 
 async def _release_admin(session: AsyncSession, *, admin: Member) -> None:

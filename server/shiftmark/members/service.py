@@ -2,6 +2,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.pagination import PageParams, ResultPage, fetch_page
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.errors import LastAdminError, MemberRemovedError
 from shiftmark.members.invitations import invite_members
 from shiftmark.members.models import Member, MemberStatus, Role
@@ -62,6 +64,10 @@ async def update_member(
     body.apply_to(member, exclude={"site_ids"})
     if body.site_ids is not None:
         await replace_member_sites(session, member=member, site_ids=body.site_ids)
+    # The event also closes any socket that the member opened in another role.
+    publish_event(
+        session, topic=Topic.MEMBERS, organisation_id=member.organisation_id, member_id=member.id
+    )
 
 
 async def remove_member(session: AsyncSession, *, manager: Member, member: Member) -> None:
@@ -72,3 +78,4 @@ async def remove_member(session: AsyncSession, *, manager: Member, member: Membe
         await offboard_member(session, member=member)
     member.status = MemberStatus.REMOVED
     await session.execute(delete(SiteAssignment).where(SiteAssignment.member_id == member.id))
+    publish_event(session, topic=Topic.MEMBERS, organisation_id=member.organisation_id)

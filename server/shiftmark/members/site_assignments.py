@@ -7,6 +7,8 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.errors import UnknownSiteError
 from shiftmark.members.models import Member
 from shiftmark.members.schemas import MemberSiteRead
@@ -42,3 +44,4 @@ async def replace_member_sites(
             insert(SiteAssignment).on_conflict_do_nothing(),
             [{"member_id": member.id, "site_id": site_id} for site_id in site_ids],
         )
+    publish_event(session, topic=Topic.SITES, organisation_id=member.organisation_id)

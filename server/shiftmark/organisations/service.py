@@ -1,6 +1,8 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.models import User
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.models import Member, MemberStatus, Role
 from shiftmark.members.rules import check_user_has_no_membership
 from shiftmark.organisations.models import Organisation
@@ -29,3 +31,4 @@ def update_organisation(
     session: AsyncSession, *, organisation: Organisation, body: OrganisationUpdate
 ) -> None:
     body.apply_to(organisation)
+    publish_event(session, topic=Topic.ORGANISATION, organisation_id=organisation.id)

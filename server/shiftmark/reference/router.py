@@ -1,4 +1,7 @@
-"""Lists that Hermes, the app's JavaScript engine, cannot produce. Each comes in one page."""
+"""Lists that Hermes, the app's JavaScript engine, cannot produce. Each comes in one page.
+
+The routes are synchronous, so that loading Babel's locale data does not block the event loop.
+"""
 
 from fastapi import APIRouter, Depends
 
@@ -12,15 +15,15 @@ router = APIRouter(tags=["reference"], dependencies=[Depends(require_caller)])
 
 
 @router.get("/time-zones")
-async def list_time_zones() -> Page[TimeZoneRead]:
+def list_time_zones() -> Page[TimeZoneRead]:
     return Page(items=service.list_time_zones(get_language()), next_cursor=None)
 
 
 @router.get("/countries")
-async def list_countries() -> Page[ReferenceItemRead]:
+def list_countries() -> Page[ReferenceItemRead]:
     return Page(items=service.list_countries(get_language()), next_cursor=None)
 
 
 @router.get("/currencies")
-async def list_currencies() -> Page[ReferenceItemRead]:
+def list_currencies() -> Page[ReferenceItemRead]:
     return Page(items=service.list_currencies(get_language()), next_cursor=None)
