@@ -30,11 +30,14 @@ export function DiagramFrame({
   const isDrawable = region !== null && layout !== null && layout.width > 0;
 
   return (
-    <View
-      className="absolute inset-0 items-center justify-center overflow-hidden"
-      onLayout={(event) => setLayout(event.nativeEvent.layout)}
-    >
-      <View className="absolute inset-0" accessible role="img" aria-label={accessibilityLabel}>
+    <View className="absolute inset-0 items-center justify-center overflow-hidden">
+      <View
+        className="absolute inset-0"
+        accessible
+        role="img"
+        aria-label={accessibilityLabel}
+        onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      >
         {backdrop ?? <DotGrid />}
       </View>
       {isDrawable && children(createProjection(region, layout, insets), layout)}

@@ -36,7 +36,7 @@ export function ZoneLayer({
     .withTestId('zone-tap')
     .enabled(isEditable)
     .runOnJS(true)
-    .onStart(({ x, y }) => onMove({ x: x - layout.width / 2, y: y - layout.height / 2 }));
+    .onEnd(({ x, y }) => onMove({ x: x - layout.width / 2, y: y - layout.height / 2 }));
   const dragGesture = Gesture.Pan()
     .withTestId('pin-drag')
     .enabled(isEditable)
@@ -56,7 +56,7 @@ export function ZoneLayer({
               cy={layout.height / 2 + point.y}
               r={radius}
               fill={colors.zoneFill}
-              stroke={colors.zoneStroke}
+              stroke={colors.zone}
               strokeWidth={2}
             />
           </Svg>

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createNativeAdapters } from '@/adapters/native';
+import { createApp } from '@/create-app';
+
+registerRootComponent(createApp(createNativeAdapters()));
