@@ -1,6 +1,6 @@
 from datetime import date
 from decimal import Decimal
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import MISSING, BeforeValidator, Field, WithJsonSchema
 
@@ -11,6 +11,7 @@ from shiftmark.expenses.amounts import parse_amount
 from shiftmark.expenses.models import MAX_TOTAL, ExpenseCategory
 from shiftmark.files.schemas import FileKey, FileRead
 from shiftmark.reference.schemas import CurrencyCode
+from shiftmark.requests.models import RequestKind
 from shiftmark.requests.schemas import RequestCreate, RequestRead
 
 MAX_AMOUNT_LENGTH = 32
@@ -53,6 +54,7 @@ class ExpenseUpdate(Schema):
 
 
 class ExpenseRead(RequestRead):
+    kind: Literal[RequestKind.EXPENSE]
     receipt_key: str
     receipt: FileRead
     merchant: str

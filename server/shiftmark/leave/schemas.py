@@ -1,10 +1,12 @@
 from datetime import date
+from typing import Literal
 
 from pydantic import MISSING
 
 from shiftmark.core.schemas import BoundedDate, Schema
 from shiftmark.files.schemas import FileKey, FileRead
 from shiftmark.leave.models import LeaveType
+from shiftmark.requests.models import RequestKind
 from shiftmark.requests.schemas import OptionalText, RequestCreate, RequestRead
 
 
@@ -25,6 +27,7 @@ class LeaveRequestUpdate(Schema):
 
 
 class LeaveRequestRead(RequestRead):
+    kind: Literal[RequestKind.LEAVE]
     type: LeaveType
     start_date: date
     end_date: date

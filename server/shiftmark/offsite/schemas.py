@@ -1,11 +1,12 @@
 import datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import MISSING, AfterValidator, Field, PlainSerializer, WithJsonSchema
 
 from shiftmark.core.field_messages import FieldError
 from shiftmark.core.schemas import BoundedDate, PlainText, Schema, ShortText
 from shiftmark.core.translation import translate
+from shiftmark.requests.models import RequestKind
 from shiftmark.requests.schemas import RequestCreate, RequestRead
 
 
@@ -41,6 +42,7 @@ class OffsiteRequestUpdate(Schema):
 
 
 class OffsiteRequestRead(RequestRead):
+    kind: Literal[RequestKind.OFFSITE]
     date: datetime.date
     from_time: TimeOfDay
     to_time: TimeOfDay
