@@ -49,6 +49,66 @@ def upgrade() -> None:
         op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
     )
     op.create_table(
+        "streets",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("locality", sa.Text(), nullable=False),
+        sa.Column("postcode", sa.Text(), nullable=False),
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_streets")),
+        sa.UniqueConstraint(
+            "name", "locality", "postcode", name=op.f("uq_streets_name_locality_postcode")
+        ),
+    )
+    op.create_index(
+        "ix_streets_prefix",
+        "streets",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
+        "ix_streets_similarity",
+        "streets",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=64)"},
+    )
+    op.create_table(
+        "towns",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("country", sa.String(length=2), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("all_search_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_towns")),
+    )
+    op.create_index(
+        op.f("ix_towns_all_search_names"),
+        "towns",
+        ["all_search_names"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        "ix_towns_similarity",
+        "towns",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -63,6 +123,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(op.f("ix_users_purge_at"), "users", ["purge_at"], unique=False)
+    op.create_table(
+        "addresses",
+        sa.Column("street_id", sa.Integer(), nullable=False),
+        sa.Column("base_number", sa.Text(), nullable=False),
+        sa.Column("house_number", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["street_id"], ["streets.id"], name=op.f("fk_addresses_street_id")),
+        sa.PrimaryKeyConstraint(
+            "street_id", "base_number", "house_number", name=op.f("pk_addresses")
+        ),
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -807,8 +879,30 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_last_seen_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_table("addresses")
     op.drop_index(op.f("ix_users_purge_at"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        "ix_towns_similarity",
+        table_name="towns",
+        postgresql_using="gist",
+        postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_towns_all_search_names"), table_name="towns", postgresql_using="gin")
+    op.drop_table("towns")
+    op.drop_index(
+        "ix_streets_similarity",
+        table_name="streets",
+        postgresql_using="gist",
+        postgresql_ops={"search_text": "gist_trgm_ops(siglen=64)"},
+    )
+    op.drop_index(
+        "ix_streets_prefix",
+        table_name="streets",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_table("streets")
     op.drop_index(op.f("ix_sign_in_codes_expires_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")

@@ -6,6 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.addresses.search_text import build_prefix_filter, split_search_words
 from shiftmark.core.errors import NotFoundError
 from shiftmark.core.pagination import PageParams, fetch_row_page
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.queries import get_member
 from shiftmark.sites.assignments import assign_members, replace_assigned_members, unassign_members
 from shiftmark.sites.models import Site, SiteAssignment
@@ -61,6 +63,7 @@ async def create_site(session: AsyncSession, *, organisation_id: UUID, values: S
     session.add(site)
     await session.flush()
     await assign_members(session, site=site, member_ids=values.member_ids)
+    publish_event(session, topic=Topic.SITES, organisation_id=organisation_id)
     return site
 
 
@@ -74,6 +77,7 @@ async def update_site(
         setattr(site, name, value)
     if changes.member_ids is not None:
         await replace_assigned_members(session, site=site, member_ids=changes.member_ids)
+    publish_event(session, topic=Topic.SITES, organisation_id=organisation_id)
     return site
 
 
@@ -91,3 +95,4 @@ async def set_assignment(
         await assign_members(session, site=site, member_ids=[member.id])
     else:
         await unassign_members(session, site=site, member_ids=[member.id])
+    publish_event(session, topic=Topic.SITES, organisation_id=organisation_id)
