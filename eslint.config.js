@@ -120,6 +120,11 @@ module.exports = defineConfig([
       '@typescript-eslint/unbound-method': 'off',
     },
   },
+  {
+    // Playwright reads a fixture's dependencies from its destructured first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 
   // A later entry replaces the patterns of an earlier one for the files that both match.
   restrictImports(['src/**'], [DEVICE_LIBRARIES]),

@@ -15,8 +15,8 @@ import { browserTokenStorage } from './token-storage';
 export const browserAdapters: Adapters = {
   backgroundLocation: fakeBackgroundLocation,
   camera: fakeCamera,
-  // The browser already logs uncaught errors.
-  crashReports: { startReporting: () => {}, recordError: console.error },
+  // The browser logs uncaught and reported errors, and Playwright fails a test on either.
+  crashReports: { startReporting: () => {}, recordError: (error) => reportError(error) },
   DateTimePicker: FakeDateTimePicker,
   files: browserFiles,
   location: fakeLocation,

@@ -2,10 +2,10 @@ import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { fakeNetwork } from '../adapters/network';
-import { browserTokenStorage } from '../adapters/token-storage';
-import { SETTINGS_STORAGE_KEY } from '../simulation/storage-keys';
-import { createSessionToken, getLatestCode, listTestLogins } from './dev-api';
+import { createDevApi } from '../dev-api';
 import styles from './simulation-panel.module.css';
+
+const devApi = createDevApi(fakeNetwork.apiUrl);
 
 const panelQueryClient = new QueryClient({
   defaultOptions: {
@@ -14,19 +14,23 @@ const panelQueryClient = new QueryClient({
   },
 });
 
-/** Leaves the storage of a new installation on which `email` has signed in. */
-async function installSession(email: string): Promise<void> {
-  const token = await createSessionToken(email);
-  Object.keys(localStorage)
-    .filter((key) => key !== SETTINGS_STORAGE_KEY)
-    .forEach((key) => localStorage.removeItem(key));
-  await browserTokenStorage.writeToken(token);
+interface AccountsSectionProps {
+  switchSession: (token: string) => Promise<void> | undefined;
 }
 
-export function AccountsSection({ onSignIn }: { onSignIn: () => void }): ReactElement {
-  const logins = useQuery({ queryKey: ['logins'], queryFn: listTestLogins }, panelQueryClient);
-  const latestCode = useQuery({ queryKey: ['code'], queryFn: getLatestCode }, panelQueryClient);
-  const signIn = useMutation({ mutationFn: installSession, onSuccess: onSignIn }, panelQueryClient);
+export function AccountsSection({ switchSession }: AccountsSectionProps): ReactElement {
+  const logins = useQuery(
+    { queryKey: ['logins'], queryFn: devApi.listTestLogins },
+    panelQueryClient,
+  );
+  const latestCode = useQuery(
+    { queryKey: ['code'], queryFn: () => devApi.getLatestCode() },
+    panelQueryClient,
+  );
+  const signIn = useMutation(
+    { mutationFn: async (email: string) => switchSession(await devApi.createSessionToken(email)) },
+    panelQueryClient,
+  );
 
   return (
     <>

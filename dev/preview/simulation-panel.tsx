@@ -91,13 +91,9 @@ interface SimulationPanelProps {
 }
 
 export function SimulationPanel({ getAppWindow }: SimulationPanelProps): ReactElement {
-  function restartApp(): void {
-    getAppWindow()?.location.reload();
-  }
-
   return (
     <div className={styles.panel}>
-      <AccountsSection onSignIn={restartApp} />
+      <AccountsSection switchSession={(token) => getAppWindow()?.simulation.switchSession(token)} />
       <LocationSection />
       <PermissionsSection />
       <NetworkSection />
@@ -110,7 +106,7 @@ export function SimulationPanel({ getAppWindow }: SimulationPanelProps): ReactEl
         />
         <fieldset>
           <legend>Actions</legend>
-          <button onClick={restartApp}>Restart the app</button>
+          <button onClick={() => getAppWindow()?.location.reload()}>Restart the app</button>
           <button onClick={() => getAppWindow()?.simulation.runPeriodicTask()}>
             Run the periodic task
           </button>

@@ -1,3 +1,6 @@
+import { endSession, startSession } from '@/stores/session-lifecycle';
+
+import { browserAdapters } from '../adapters';
 import { showDueNotifications } from '../adapters/notifications';
 import { runPeriodicTask } from '../adapters/periodic-task';
 import { installDeviceClock } from './device-clock';
@@ -22,5 +25,9 @@ export function startSimulation(): void {
     updateSettings: (changes) => useSettings.setState(changes),
     getActivity: useActivity.getState,
     runPeriodicTask,
+    async switchSession(token) {
+      await endSession(browserAdapters);
+      await startSession(browserAdapters, token);
+    },
   };
 }

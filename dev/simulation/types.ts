@@ -40,6 +40,7 @@ export interface SimulationControls {
   updateSettings: (changes: Partial<SimulationSettings>) => void;
   getActivity: () => DeviceActivity;
   runPeriodicTask: () => Promise<void>;
+  switchSession: (token: string) => Promise<void>;
 }
 
 declare global {

@@ -12,4 +12,11 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
+// Sheets and lists render from native layout measurements, which Jest does not make.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal: require('./fake-bottom-sheet-modal').FakeBottomSheetModal,
+}));
+jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
+
 setUpTests();

@@ -26,7 +26,7 @@ export function FakeDateTimePicker(props: DateTimePickerProps): ReactElement {
 
   return (
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
-      <div className={styles.backdrop} onClick={onCancel} />
+      <div tabIndex={-1} className={styles.backdrop} onClick={onCancel} />
       <form
         className={styles.picker}
         data-scheme={scheme}

@@ -1,6 +1,7 @@
 .backdrop {
   position: absolute;
   inset: 0;
+  outline: none;
   background: rgb(0 0 0 / 0.5);
 }
 

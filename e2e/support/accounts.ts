@@ -1,0 +1,42 @@
+import { randomBytes } from 'node:crypto';
+
+import type { AxiosError } from 'axios';
+
+import type { Role } from '@/api/generated';
+import { createClient } from '@/api/generated/client';
+
+import { createDevApi } from '../../dev/dev-api';
+import { API_URL } from './environment';
+
+export const devApi = createDevApi(API_URL);
+
+/** Returns an address that no other test uses, such as `maya.3fa91c@example.com`. */
+export function createEmail(name = 'Maya') {
+  const localPart = /[a-z]+/.exec(name.toLowerCase())?.[0] ?? 'user';
+  return `${localPart}.${randomBytes(3).toString('hex')}@example.com`;
+}
+
+function rethrowWithResponseBody({ config, message, response }: AxiosError): never {
+  throw new Error(`${config?.method} ${config?.url}: ${message} ${JSON.stringify(response?.data)}`);
+}
+
+/** Creates a session for `email`. Pass the result's `client` to any generated API function. */
+export async function createUser(email = createEmail()) {
+  const token = await devApi.createSessionToken(email);
+  const client = createClient({
+    baseURL: API_URL,
+    headers: { Authorization: `Bearer ${token}` },
+    throwOnError: true,
+  });
+  client.instance.interceptors.response.use(null, rethrowWithResponseBody);
+  return { email, token, client };
+}
+
+export type User = Awaited<ReturnType<typeof createUser>>;
+
+/** Creates a session for the demo company's first test login with `role`. */
+export async function getDemoUser(role: Role) {
+  const login = (await devApi.listTestLogins()).find((candidate) => candidate.role === role);
+  if (!login) throw new Error(`The demo company has no test login with role ${role}`);
+  return createUser(login.email);
+}

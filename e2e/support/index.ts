@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export * from './accounts';
+export { API_URL } from './environment';
+export * from './fixtures';
+export * from './phone';
+export * from './team';

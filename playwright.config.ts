@@ -1,0 +1,63 @@
+import { execSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+import { API_URL, PREVIEW_PORT, PREVIEW_URL, SERVER_ENVIRONMENT } from './e2e/support/environment';
+
+function findChromium(): string {
+  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  try {
+    return execSync(command, { encoding: 'utf8' }).trim();
+  } catch {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+}
+
+const serverProcess = {
+  cwd: 'server',
+  env: SERVER_ENVIRONMENT,
+  timeout: 300_000,
+};
+
+const SCREENSHOT_DIRECTORY = 'e2e/screenshots';
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    baseURL: PREVIEW_URL,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    viewport: { width: 390, height: 844 },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'light', testDir: SCREENSHOT_DIRECTORY },
+    { name: 'dark', testDir: SCREENSHOT_DIRECTORY, use: { colorScheme: 'dark' } },
+    { name: 'arabic', testDir: SCREENSHOT_DIRECTORY, use: { locale: 'ar-AE' } },
+    {
+      name: 'narrow',
+      testDir: SCREENSHOT_DIRECTORY,
+      use: { viewport: { width: 320, height: 680 } },
+    },
+  ],
+  webServer: [
+    {
+      ...serverProcess,
+      name: 'api',
+      command: `.venv/bin/python -m dev.api ${process.env.E2E_KEEP_DATABASE ? '' : '--reset'}`,
+      url: `${API_URL}/health`,
+    },
+    { ...serverProcess, name: 'worker', command: '.venv/bin/python -m dev.worker' },
+    {
+      name: 'preview',
+      command: `serve dev/dist --listen tcp://127.0.0.1:${PREVIEW_PORT} --no-clipboard --no-compression`,
+      env: { NO_UPDATE_CHECK: '1' },
+      port: PREVIEW_PORT,
+    },
+  ],
+});

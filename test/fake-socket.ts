@@ -1,0 +1,21 @@
+type SocketEventType = 'open' | 'message' | 'close';
+type SocketListener = (event: object) => void;
+
+/** A WebSocket that stays connecting until the test calls `emitEvent`. */
+export class FakeSocket {
+  onopen?: SocketListener;
+  onmessage?: SocketListener;
+  onclose?: SocketListener;
+  readonly send = jest.fn();
+  readonly close = jest.fn();
+  private readonly listeners: Record<string, SocketListener[]> = {};
+
+  addEventListener(type: string, listener: SocketListener) {
+    (this.listeners[type] ??= []).push(listener);
+  }
+
+  emitEvent(type: SocketEventType, event: object = {}) {
+    this[`on${type}`]?.(event);
+    this.listeners[type]?.forEach((listener) => listener(event));
+  }
+}
