@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 
 import type { Adapters } from '@/adapters';
+import { defineBackgroundTasks } from '@/background-tasks';
 import { CrashBoundary } from '@/components/shell/crash-boundary';
 import { SUPPORTED_LANGUAGES } from '@/constants/supported-languages';
 import { FONT_FILES } from '@/constants/typography';
@@ -17,6 +18,7 @@ import { startRuntime } from '@/start-runtime';
 export function createApp(adapters: Adapters): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const runtimeStart = startRuntime(adapters).catch(adapters.crashReports.recordError);
+  defineBackgroundTasks(adapters, runtimeStart);
 
   return function App(): ReactElement | null {
     const [isStarted, setIsStarted] = useState(false);

@@ -7,7 +7,7 @@ import { queryClient } from '@/api/query-client';
 import { saveQueryCache } from '@/api/query-persistence';
 import { i18n } from '@/locales/i18n';
 import { resolveLanguage } from '@/locales/resolve-language';
-import { usePreferences } from '@/stores/preferences';
+import { type Preferences, usePreferences } from '@/stores/preferences';
 import { loadSessionToken, useSession } from '@/stores/session';
 import { endSession, restoreSession } from '@/stores/session-lifecycle';
 
@@ -43,6 +43,15 @@ function saveQueryCacheOnChange(): void {
   });
 }
 
+function applyLanguage(preferences: Preferences): void {
+  const language = resolveLanguage(preferences.language);
+  if (language !== i18n.language) {
+    void i18n.changeLanguage(language);
+    // The server renders reasons and notifications in the language of the request.
+    void queryClient.invalidateQueries();
+  }
+}
+
 /** Sets up what screens and background tasks share. Resolves once the stored state is loaded. */
 export async function startRuntime(adapters: Adapters): Promise<void> {
   adapters.crashReports.startReporting();
@@ -52,6 +61,6 @@ export async function startRuntime(adapters: Adapters): Promise<void> {
   });
   watchDeviceState(adapters);
   saveQueryCacheOnChange();
-  usePreferences.subscribe(({ language }) => void i18n.changeLanguage(resolveLanguage(language)));
+  usePreferences.subscribe(applyLanguage);
   await Promise.all([usePreferences.persist.rehydrate(), restoreSession()]);
 }

@@ -3,6 +3,7 @@ import { AxiosError, type AxiosResponse, create, isAxiosError } from 'axios';
 import type { NetworkAdapter } from '@/adapters/network';
 import { getRefusal } from '@/api/errors';
 import { client } from '@/api/generated/client.gen';
+import { invalidateOperations } from '@/api/query-client';
 import { i18n } from '@/locales/i18n';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -34,7 +35,12 @@ export function configureApiClient(network: NetworkAdapter, session: SessionAcce
   });
 
   axios.interceptors.response.use(rejectPortalResponse, async (error: unknown) => {
-    if (isAxiosError(error) && getRefusal(error)?.status === 401) {
+    const status = getRefusal(error)?.status;
+    if (status === 403) {
+      // The member may have been demoted or removed.
+      void invalidateOperations('getMe');
+    }
+    if (status === 401 && isAxiosError(error)) {
       // A late 401 for an earlier session's token must not end the current session.
       const { Authorization } = createRequestHeaders(await session.getToken());
       if (error.config?.headers.Authorization === Authorization) {

@@ -28,8 +28,8 @@ function AccountNavigation({ theme }: { theme: Theme }): ReactElement {
     return <AccountLoadingScreen query={meQuery} />;
   }
 
-  const { email, member, organisation } = meQuery.data;
-  if (member === null || organisation === null) {
+  const { email, member, organisation, purgeAt } = meQuery.data;
+  if (member === null || organisation === null || purgeAt !== null) {
     return (
       <OnboardingNavigation
         theme={theme}

@@ -4,8 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 
 import { PasskeyOffer } from '@/components/auth/passkey-offer';
-import { ClockServices } from '@/components/clock/clock-services';
 import { LiveUpdates } from '@/components/inbox/live-updates';
+import { MemberServices } from '@/components/shell/member-services';
 import { Tabs } from '@/navigation/tabs';
 import { approvalScreens } from '@/screens/approvals';
 import { onboardingScreens, signInScreens } from '@/screens/auth';
@@ -38,7 +38,7 @@ const MemberStack = createNativeStackNavigator({
   layout: ({ children }) => (
     <BottomSheetModalProvider>
       {children}
-      <ClockServices />
+      <MemberServices />
       <LiveUpdates />
       <PasskeyOffer />
     </BottomSheetModalProvider>

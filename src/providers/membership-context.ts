@@ -1,11 +1,11 @@
 import { createContext } from 'react';
 
-import type { GetMeResponse } from '@/api/generated';
+import type { MeRead } from '@/api/generated';
 
 export interface Membership {
   email: string;
-  member: NonNullable<GetMeResponse['member']>;
-  organisation: NonNullable<GetMeResponse['organisation']>;
+  member: NonNullable<MeRead['member']>;
+  organisation: NonNullable<MeRead['organisation']>;
   /** True for an admin too. */
   isManager: boolean;
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import type { CreatePunchResponse } from '@/api/generated';
+import type { PunchResult } from '@/api/generated';
 import { parseJson } from '@/lib/json';
 import { useSession } from '@/stores/session';
 
@@ -20,7 +20,7 @@ const queuedPunchSchema = z.object({
   deviceAt: z.string(),
   /** The monotonic clock at the tap. It never leaves the device. */
   uptimeMs: z.number(),
-  fix: z.object({ lat: z.number(), lon: z.number(), accuracyM: z.number().nullable() }).nullable(),
+  fix: z.object({ lat: z.number(), lon: z.number(), accuracyM: z.number() }).nullable(),
   mocked: z.boolean(),
   wifiName: z.string().nullable(),
   onWifi: z.boolean(),
@@ -37,7 +37,9 @@ interface PunchQueue {
   locatingIds: string[];
   /** Failed attempts since the server last answered. */
   failureCount: number;
-  latestResult: CreatePunchResponse | null;
+  latestResult: (PunchResult & { receivedAtMs: number }) | null;
+  /** The latest run of `sendQueuedPunches`, which the next run waits for. */
+  sendingRun: Promise<void>;
 }
 
 export const usePunchQueue = create<PunchQueue>(() => ({
@@ -45,6 +47,7 @@ export const usePunchQueue = create<PunchQueue>(() => ({
   locatingIds: [],
   failureCount: 0,
   latestResult: null,
+  sendingRun: Promise.resolve(),
 }));
 
 const STORAGE_PREFIX = 'punch:';

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { GetMeResponse } from '@/api/generated';
+import type { MeRead } from '@/api/generated';
 import { getMeOptions } from '@/api/generated/@tanstack/react-query.gen';
 
-export function useMe(): UseQueryResult<GetMeResponse> {
+export function useMe(): UseQueryResult<MeRead> {
   return useQuery(getMeOptions());
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 
-import type { GetClockResponse } from '@/api/generated';
+import type { ClockRead } from '@/api/generated';
 import { getClockOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useUnsentPunches } from '@/hooks/clock/use-unsent-punches';
 import { useNow } from '@/hooks/use-now';
@@ -9,7 +9,7 @@ import { type ClockView, deriveClockView } from '@/lib/clock/clock-view';
 import { MINUTE_MS } from '@/lib/durations';
 import { TimeZoneContext } from '@/providers/time-zone-context';
 
-export function useClockQuery(): UseQueryResult<GetClockResponse> {
+export function useClockQuery(): UseQueryResult<ClockRead> {
   return useQuery({ ...getClockOptions(), refetchOnWindowFocus: 'always' });
 }
 

@@ -1,4 +1,4 @@
-import type { GetClockResponse } from '@/api/generated';
+import type { PunchResult, ClockRead } from '@/api/generated';
 import { applyQueuedPunches, type LocalShift } from '@/lib/clock/local-shifts';
 import { getZonedDate } from '@/lib/date-format';
 import { DAY_MS, HOUR_MS } from '@/lib/durations';
@@ -7,7 +7,7 @@ import type { QueuedPunch } from '@/stores/punch-queue';
 export const LONG_SHIFT_MS = 16 * HOUR_MS;
 export const AUTO_CLOSE_MS = 24 * HOUR_MS;
 
-export type ClockSite = GetClockResponse['sites'][number];
+export type ClockSite = ClockRead['sites'][number];
 
 export interface ClockView {
   /** Null off the clock, which includes a shift that the server closes for being 24 hours old. */
@@ -19,7 +19,7 @@ export interface ClockView {
 }
 
 export function deriveClockView(
-  clock: GetClockResponse,
+  clock: ClockRead,
   unsentPunches: QueuedPunch[],
   timeZone: string,
   nowMs: number,
@@ -54,4 +54,23 @@ export function deriveClockView(
     endedShift: latestShift?.state === 'closed' ? latestShift : null,
     weekNetMin,
   };
+}
+
+/** Returns `clock` as the server reports it once the punch of `result` is stored. */
+export function applyPunchResult(clock: ClockRead, { punch, shift }: PunchResult): ClockRead {
+  const isCounted = clock.lastPunchLocalId === punch.localId || shift.date < clock.weekStartDate;
+  return {
+    ...clock,
+    shift: shift.state === 'closed' ? null : shift,
+    lastPunchLocalId: punch.localId,
+    weekNetMin: clock.weekNetMin + (isCounted ? 0 : (shift.netMin ?? 0)),
+  };
+}
+
+/** A break is not on the clock, so sharing pauses for it. */
+export function isSharingPosition(
+  member: { shareLiveLocation: boolean },
+  view: ClockView | undefined,
+): boolean {
+  return member.shareLiveLocation && view?.runningShift?.state === 'open';
 }

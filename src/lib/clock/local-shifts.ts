@@ -1,11 +1,11 @@
-import type { Shift } from '@/api/generated';
+import type { ShiftRead } from '@/api/generated';
 import { getZonedDate, type Instant } from '@/lib/date-format';
 import { MINUTE_MS } from '@/lib/durations';
 import type { QueuedPunch } from '@/stores/punch-queue';
 
 /** A shift as the worker sees it: the server's state plus the queued punches. */
 export interface LocalShift extends Pick<
-  Shift,
+  ShiftRead,
   | 'siteId'
   | 'siteName'
   | 'date'
@@ -20,7 +20,7 @@ export interface LocalShift extends Pick<
   /** Stays the same when the shift is synced. */
   key: string;
   /** The server's record, or null while the clock-in is queued. */
-  stored: Shift | null;
+  stored: ShiftRead | null;
   isPendingSync: boolean;
 }
 
@@ -31,7 +31,7 @@ export function countMinutes(start: Instant, end: Instant): number {
   return Math.max(0, toEpochMinute(end) - toEpochMinute(start));
 }
 
-export function toLocalShift(shift: Shift): LocalShift {
+export function toLocalShift(shift: ShiftRead): LocalShift {
   return { ...shift, key: shift.punchLocalIds[0] ?? shift.id, stored: shift, isPendingSync: false };
 }
 
@@ -91,7 +91,7 @@ function continueShift(shift: LocalShift, { kind, deviceAt, breakPaid }: QueuedP
  * offline. A punch that the server stored without its response arriving is counted once.
  */
 export function applyQueuedPunches(
-  storedShifts: Shift[],
+  storedShifts: ShiftRead[],
   unsentPunches: QueuedPunch[],
   timeZone: string,
 ): LocalShift[] {

@@ -1,3 +1,0 @@
-export function ClockServices(): null {
-  return null;
-}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+import type { LocalShift } from '@/lib/clock/local-shifts';
+
+export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTime, formatDuration } = useFormat();
+  const details = [
+    t('clock.summary.times', {
+      start: formatTime(shift.startAt),
+      end: formatTime(shift.endAt ?? shift.startAt),
+    }),
+    shift.unpaidBreakMin > 0 &&
+      t('clock.summary.unpaidBreak', { duration: formatDuration(shift.unpaidBreakMin) }),
+    shift.paidBreakMin > 0 &&
+      t('clock.summary.paidBreak', { duration: formatDuration(shift.paidBreakMin) }),
+  ];
+  return (
+    <>
+      <Text role="heading" variant="title">
+        {t('clock.summary.title', { duration: formatDuration(shift.netMin ?? 0) })}
+      </Text>
+      <Text variant="paragraph" color="secondary">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsSharing } from '@/hooks/clock/use-is-sharing';
+import { useUnsentPunches } from '@/hooks/clock/use-unsent-punches';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useIsForeground } from '@/hooks/use-is-foreground';
+import { SHARING_INTERVAL_MS, useLastUploadUptimeMs } from '@/stores/live-sharing';
+import { usePunchQueue } from '@/stores/punch-queue';
+
+/** Keeps the background location task, whose registration outlives the app, in step with the shift. */
+export function useBackgroundSharing(): void {
+  const { t } = useTranslation();
+  const { backgroundLocation, crashReports } = useAdapters();
+  const isSharing = useIsSharing();
+  const isForeground = useIsForeground();
+  const hasUnsentPunch = useUnsentPunches().length > 0;
+  const hasSendingFailed = usePunchQueue((queue) => queue.failureCount > 0);
+
+  // Android starts the task only from the foreground. Waiting for the punch's first sending
+  // attempt lets the task upload its first fix, instead of the next one 5 minutes later.
+  const canStart = isSharing && isForeground && (!hasUnsentPunch || hasSendingFailed);
+
+  useEffect(() => {
+    if (canStart) {
+      const notice = { title: t('clock.sharing.noticeTitle'), body: t('clock.sharing.noticeBody') };
+      backgroundLocation.startUpdates(SHARING_INTERVAL_MS, notice).catch(crashReports.recordError);
+    }
+  }, [canStart, backgroundLocation, crashReports, t]);
+
+  useEffect(() => {
+    if (!isSharing) {
+      useLastUploadUptimeMs.setState(null);
+      backgroundLocation.stopUpdates().catch(crashReports.recordError);
+    }
+  }, [isSharing, backgroundLocation, crashReports]);
+}

@@ -1,0 +1,105 @@
+import type { Adapters } from '@/adapters';
+import { getRefusal } from '@/api/errors';
+import { createPunch, type PunchCreate, type PunchResult } from '@/api/generated';
+import { getClockOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateOperations, queryClient } from '@/api/query-client';
+import { saveQueryCache } from '@/api/query-persistence';
+import { applyPunchResult } from '@/lib/clock/clock-view';
+import { MINUTE_MS } from '@/lib/durations';
+import { NO_EVIDENCE } from '@/stores/punch-evidence';
+import {
+  deleteQueuedPunch,
+  isUnsent,
+  type QueuedPunch,
+  saveQueuedPunch,
+  usePunchQueue,
+} from '@/stores/punch-queue';
+import { useSession } from '@/stores/session';
+
+const MAX_CLOCK_DRIFT_MS = MINUTE_MS;
+
+function createPunchBody(punch: QueuedPunch, uptimeMs: number): PunchCreate {
+  const { localId, kind, siteId, breakPaid, deviceAt, fix, mocked, wifiName, onWifi } = punch;
+  const sentAt = new Date();
+  const clockElapsedMs = sentAt.getTime() - Date.parse(deviceAt);
+  const monotonicElapsedMs = uptimeMs - punch.uptimeMs;
+  const clockChanged = Math.abs(clockElapsedMs - monotonicElapsedMs) > MAX_CLOCK_DRIFT_MS;
+  return {
+    localId,
+    kind,
+    siteId,
+    breakPaid,
+    deviceAt,
+    deviceSentAt: sentAt.toISOString(),
+    clockChanged,
+    fix,
+    mocked,
+    wifiName,
+    onWifi,
+  };
+}
+
+/** Returns the server's message when sending the same punch again cannot succeed. */
+function getFinalRefusalMessage(error: unknown): string | null {
+  const refusal = getRefusal(error);
+  const isFinal = refusal !== null && refusal.status < 500 && ![401, 429].includes(refusal.status);
+  return isFinal ? (Object.values(refusal.fields ?? {})[0] ?? refusal.message) : null;
+}
+
+async function acceptResult(punch: QueuedPunch, result: PunchResult): Promise<void> {
+  // A proxy can answer 200 with JSON of its own.
+  if (result.punch.localId !== punch.localId) {
+    throw new Error('The response is not for the localId that was sent');
+  }
+  if (punch.email === useSession.getState().email) {
+    const { queryKey } = getClockOptions();
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, (clock) => clock && applyPunchResult(clock, result));
+    usePunchQueue.setState({ latestResult: { ...result, receivedAtMs: Date.now() } });
+    // Saved before the punch is deleted, so that a restart offline shows the punch in either form.
+    await saveQueryCache(punch.email);
+  }
+  await deleteQueuedPunch(punch.localId);
+}
+
+/** Resolves once the server has stored or refused `punch`, and rejects when it must be sent again. */
+async function sendPunch(adapters: Adapters, punch: QueuedPunch): Promise<void> {
+  try {
+    const response = await createPunch({
+      body: createPunchBody(punch, adapters.system.getUptimeMs()),
+    });
+    await acceptResult(punch, response.data);
+  } catch (error) {
+    const refusalMessage = getFinalRefusalMessage(error);
+    if (refusalMessage === null) {
+      throw error;
+    }
+    usePunchQueue.setState({ latestResult: null });
+    await saveQueuedPunch({ ...punch, ...NO_EVIDENCE, refusalMessage });
+  }
+  void invalidateOperations('getClock', 'listShifts', 'getShift');
+}
+
+function getSendablePunch(): QueuedPunch | undefined {
+  const { punches, locatingIds } = usePunchQueue.getState();
+  const punch = punches.find(isUnsent);
+  return punch && !locatingIds.includes(punch.localId) ? punch : undefined;
+}
+
+async function sendUntilFailure(adapters: Adapters): Promise<void> {
+  try {
+    for (let punch = getSendablePunch(); punch; punch = getSendablePunch()) {
+      await sendPunch(adapters, punch);
+      usePunchQueue.setState({ failureCount: 0 });
+    }
+  } catch {
+    usePunchQueue.setState(({ failureCount }) => ({ failureCount: failureCount + 1 }));
+  }
+}
+
+/** Sends the queue in order, after any run that is in progress. It never rejects. */
+export function sendQueuedPunches(adapters: Adapters): Promise<void> {
+  const sendingRun = usePunchQueue.getState().sendingRun.then(() => sendUntilFailure(adapters));
+  usePunchQueue.setState({ sendingRun });
+  return sendingRun;
+}
