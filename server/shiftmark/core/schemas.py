@@ -1,7 +1,7 @@
 """The base class of API schemas, and the bounded input types that features share."""
 
 from datetime import date
-from typing import Annotated, ClassVar
+from typing import Annotated, ClassVar, TypeVar
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
@@ -14,6 +14,8 @@ from shiftmark.core.translation import translate
 NO_NUL_PATTERN = r"^[^\x00]*$"
 MIN_YEAR = 2000
 MAX_YEAR = 2100
+
+DateT = TypeVar("DateT", bound=date)
 
 
 class Schema(BaseModel):
@@ -46,7 +48,7 @@ def normalise_email(value: str) -> str:
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
-def _check_year(value: date) -> date:
+def check_year(value: DateT) -> DateT:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise FieldError(
             translate("Choose a date between {first} and {last}.", first=MIN_YEAR, last=MAX_YEAR)
@@ -65,5 +67,5 @@ Email = Annotated[
     AfterValidator(normalise_email),
 ]
 # The bounds keep date arithmetic clear of OverflowError.
-BoundedDate = Annotated[date, AfterValidator(_check_year)]
+BoundedDate = Annotated[date, AfterValidator(check_year)]
 OrganisationId = Annotated[UUID, Field(serialization_alias="orgId")]
