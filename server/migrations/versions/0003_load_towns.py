@@ -12,7 +12,9 @@ down_revision = "0002"
 
 MIN_POPULATION = 5000
 MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000
-COLUMNS = "id, name, label, country, population, lat, lon, search_name, all_search_names, search_text"
+COLUMNS = (
+    "id, name, label, country, population, lat, lon, search_name, all_search_names, search_text"
+)
 
 
 def upgrade() -> None:

@@ -1,6 +1,7 @@
 """The assignment of members to sites."""
 
 from collections.abc import Collection
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -10,6 +11,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.members.models import Member, MemberStatus
 from shiftmark.sites.errors import UnknownAssigneeError
 from shiftmark.sites.models import Site, SiteAssignment
+
+
+class Assignment(NamedTuple):
+    site_id: UUID
+    member_id: UUID
+
+
+async def insert_assignments(session: AsyncSession, assignments: Collection[Assignment]) -> None:
+    if assignments:
+        rows = [assignment._asdict() for assignment in assignments]
+        await session.execute(insert(SiteAssignment).on_conflict_do_nothing(), rows)
 
 
 async def list_assigned_member_ids(session: AsyncSession, *, site: Site) -> list[UUID]:
@@ -30,12 +42,11 @@ async def assign_members(
     if len(members) != len(set(member_ids)):
         raise UnknownAssigneeError
     assignments = [
-        {"site_id": site.id, "member_id": member_id}
+        Assignment(site.id, member_id)
         for member_id, status in members
         if status is not MemberStatus.REMOVED
     ]
-    if assignments:
-        await session.execute(insert(SiteAssignment).on_conflict_do_nothing(), assignments)
+    await insert_assignments(session, assignments)
 
 
 async def unassign_members(

@@ -1,0 +1,9 @@
+from enum import StrEnum
+
+
+class ReportName(StrEnum):
+    SHIFTS = "shifts"
+    DAYS = "days"
+    TOTALS = "totals"
+    LEAVE = "leave"
+    EXPENSES = "expenses"
