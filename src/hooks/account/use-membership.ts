@@ -9,3 +9,7 @@ export function useMembership(): Membership {
   }
   return membership;
 }
+
+export function useIsManager(): boolean {
+  return useMembership().isManager;
+}
