@@ -68,7 +68,7 @@ async def consume_code(session: AsyncSession, settings: Settings, *, email: str,
         key=f"wrong-codes:{email_hash}",
         max_count=MAX_WRONG_CODE_COUNT,
         window=LIMIT_WINDOW,
-        restarts_window=True,
+        locks_for_full_window=True,
         error_class=TooManyWrongCodesError,
     )
     # Counted before the comparison, so that concurrent guesses cannot exceed the limit.

@@ -15,8 +15,8 @@ class RateLimit:
     key: str
     max_count: int
     window: timedelta
-    # Measure the window from the latest attempt instead of the first.
-    restarts_window: bool = False
+    # Restart the window at the attempt that reaches `max_count`.
+    locks_for_full_window: bool = False
     error_class: type[TooManyRequestsError] = TooManyRequestsError
 
 
@@ -28,15 +28,18 @@ async def record_attempt(session: AsyncSession, limit: RateLimit) -> datetime | 
     now = datetime.now(UTC)
     new_expiry = now + limit.window
     is_expired = RateLimitCounter.expires_at <= now
-    running_expiry = new_expiry if limit.restarts_window else RateLimitCounter.expires_at
+    new_count = case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1)
+    starts_window = (
+        is_expired | (new_count == limit.max_count) if limit.locks_for_full_window else is_expired
+    )
     result = await session.execute(
         insert(RateLimitCounter)
         .values(key=limit.key, attempt_count=1, expires_at=new_expiry)
         .on_conflict_do_update(
             index_elements=[RateLimitCounter.key],
             set_={
-                "attempt_count": case((is_expired, 1), else_=RateLimitCounter.attempt_count + 1),
-                "expires_at": case((is_expired, new_expiry), else_=running_expiry),
+                "attempt_count": new_count,
+                "expires_at": case((starts_window, new_expiry), else_=RateLimitCounter.expires_at),
             },
         )
         .returning(RateLimitCounter.attempt_count, RateLimitCounter.expires_at)

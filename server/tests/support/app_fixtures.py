@@ -1,7 +1,9 @@
 import os
 import secrets
+from datetime import UTC, datetime
 
 import pytest
+import time_machine
 from httpx import ASGITransport, AsyncClient
 from obstore.store import MemoryStore
 
@@ -72,3 +74,10 @@ def create_client(app, session):
         return create_http_client(app, await create_token(session, member.user_id))
 
     return create
+
+
+@pytest.fixture
+def frozen_clock():
+    """Stops the clock. `frozen_clock.shift(timedelta(...))` advances it."""
+    with time_machine.travel(datetime(2027, 3, 1, 8, tzinfo=UTC), tick=False) as traveller:
+        yield traveller

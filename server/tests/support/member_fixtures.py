@@ -3,7 +3,14 @@
 import pytest
 
 from shiftmark.members.models import Role
-from tests.support.builders import create_member, create_organisation, create_site
+from tests.support.app_fixtures import create_http_client
+from tests.support.builders import (
+    create_member,
+    create_organisation,
+    create_site,
+    create_token,
+    create_user,
+)
 
 
 @pytest.fixture
@@ -69,3 +76,14 @@ async def other_admin(session, other_organisation):
 @pytest.fixture
 async def other_admin_client(create_client, other_admin):
     return await create_client(other_admin)
+
+
+@pytest.fixture
+async def non_member(session):
+    """A user who belongs to no organisation."""
+    return await create_user(session)
+
+
+@pytest.fixture
+async def non_member_client(app, session, non_member):
+    return create_http_client(app, await create_token(session, non_member.id))

@@ -1,0 +1,63 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.members.builders import invite_member, post_acceptance
+from tests.support.responses import get_refusal, read_json
+
+
+@pytest.fixture
+async def returning_client(worker, worker_client, create_client, frozen_clock):
+    """The worker, signed in again after asking for deletion on 1 March."""
+    await worker_client.delete("/me")
+    return await create_client(worker)
+
+
+async def test_deletion_signs_out_every_device(worker, worker_client, create_client):
+    tablet_client = await create_client(worker)
+
+    response = await worker_client.delete("/me")
+
+    assert (response.status_code, (await tablet_client.get("/me")).status_code) == (202, 401)
+
+
+async def test_managers_are_notified(worker_client, manager, services):
+    await worker_client.delete("/me")
+
+    assert [push.member_id for push in services.push_sender.pushes] == [manager.id]
+
+
+async def test_purge_is_due_after_28_days(returning_client):
+    assert read_json(await returning_client.get("/me"))["purgeAt"] == "2027-03-29T08:00:00Z"
+
+
+async def test_repeated_request_does_not_postpone_the_purge(returning_client, frozen_clock):
+    frozen_clock.shift(timedelta(days=10))
+
+    assert read_json(await returning_client.delete("/me"))["purgeAt"] == "2027-03-29T08:00:00Z"
+
+
+async def test_pending_deletion_blocks_member_routes(returning_client):
+    assert get_refusal(await returning_client.get("/clock")) == (403, "deletion_pending")
+
+
+async def test_cancelling_restores_access(returning_client):
+    await returning_client.delete("/me/deletion")
+
+    assert (await returning_client.get("/clock")).status_code == 200
+
+
+async def test_cancelling_does_not_undo_a_removal(returning_client, manager_client, worker):
+    await manager_client.delete(f"/members/{worker.id}")
+
+    assert read_json(await returning_client.delete("/me/deletion"))["member"] is None
+
+
+async def test_deleting_the_only_member_revokes_invitations(
+    admin_client, non_member, non_member_client
+):
+    invitation = await invite_member(admin_client, non_member.email)
+
+    await admin_client.delete("/me")
+
+    assert (await post_acceptance(non_member_client, invitation)).status_code == 404
