@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NameForm } from '@/components/profile/name-form';
+import { HeroCard } from '@/components/ui/hero-card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Initials } from '@/components/ui/initials';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account/use-membership';
+
+export function IdentityCard(): ReactElement {
+  const { t } = useTranslation();
+  const { email, member, organisation } = useMembership();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <>
+      <HeroCard className="gap-3">
+        <View className="flex-row items-start justify-between">
+          <Initials name={member.name} isLarge />
+          <IconButton
+            icon="edit"
+            label={t('profile.name.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+        </View>
+        <View>
+          <Text variant="heading">{member.name}</Text>
+          <Text variant="paragraph">{email}</Text>
+        </View>
+        <View className="flex-row items-center gap-2 border-t border-onAccent/10 pt-3">
+          <Icon name="organisation" size={18} />
+          <Text variant="control" className="flex-1">
+            {organisation.name}
+          </Text>
+          <View className="rounded-full bg-onAccent px-2.5 py-[5px]">
+            <Text variant="chip" color="accent">
+              {t(`profile.roles.${member.role}`)}
+            </Text>
+          </View>
+        </View>
+      </HeroCard>
+      <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={t('profile.name.edit')}>
+        <NameForm name={member.name} onSaved={() => setIsEditing(false)} />
+      </Sheet>
+    </>
+  );
+}

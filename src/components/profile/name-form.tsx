@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { showFieldErrors } from '@/api/field-errors';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/error-notice';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { showToast } from '@/components/ui/toast';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import { useUpdateMe } from '@/hooks/profile/use-update-me';
+
+export function NameForm({ name, onSaved }: { name: string; onSaved: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const updateMe = useUpdateMe();
+  const form = useForm({
+    defaultValues: { name },
+    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('profile.name.required')) })),
+  });
+
+  const submitForm = form.handleSubmit((values) =>
+    updateMe.mutate(values, {
+      onSuccess: () => {
+        showToast(t('profile.name.saved'));
+        onSaved();
+      },
+      onError: (error) => showFieldErrors(error, form.setError),
+    }),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('profile.name.label')}
+        hint={t('profile.name.hint')}
+        icon="person"
+        autoCapitalize="words"
+        autoComplete="name"
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        returnKeyType="done"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <ErrorNotice error={updateMe.error} />
+      <Button label={t('common.save')} isBusy={updateMe.isPending} onPress={submitForm} />
+    </>
+  );
+}
