@@ -8,7 +8,7 @@ import { createAccountStore } from '@/stores/account-store';
 const REMINDER_ID = 'long-shift-reminder';
 
 /** The start of the latest shift that had a reminder scheduled. It outlasts the clock-out. */
-const useLongShiftReminder = createAccountStore(
+const useRemindedShift = createAccountStore(
   'long-shift-reminder',
   1,
   z.object({ shiftStartMs: z.number().nullable() }),
@@ -32,7 +32,7 @@ export async function scheduleLongShiftReminder(
     data: { kind: 'long_shift' },
   };
   await notifications.scheduleNotification(reminder, new Date(remindAtMs));
-  useLongShiftReminder.setState({ shiftStartMs });
+  useRemindedShift.setState({ shiftStartMs });
 }
 
 export function cancelLongShiftReminder(notifications: NotificationsAdapter): Promise<void> {
@@ -41,6 +41,6 @@ export function cancelLongShiftReminder(notifications: NotificationsAdapter): Pr
 
 /** Returns whether the server's reminder of `createdAt` would repeat one that this device scheduled. */
 export function isRemindedByDevice(createdAt: string): boolean {
-  const { shiftStartMs } = useLongShiftReminder.getState();
+  const { shiftStartMs } = useRemindedShift.getState();
   return shiftStartMs !== null && Date.parse(createdAt) < shiftStartMs + AUTO_CLOSE_MS;
 }

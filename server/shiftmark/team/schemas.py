@@ -20,7 +20,7 @@ class TeamMemberRead(Schema):
     email: str
     role: Role
     presence: Presence
-    invited_at: datetime | None
+    invited_at: datetime
     shift_site_name: str | None
     shift_start_at: datetime | None
     leave_end_date: date | None

@@ -1,3 +1,15 @@
+import { useMembership } from '@/hooks/account/use-membership';
+import { InviteMemberScreen } from '@/screens/team/invite-member-screen';
+import { LiveMapScreen } from '@/screens/team/live-map-screen';
 import { MemberDetailScreen } from '@/screens/team/member-detail-screen';
 
-export const teamScreens = { MemberDetail: MemberDetailScreen };
+function useIsManager(): boolean {
+  return useMembership().isManager;
+}
+
+/** The condition closes these screens when their viewer is demoted. */
+export const teamScreens = {
+  InviteMember: { screen: InviteMemberScreen, if: useIsManager },
+  LiveMap: { screen: LiveMapScreen, if: useIsManager },
+  MemberDetail: { screen: MemberDetailScreen, if: useIsManager },
+};

@@ -1,7 +1,90 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import type { MemberSiteRead, Presence, TeamCounts } from '@/api/generated';
+import { getPagedItems } from '@/api/paging';
+import { FirstInvitationCard } from '@/components/team/first-invitation-card';
+import { LiveMapLink } from '@/components/team/live-map-link';
+import { PresenceSummary } from '@/components/team/presence-summary';
+import { TeamActions } from '@/components/team/team-actions';
+import { TeamMemberRow } from '@/components/team/team-member-row';
+import { TeamSearch } from '@/components/team/team-search';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { SkeletonBlock } from '@/components/ui/skeleton';
 import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
+import { useTeamCounts, useTeamMembers } from '@/hooks/team/use-team-board';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useNow } from '@/hooks/use-now';
+import { MINUTE_MS } from '@/lib/durations';
+
+function countMembers({ onClock, onBreak, onLeave, off, invited }: TeamCounts): number {
+  return onClock + onBreak + onLeave + off + invited;
+}
 
 export function TeamSection(props: TabSectionProps): ReactElement {
-  return <TabScreen {...props}>{null}</TabScreen>;
+  const { t } = useTranslation();
+  const nowMs = useNow(MINUTE_MS);
+  const [searchText, setSearchText] = useState('');
+  const [site, setSite] = useState<MemberSiteRead>();
+  const [presence, setPresence] = useState<Presence>();
+  const query = useDebouncedValue(searchText.trim()) || undefined;
+  const membersQuery = useTeamMembers({ query, siteId: site?.id, presence });
+  const countsQuery = useTeamCounts(site?.id);
+  const counts = countsQuery.data;
+  const isFiltered = Boolean(query ?? site ?? presence);
+
+  function clearFilters(): void {
+    setSearchText('');
+    setSite(undefined);
+    setPresence(undefined);
+  }
+
+  return (
+    <TabScreen {...props} actions={<TeamActions />}>
+      <QueryList
+        query={{
+          ...membersQuery,
+          refetch: () => Promise.all([membersQuery.refetch(), countsQuery.refetch()]),
+        }}
+        items={getPagedItems(membersQuery.data)}
+        isGrouped
+        getKey={(member) => member.id}
+        renderItem={(member) => <TeamMemberRow member={member} nowMs={nowMs} />}
+        header={
+          <>
+            {countsQuery.isPending && <SkeletonBlock className="h-[88px] rounded-hero" />}
+            {counts && (
+              <PresenceSummary counts={counts} selectedPresence={presence} onSelect={setPresence} />
+            )}
+            <TeamSearch
+              text={searchText}
+              site={site}
+              onTextChange={setSearchText}
+              onSiteChange={setSite}
+            />
+            {counts &&
+              !isFiltered &&
+              (countMembers(counts) > 1 ? (
+                <LiveMapLink sharingCount={counts.sharing} />
+              ) : (
+                <FirstInvitationCard />
+              ))}
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('team.board.noMatch.title')}
+            message={t('team.board.noMatch.message')}
+            action={{
+              label: t('team.board.noMatch.action'),
+              variant: 'secondary',
+              onPress: clearFilters,
+            }}
+          />
+        }
+      />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NotificationKind, NotificationRead } from '@/api/generated';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
+import { useFormat } from '@/hooks/use-format';
+
+const KIND_TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+  long_shift: { icon: 'timer', tone: 'warning' },
+  auto_closed: { icon: 'flag', tone: 'warning' },
+  punch_accepted: { icon: 'verified', tone: 'success' },
+  punch_rejected: { icon: 'flag', tone: 'danger' },
+  shift_corrected: { icon: 'correction', tone: 'info' },
+  shift_added: { icon: 'calendar', tone: 'info' },
+  shift_voided: { icon: 'void', tone: 'danger' },
+  request_submitted: { icon: 'hourglass', tone: 'warning' },
+  request_approved: { icon: 'checkCircle', tone: 'success' },
+  request_rejected: { icon: 'close', tone: 'danger' },
+  account_deleted: { icon: 'removePerson', tone: 'neutral' },
+};
+
+interface NotificationCardProps {
+  notification: NotificationRead;
+  nowMs: number;
+  onPress: () => void;
+}
+
+export function NotificationCard({
+  notification,
+  nowMs,
+  onPress,
+}: NotificationCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge } = useFormat();
+  const isUnread = notification.readAt === null;
+
+  return (
+    <Card onPress={onPress} className="flex-row gap-3">
+      <IconTile {...KIND_TILES[notification.kind]} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-start gap-2">
+          <Text variant="rowTitle" className="flex-1">
+            {notification.title}
+          </Text>
+          {isUnread && (
+            <View className="rounded-full bg-accent px-2 py-0.5">
+              <Text variant="chip" color="onAccent">
+                {t('inbox.unread')}
+              </Text>
+            </View>
+          )}
+        </View>
+        <Text variant="paragraph" color={isUnread ? 'foreground' : 'secondary'} numberOfLines={5}>
+          {notification.body}
+        </Text>
+        <Text variant="caption" color="secondary" className="pt-1">
+          {formatAge(notification.createdAt, nowMs)}
+        </Text>
+      </View>
+    </Card>
+  );
+}

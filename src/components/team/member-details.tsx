@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MemberDetailRead } from '@/api/generated';
+import { EmployeeNumberRow } from '@/components/team/employee-number-row';
+import { MemberHeader } from '@/components/team/member-header';
+import { MemberRoleRow } from '@/components/team/member-role-row';
+import { MemberSitesRow } from '@/components/team/member-sites-row';
+import { RemoveMemberRow } from '@/components/team/remove-member-row';
+import { ResendInvitationButton } from '@/components/team/resend-invitation-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { useMembership } from '@/hooks/account/use-membership';
+
+export function MemberDetails({ member }: { member: MemberDetailRead }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewer = useMembership().member;
+  const isInvited = member.status === 'invited';
+  const isRemoved = member.status === 'removed';
+  const canManage = viewer.role === 'admin' || member.role === 'worker';
+
+  return (
+    <>
+      <MemberHeader member={member} />
+      {isInvited && canManage && <ResendInvitationButton member={member} />}
+      {!isInvited && (
+        <RowGroup>
+          <ListRow
+            title={t('team.member.timesheet')}
+            subtitle={t('team.member.timesheetHint')}
+            leading={<IconTile icon="calendar" />}
+            onPress={() => {
+              navigation.navigate('MemberTimesheet', {
+                memberId: member.id,
+                memberName: member.name,
+              });
+            }}
+          />
+          {isRemoved && (
+            <ListRow
+              title={t('team.menu.export')}
+              subtitle={t('team.menu.exportHint')}
+              leading={<IconTile icon="table" />}
+              onPress={() => {
+                navigation.navigate('Export');
+              }}
+            />
+          )}
+        </RowGroup>
+      )}
+      {!isRemoved && (
+        <RowGroup>
+          <MemberSitesRow member={member} />
+          <MemberRoleRow member={member} />
+          <EmployeeNumberRow member={member} />
+        </RowGroup>
+      )}
+      {!isRemoved && canManage && member.id !== viewer.id && (
+        <RowGroup>
+          <RemoveMemberRow member={member} />
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { LivePositionRead } from '@/api/generated';
+import { Initials } from '@/components/ui/initials';
+import { Text } from '@/components/ui/text';
+import { SHADOWS } from '@/constants/colors';
+import { useFormat } from '@/hooks/use-format';
+import { isPositionStale } from '@/lib/team/position-age';
+
+interface PositionMarkerProps {
+  position: LivePositionRead;
+  nowMs: number;
+  isSelected: boolean;
+}
+
+export function PositionMarker({ position, nowMs, isSelected }: PositionMarkerProps): ReactElement {
+  const { formatAge } = useFormat();
+  const isStale = isPositionStale(position.at, nowMs);
+
+  return (
+    <View className="items-center p-1">
+      <View
+        style={SHADOWS.raised}
+        className={clsx('rounded-full p-[3px]', isSelected ? 'bg-foreground' : 'bg-card')}
+      >
+        <Initials name={position.memberName} />
+      </View>
+      <View
+        style={SHADOWS.raised}
+        className={clsx('-mt-2 rounded-full px-2 py-0.5', isStale ? 'bg-warningFill' : 'bg-card')}
+      >
+        <Text variant="tab" color={isStale ? 'warning' : 'foreground'} numberOfLines={1}>
+          {formatAge(position.at, nowMs)}
+        </Text>
+      </View>
+    </View>
+  );
+}
