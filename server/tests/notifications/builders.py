@@ -1,0 +1,27 @@
+from datetime import date
+from uuid import uuid4
+
+from shiftmark.core.transactions import open_transaction
+from shiftmark.notifications.models import NotificationKind, Subject, SubjectType
+from shiftmark.notifications.service import create_notification
+
+
+def build_subject(subject_type=SubjectType.LEAVE):
+    return Subject(SubjectType(subject_type), uuid4(), date(2027, 3, 8))
+
+
+async def notify_member(
+    services, member, kind="request_approved", subject_type="leave", **arguments
+):
+    async with open_transaction(services) as session:
+        await create_notification(
+            session,
+            member_id=member.id,
+            kind=NotificationKind(kind),
+            subject=build_subject(subject_type),
+            **arguments,
+        )
+
+
+async def list_notifications(client, **params):
+    return (await client.get("/notifications", params=params)).raise_for_status().json()["items"]
