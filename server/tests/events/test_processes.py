@@ -1,7 +1,7 @@
 """Requests go to the API in the test's process, and sockets to a second API process."""
 
-import os
 import asyncio
+import os
 import sys
 
 import pytest
