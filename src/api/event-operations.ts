@@ -17,14 +17,23 @@ export const MEMBER_OPERATIONS: OperationId[] = [
 
 const OWN_OPERATIONS: OperationsByTopic = {
   shifts: [...SHIFT_OPERATIONS, 'getClock'],
-  requests: [...SHIFT_OPERATIONS],
+  requests: [
+    ...SHIFT_OPERATIONS,
+    'listOffsiteRequests',
+    'getOffsiteRequest',
+    'listLeaveRequests',
+    'getLeaveRequest',
+    'listExpenses',
+    'getExpense',
+    'getExpenseTotals',
+  ],
   members: ['getMe', 'getClock'],
   sites: ['getClock', 'listSites'],
   organisation: [...SHIFT_OPERATIONS, 'getMe'],
 };
 
 const MANAGER_OPERATIONS: OperationsByTopic = {
-  shifts: [...BOARD_OPERATIONS, 'getShift'],
+  shifts: [...BOARD_OPERATIONS, ...SHIFT_OPERATIONS],
   approvals: APPROVAL_OPERATIONS,
   requests: [...APPROVAL_OPERATIONS, ...BOARD_OPERATIONS],
   members: MEMBER_OPERATIONS,

@@ -4,6 +4,7 @@ import type { NotificationsAdapter } from '@/adapters/notifications';
 import { listNotifications, type NotificationEvent } from '@/api/generated';
 import { createAccountStore } from '@/stores/account-store';
 import { isRemindedByDevice } from '@/stores/long-shift-reminder';
+import { useSession } from '@/stores/session';
 
 /** The most banners that one fetch shows. The inbox lists the rest. */
 const MAX_BANNER_COUNT = 5;
@@ -42,7 +43,12 @@ export async function showNotificationOnce(
  * sign-in shows none, because those predate this device's session.
  */
 export async function showUnreadNotifications(notifications: NotificationsAdapter): Promise<void> {
+  const { email } = useSession.getState();
   const { data } = await listNotifications({ query: { unread: true, limit: FETCH_LIMIT } });
+  // A response that arrives after sign-out must not reach the next account.
+  if (useSession.getState().email !== email) {
+    return;
+  }
   const { fetchedThroughMs } = useShownNotifications.getState();
   const creationTimesMs = data.items.map((item) => Date.parse(item.createdAt));
   useShownNotifications.setState({

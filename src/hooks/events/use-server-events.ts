@@ -53,7 +53,9 @@ export function useServerEvents(): void {
     const socket = connectEventSocket({
       network,
       token,
-      onEvent: (event) => { runUnattended(applyEvent(event, refresher, notifications), crashReports); },
+      onEvent: (event) => {
+        runUnattended(applyEvent(event, refresher, notifications), crashReports);
+      },
       onAccessEnded: () => void invalidateOperations('getMe'),
     });
     // The system can drop a suspended app's connection without a close event.

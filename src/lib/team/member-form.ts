@@ -43,7 +43,10 @@ export function createInvitationSchema(t: TFunction): z.ZodType<MemberCreate, In
     .transform(({ sites, ...invitee }) => ({ ...invitee, siteIds: sites.map((site) => site.id) }));
 }
 
-export function toggleSite(sites: MemberSiteRead[], { id, name }: MemberSiteRead): MemberSiteRead[] {
+export function toggleSite(
+  sites: MemberSiteRead[],
+  { id, name }: MemberSiteRead,
+): MemberSiteRead[] {
   const otherSites = sites.filter((site) => site.id !== id);
   return otherSites.length < sites.length ? otherSites : [...sites, { id, name }];
 }

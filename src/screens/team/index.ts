@@ -1,11 +1,7 @@
-import { useMembership } from '@/hooks/account/use-membership';
+import { useIsManager } from '@/hooks/account/use-membership';
 import { InviteMemberScreen } from '@/screens/team/invite-member-screen';
 import { LiveMapScreen } from '@/screens/team/live-map-screen';
 import { MemberDetailScreen } from '@/screens/team/member-detail-screen';
-
-function useIsManager(): boolean {
-  return useMembership().isManager;
-}
 
 /** The condition closes these screens when their viewer is demoted. */
 export const teamScreens = {
