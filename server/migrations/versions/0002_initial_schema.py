@@ -425,6 +425,34 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "period_lock_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organisation_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_locked_through", sa.Date(), nullable=True),
+        sa.Column("locked_through", sa.Date(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_period_lock_changes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["organisation_id"],
+            ["organisations.id"],
+            name=op.f("fk_period_lock_changes_organisation_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_period_lock_changes")),
+    )
+    op.create_index(
+        op.f("ix_period_lock_changes_author_id"), "period_lock_changes", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_period_lock_changes_organisation_id_created_at_id"),
+        "period_lock_changes",
+        ["organisation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "requests",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("organisation_id", sa.Uuid(), nullable=False),
@@ -585,6 +613,42 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_site_assignments_member_id"), "site_assignments", ["member_id"], unique=False
     )
+    op.create_table(
+        "corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum("edit", "add", "void", name="correctionaction", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_break_min", sa.Integer(), nullable=False),
+        sa.Column("unpaid_break_min", sa.Integer(), nullable=False),
+        sa.Column("before_start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("before_end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("before_paid_break_min", sa.Integer(), nullable=False),
+        sa.Column("before_unpaid_break_min", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "(action = 'void') = (start_at IS NULL)", name=op.f("ck_corrections_void_has_no_times")
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_corrections_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"], ["requests.id"], name=op.f("fk_corrections_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_corrections_shift_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_corrections_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_corrections")),
+    )
+    op.create_index(op.f("ix_corrections_author_id"), "corrections", ["author_id"], unique=False)
+    op.create_index(op.f("ix_corrections_shift_id"), "corrections", ["shift_id"], unique=False)
     op.create_table(
         "expenses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -812,6 +876,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_expenses_spent_on"), table_name="expenses")
     op.drop_index(op.f("ix_expenses_receipt_key"), table_name="expenses")
     op.drop_table("expenses")
+    op.drop_index(op.f("ix_corrections_shift_id"), table_name="corrections")
+    op.drop_index(op.f("ix_corrections_author_id"), table_name="corrections")
+    op.drop_table("corrections")
     op.drop_index(op.f("ix_site_assignments_member_id"), table_name="site_assignments")
     op.drop_table("site_assignments")
     op.drop_index(
@@ -836,6 +903,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_requests_organisation_id_kind_status"), table_name="requests")
     op.drop_index(op.f("ix_requests_member_id_kind_created_at"), table_name="requests")
     op.drop_table("requests")
+    op.drop_index(
+        op.f("ix_period_lock_changes_organisation_id_created_at_id"),
+        table_name="period_lock_changes",
+    )
+    op.drop_index(op.f("ix_period_lock_changes_author_id"), table_name="period_lock_changes")
+    op.drop_table("period_lock_changes")
     op.drop_index(
         "ix_notifications_unread",
         table_name="notifications",

@@ -13,10 +13,7 @@ def derive_shift(shift: Shift) -> None:
     """Update an uncorrected shift after its punches have changed."""
     totals = compute_shift_totals(shift.punches)
     shift.state = totals.state
-    shift.end_at = totals.end_at
-    shift.paid_break_min = totals.paid_break_min
-    shift.unpaid_break_min = totals.unpaid_break_min
-    shift.net_min = totals.net_min
+    shift.set_times(totals)
     shift.auto_closed = shift.punches[-1].method == PunchMethod.SYSTEM
     shift.review_status = derive_review_status(shift.punches)
 

@@ -10,6 +10,7 @@ from shiftmark.organisations.models import Organisation
 from shiftmark.punches.models import Punch
 from shiftmark.shifts.enums import ShiftReviewStatus, ShiftState
 from shiftmark.shifts.limits import AUTO_CLOSE_DURATION
+from shiftmark.shifts.totals import ShiftTimes
 from shiftmark.sites.models import Site
 
 
@@ -83,6 +84,22 @@ class Shift(Entity):
     @property
     def punch_local_ids(self) -> list[UUID]:
         return [punch.local_id for punch in self.punches if punch.local_id is not None]
+
+    @property
+    def times(self) -> ShiftTimes:
+        return ShiftTimes(
+            start_at=self.start_at,
+            end_at=self.end_at,
+            paid_break_min=self.paid_break_min,
+            unpaid_break_min=self.unpaid_break_min,
+        )
+
+    def set_times(self, times: ShiftTimes) -> None:
+        self.start_at = times.start_at
+        self.end_at = times.end_at
+        self.paid_break_min = times.paid_break_min
+        self.unpaid_break_min = times.unpaid_break_min
+        self.net_min = times.net_min
 
     def is_auto_close_due(self, now: dt.datetime) -> bool:
         return self.is_open and now - self.start_at >= AUTO_CLOSE_DURATION

@@ -8,6 +8,7 @@ from shiftmark.core.dependencies import SessionDep
 from shiftmark.core.pagination import PageParamsDep
 from shiftmark.core.schemas import BoundedDate
 from shiftmark.shifts import service
+from shiftmark.shifts.dependencies import ViewedMember
 from shiftmark.shifts.schemas import ClockRead, ShiftDetail, Timesheet
 
 router = APIRouter(tags=["shifts"])
@@ -22,17 +23,14 @@ async def get_clock(session: SessionDep, member: CurrentMember) -> ClockRead:
 @router.get("/shifts")
 async def list_shifts(
     session: SessionDep,
-    viewer: CurrentMember,
+    member: ViewedMember,
     page: PageParamsDep,
     week: Annotated[BoundedDate | None, Query(description="Any date in the week.")] = None,
-    member_id: Annotated[UUID | None, Query(alias="memberId")] = None,
 ) -> Timesheet:
     """A week of shifts: by default the caller's own, in the current week."""
-    member = await service.get_visible_member(session, viewer=viewer, member_id=member_id)
     return await service.get_timesheet(session, member=member, day=week, page_params=page)
 
 
 @router.get("/shifts/{id}")
 async def get_shift(session: SessionDep, viewer: CurrentMember, id: UUID) -> ShiftDetail:
-    shift = await service.get_shift_detail(session, viewer=viewer, shift_id=id)
-    return ShiftDetail.model_validate(shift)
+    return await service.get_shift_detail(session, viewer=viewer, shift_id=id)

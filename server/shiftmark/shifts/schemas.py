@@ -6,6 +6,7 @@ from pydantic import AliasPath, BeforeValidator, Field
 
 from shiftmark.core.pagination import Page
 from shiftmark.core.schemas import Schema
+from shiftmark.corrections.schemas import CorrectionRead
 from shiftmark.punches.schemas import PunchRead
 from shiftmark.shifts.enums import ShiftReviewStatus, ShiftState
 
@@ -39,8 +40,9 @@ class ShiftRead(Schema):
 
 
 class ShiftDetail(ShiftRead):
-    member_name: str = Field(validation_alias=AliasPath("member", "name"))
+    member_name: str
     punches: list[PunchRead]
+    corrections: list[CorrectionRead] = Field(description="In every status, oldest first.")
 
 
 class PunchResult(Schema):
@@ -64,6 +66,8 @@ class Timesheet(Page[ShiftRead]):
     week_start_date: dt.date
     net_min: int
     days: list[DayTotals]
+    pending_correction_count: int = Field(description="The member's, in any week.")
+    pending_correction_shift_ids: list[UUID]
 
 
 class ClockSite(Schema):

@@ -5,28 +5,19 @@ from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
-from shiftmark.core.errors import NotFoundError
 from shiftmark.core.pagination import PageParams, fetch_page
+from shiftmark.corrections.models import Correction
 from shiftmark.members.models import Member
-from shiftmark.members.queries import get_member, lock_member
+from shiftmark.members.queries import lock_member
 from shiftmark.punches.models import Punch
+from shiftmark.requests.models import IS_PENDING
 from shiftmark.shifts.auto_close import auto_close_overdue_shift
 from shiftmark.shifts.models import Shift
 from shiftmark.shifts.queries import find_open_shift
-from shiftmark.shifts.schemas import ClockRead, DayTotals, Timesheet
+from shiftmark.shifts.schemas import ClockRead, DayTotals, ShiftDetail, ShiftRead, Timesheet
+from shiftmark.shifts.visibility import get_visible_shift
 from shiftmark.shifts.weeks import list_week_dates
 from shiftmark.sites.models import Site, SiteAssignment
-
-
-async def get_visible_member(
-    session: AsyncSession, *, viewer: Member, member_id: UUID | None
-) -> Member:
-    """Return the member whose time `viewer` asks for: themselves, or anyone for a manager."""
-    if member_id is None or member_id == viewer.id:
-        return viewer
-    if not viewer.is_manager:
-        raise NotFoundError
-    return await get_member(session, organisation_id=viewer.organisation_id, member_id=member_id)
 
 
 async def get_clock(session: AsyncSession, *, member: Member) -> ClockRead:
@@ -73,28 +64,33 @@ async def get_timesheet(
         order_by=[Shift.start_at, Shift.id],
         descending=True,
     )
+    pending_shift_ids = (
+        await session.scalars(
+            select(Correction.shift_id).where(Correction.member_id == member.id, IS_PENDING)
+        )
+    ).all()
     return Timesheet(
         items=page.items,
         next_cursor=page.next_cursor,
         week_start_date=dates[0],
         net_min=sum(day.net_min for day in days),
         days=days,
+        pending_correction_count=len(pending_shift_ids),
+        pending_correction_shift_ids=[shift_id for shift_id in pending_shift_ids if shift_id],
     )
 
 
-async def get_shift_detail(session: AsyncSession, *, viewer: Member, shift_id: UUID) -> Shift:
-    shift = await session.scalar(
-        select(Shift)
-        .where(Shift.organisation_id == viewer.organisation_id, Shift.id == shift_id)
-        .options(
-            joinedload(Shift.site),
-            joinedload(Shift.member),
-            selectinload(Shift.punches).options(joinedload(Punch.site), joinedload(Punch.reviewer)),
-        )
+async def get_shift_detail(session: AsyncSession, *, viewer: Member, shift_id: UUID) -> ShiftDetail:
+    shift = await get_visible_shift(session, viewer=viewer, shift_id=shift_id)
+    corrections = await session.scalars(
+        select(Correction).where(Correction.shift_id == shift.id).order_by(Correction.created_at)
     )
-    if shift is None or not (viewer.is_manager or shift.member_id == viewer.id):
-        raise NotFoundError
-    return shift
+    return ShiftDetail(
+        **dict(ShiftRead.model_validate(shift)),
+        member_name=shift.member.name,
+        punches=shift.punches,
+        corrections=corrections.all(),
+    )
 
 
 def _list_week_dates(member: Member, day: date | None) -> list[date]:

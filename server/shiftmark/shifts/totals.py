@@ -27,10 +27,9 @@ class TimedPunch(Protocol):
 
 
 @dataclass(frozen=True, kw_only=True)
-class ShiftTotals:
+class ShiftTimes:
     """`end_at` and `net_min` are None until the shift closes. A running break is not counted."""
 
-    state: ShiftState
     start_at: datetime
     end_at: datetime | None
     paid_break_min: int
@@ -41,6 +40,11 @@ class ShiftTotals:
         if self.end_at is None:
             return None
         return count_minutes(self.start_at, self.end_at) - self.unpaid_break_min
+
+
+@dataclass(frozen=True, kw_only=True)
+class ShiftTotals(ShiftTimes):
+    state: ShiftState
 
 
 def count_minutes(start_at: datetime, end_at: datetime) -> int:

@@ -6,10 +6,13 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import time_machine
+from sqlalchemy import select
 
 from shiftmark.core.jobs import run_job
+from shiftmark.notifications.models import Notification
 from shiftmark.punches.zone import EARTH_RADIUS_M
 from shiftmark.shifts.tasks import JOBS
+from tests.support.responses import read_json
 
 MADRID = ZoneInfo("Europe/Madrid")
 WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"]
@@ -36,15 +39,6 @@ def freeze_time(value):
 def build_fix(site, distance_m, accuracy_m=10):
     lat = site.lat + math.degrees(distance_m / EARTH_RADIUS_M)
     return {"lat": lat, "lon": site.lon, "accuracyM": accuracy_m}
-
-
-def read_json(response):
-    assert response.is_success, response.text
-    return response.json()
-
-
-def read_refusal(response):
-    return response.status_code, response.json().get("code")
 
 
 class Phone:
@@ -96,3 +90,7 @@ async def run_shift_jobs(services, now):
     with freeze_time(now):
         for job in JOBS:
             await run_job(services, job.function)
+
+
+async def list_notification_kinds(session, member):
+    return list(await session.scalars(select(Notification.kind).filter_by(member_id=member.id)))

@@ -1,0 +1,35 @@
+from tests.punches.builders import format_time, freeze_time
+from tests.support.responses import read_json
+
+# After every shift that the tests record.
+NOW = "2027-03-10 12:00"
+
+
+def build_times(start_at, end_at):
+    return {"startAt": format_time(start_at), "endAt": format_time(end_at)}
+
+
+async def send_correction(client, *, now=NOW, **fields):
+    with freeze_time(now):
+        return await client.post("/corrections", json={"reason": "Phone battery died"} | fields)
+
+
+async def create_correction(client, **fields):
+    return read_json(await send_correction(client, **fields))
+
+
+async def send_decision(client, item_id, decision="approve", *, now=NOW, comment=None):
+    body = {"decision": decision, "version": 1, "comment": comment}
+    with freeze_time(now):
+        return await client.post(f"/requests/{item_id}/decision", json=body)
+
+
+async def send_period_lock(client, locked_through, *, now=NOW, reason=None):
+    body = {"lockedThrough": locked_through, "reason": reason}
+    with freeze_time(now):
+        return await client.put("/period-lock", json=body)
+
+
+async def lock_period(client, locked_through):
+    response = await send_period_lock(client, locked_through)
+    assert response.status_code == 204, response.text
