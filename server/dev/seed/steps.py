@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from dev.seed.company import seed_company
+from dev.seed.shifts import seed_shifts
 from shiftmark.auth.models import User
 from shiftmark.core.database import create_session
 from shiftmark.core.services import Services
@@ -11,5 +12,6 @@ async def seed_empty_database(services: Services) -> None:
     async with create_session(services.engine) as session, session.begin():
         if await session.scalar(select(User.id).limit(1)) is None:
             company = await seed_company(session)
+            await seed_shifts(session, company)
             print(f"Seeded {company.organisation.name}.")
     await services.engine.dispose()
