@@ -1,4 +1,8 @@
-import type { PasskeysAdapter, WebAuthnJson } from '@/adapters/passkeys';
+import {
+  DuplicatePasskeyError,
+  type PasskeysAdapter,
+  type WebAuthnJson,
+} from '@/adapters/passkeys';
 
 async function serialiseCredential(
   ceremony: Promise<Credential | null>,
@@ -7,9 +11,10 @@ async function serialiseCredential(
     const credential = await ceremony;
     return credential instanceof PublicKeyCredential ? { ...credential.toJSON() } : null;
   } catch (error) {
+    if (!(error instanceof DOMException)) throw error;
     // WebAuthn reports a cancelled ceremony as NotAllowedError.
-    if (error instanceof DOMException && error.name === 'NotAllowedError') return null;
-    throw error;
+    if (error.name === 'NotAllowedError') return null;
+    throw error.name === 'InvalidStateError' ? new DuplicatePasskeyError() : error;
   }
 }
 

@@ -40,3 +40,9 @@ export async function getDemoUser(role: Role) {
   if (!login) throw new Error(`The demo company has no test login with role ${role}`);
   return createUser(login.email);
 }
+
+export async function getSignInCode(email: string) {
+  const mail = await devApi.getLatestCode(email);
+  if (!mail) throw new Error(`No sign-in code was mailed to ${email}`);
+  return mail.code;
+}

@@ -1,4 +1,80 @@
-import type { auth as source } from '@/locales/en/auth';
+import type { auth as englishAuth } from '@/locales/en/auth';
 import type { Translation } from '@/locales/translation';
 
-export const auth: Translation<typeof source> = {};
+export const auth: Translation<typeof englishAuth> = {
+  signOut: 'تسجيل الخروج',
+  yourName: 'اسمك',
+  yourNameRequired: 'أدخل اسمك.',
+  signIn: {
+    headline: 'سجّل حضورك في الموقع.',
+    headlineAccent: 'واحتفظ بخصوصيتك.',
+    title: 'تسجيل الدخول',
+    message: 'استخدم البريد الإلكتروني الذي دعاك به مديرك، أو أي بريد لإنشاء فريق جديد.',
+    email: 'البريد الإلكتروني',
+    emailInvalid: 'أدخل بريدًا إلكترونيًا، مثل name@example.com.',
+    sendCode: 'أرسل لي رمزًا',
+    enterLatestCode: 'إدخال آخر رمز',
+    usePasskey: 'استخدام مفتاح مرور',
+    passkeyCancelled: 'لم يُستخدم أي مفتاح مرور',
+    passkeyFailed: 'تعذّر على هاتفك استخدام مفتاح مرور',
+    passkeyFallback: 'حاول مرة أخرى، أو سجّل الدخول برمز.',
+  },
+  code: {
+    title: 'تحقق من بريدك',
+    message: 'أرسلنا رمزًا من ستة أرقام إلى {{email}}. وهو صالح لمدة 10 دقائق.',
+    label: 'رمز الدخول',
+    incomplete: 'أدخل الأرقام الستة كلها.',
+    submit: 'متابعة',
+    resend: 'إرسال رمز جديد',
+    resendIn: 'إرسال رمز جديد بعد {{time}}',
+    resent: 'رمز جديد في طريقه إليك.',
+    locked: 'أدخلت رموزًا خاطئة كثيرة',
+    waitTime: 'يمكنك المحاولة مرة أخرى بعد {{time}}.',
+  },
+  passkeyOffer: {
+    title: 'ادخل بلا رمز في المرة القادمة',
+    message:
+      'مع مفتاح المرور تسجّل الدخول بوجهك أو بصمتك أو قفل الشاشة. ويمكنك إضافته لاحقًا من «حسابي».',
+    accept: 'إنشاء مفتاح مرور',
+    decline: 'ليس الآن',
+  },
+  welcome: {
+    title: 'مرحبًا بك في Shiftmark',
+    message: 'هل تجهّز التطبيق لفريقك؟ أنشئ مؤسستك، ثم أضف المواقع وادعُ الموظفين.',
+    createOrganisation: 'إنشاء مؤسسة',
+    expectingInvitation: 'هل تنضم إلى فريق؟',
+    askManager: 'اطلب من مديرك أن يدعو {{email}}.',
+    checkInvitations: 'التحقق من وصول دعوة',
+    noInvitation: 'لم تصل دعوة بعد.',
+  },
+  join: {
+    title: 'انضم إلى {{organisation}}',
+    message: 'أكّد اسمك للانضمام. سيرى المديرون هناك ساعاتك وطلباتك.',
+    invitations: 'دعواتك',
+    roles: { worker: 'دعوة بصفة موظف', manager: 'دعوة بصفة مدير', admin: 'دعوة بصفة مسؤول' },
+    submit: 'الانضمام إلى الفريق',
+    revoked: 'سُحبت هذه الدعوة. اطلب من مديرك دعوة جديدة.',
+    joined: 'انضممت إلى {{organisation}}.',
+  },
+  organisation: {
+    title: 'مؤسسة جديدة',
+    name: 'اسم المؤسسة',
+    nameRequired: 'أدخل اسم مؤسستك.',
+    adminHint: 'ستكون أنت مسؤولها.',
+    timeZone: 'المنطقة الزمنية',
+    timeZonesUnavailable: 'تعذّر تحميل المناطق الزمنية الأخرى',
+    weekStart: 'بداية الأسبوع',
+    permanentTitle: 'راجع المنطقة الزمنية والأسبوع',
+    permanentMessage: 'بهما يتحدد يوم كل وردية وأسبوعها، لذا لا يمكن تغييرهما لاحقًا.',
+    submit: 'إنشاء المؤسسة',
+    created: 'مؤسسة {{organisation}} جاهزة.',
+  },
+  deletion: {
+    title: 'حسابك قيد الحذف',
+    message: 'طلبت منا حذف {{email}}. ما زال بإمكانك التراجع.',
+    purgeDate: 'يُحذف نهائيًا في {{date}}',
+    purgeDetail: 'تُحذف حينها بياناتك وطلباتك وملفاتك، وتبقى الورديات المنتهية من دون اسمك.',
+    cancel: 'الاحتفاظ بحسابي',
+    cancelled: 'لن يُحذف حسابك.',
+  },
+};

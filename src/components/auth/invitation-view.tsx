@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import type { InvitationRead } from '@/api/generated';
+import { HeroScreen } from '@/components/auth/hero-screen';
+import { OWN_NAME_FIELD_PROPS } from '@/components/auth/own-name-field-props';
+import { SignOutButton } from '@/components/auth/sign-out-button';
+import { Button } from '@/components/ui/button';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { IconTile } from '@/components/ui/icon-tile';
+import { useAcceptInvitation } from '@/hooks/auth/use-accept-invitation';
+
+interface InvitationViewProps {
+  invitations: InvitationRead[];
+  selectedInvitation: InvitationRead;
+  onSelect: (invitationId: string) => void;
+}
+
+export function InvitationView({
+  invitations,
+  selectedInvitation,
+  onSelect,
+}: InvitationViewProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const acceptance = useAcceptInvitation(selectedInvitation);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('auth.yourNameRequired')) })),
+    defaultValues: { name: selectedInvitation.name ?? '' },
+  });
+  const submitForm = handleSubmit((values) => acceptance.mutate(values));
+
+  return (
+    <HeroScreen
+      title={t('auth.join.title', { organisation: selectedInvitation.organisationName })}
+      message={t('auth.join.message')}
+    >
+      <View role="radiogroup" aria-label={t('auth.join.invitations')}>
+        {invitations.map(({ id, organisationName, role }) => (
+          <ChoiceRow
+            key={id}
+            choice={{
+              value: id,
+              label: organisationName,
+              subtitle: t(`auth.join.roles.${role}`),
+              leading: <IconTile icon="organisation" tone="info" />,
+            }}
+            isSelected={id === selectedInvitation.id}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+      <FormTextField
+        {...OWN_NAME_FIELD_PROPS}
+        control={control}
+        name="name"
+        label={t('auth.yourName')}
+        onSubmitEditing={() => submitForm()}
+        className="pb-2"
+      />
+      <Button label={t('auth.join.submit')} isBusy={acceptance.isPending} onPress={submitForm} />
+      <Button
+        label={t('auth.welcome.createOrganisation')}
+        variant="secondary"
+        onPress={() => navigation.navigate('CreateOrganisation')}
+      />
+      <SignOutButton />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CodeField } from '@/components/auth/code-field';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { FormScreen } from '@/components/ui/form-screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { Text } from '@/components/ui/text';
+import { useCodeEntry } from '@/hooks/auth/use-code-entry';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { formatBase60 } from '@/lib/auth/time-text';
+
+function WaitNotice({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('auth.code.locked'));
+  return (
+    <StackScreen title={t('auth.signIn.title')}>
+      <ScrollBody>
+        <EmptyState
+          icon="hourglass"
+          title={t('auth.code.locked')}
+          message={t('auth.code.waitTime', { time: formatBase60(remainingSeconds) })}
+        />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { email } = route.params;
+  const entry = useCodeEntry(email);
+  const canResend = entry.resendSeconds === 0;
+  if (entry.lockSeconds > 0) return <WaitNotice remainingSeconds={entry.lockSeconds} />;
+
+  return (
+    <FormScreen
+      title={t('auth.signIn.title')}
+      error={entry.requestError}
+      submit={{
+        label: t('auth.code.submit'),
+        isBusy: entry.isVerifying,
+        onPress: () => entry.submitCode(entry.code),
+      }}
+    >
+      <View className="gap-2 pb-3 pt-4">
+        <Text role="heading" variant="title">
+          {t('auth.code.title')}
+        </Text>
+        <Text variant="paragraph" color="secondary">
+          {t('auth.code.message', { email })}
+        </Text>
+      </View>
+      <CodeField code={entry.code} error={entry.codeError} onChangeText={entry.changeCode} />
+      <Button
+        label={
+          canResend
+            ? t('auth.code.resend')
+            : t('auth.code.resendIn', { time: formatBase60(entry.resendSeconds) })
+        }
+        icon="retry"
+        variant="plain"
+        size="small"
+        isBusy={entry.isResending}
+        isDisabled={!canResend}
+        onPress={entry.resendCode}
+      />
+    </FormScreen>
+  );
+}
