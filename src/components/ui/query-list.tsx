@@ -18,6 +18,8 @@ interface QueryListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Scrolls with the list, and stays in every state. */
   header?: ReactNode;
+  /** Follows the last page. */
+  footer?: ReactNode;
   empty: ReactElement;
   skeleton?: ReactNode;
   /** Draws the items as rows of one card instead of spacing them apart. */
@@ -31,6 +33,7 @@ export function QueryList<Item>({
   getKey,
   renderItem,
   header,
+  footer,
   empty,
   skeleton,
   isGrouped = false,
@@ -39,6 +42,7 @@ export function QueryList<Item>({
   const colors = useColors();
   const padding = useContentPadding();
   const refreshProps = usePullToRefresh(query);
+  const isComplete = query.data !== undefined && !query.hasNextPage;
   return (
     <LegendList
       {...refreshProps}
@@ -72,13 +76,16 @@ export function QueryList<Item>({
         query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : empty
       }
       ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={colors.secondary}
-            className="py-4"
-          />
-        ) : null
+        <>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colors.secondary}
+              className="py-4"
+            />
+          )}
+          {isComplete && footer}
+        </>
       }
     />
   );

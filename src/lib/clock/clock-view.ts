@@ -18,18 +18,23 @@ export interface ClockView {
   weekNetMin: number;
 }
 
+/** Drops the punches that the server stored without their responses arriving. */
+export function dropStoredPunches(clock: ClockRead, unsentPunches: QueuedPunch[]): QueuedPunch[] {
+  const lastStoredIndex = unsentPunches.findIndex(
+    (punch) => punch.localId === clock.lastPunchLocalId,
+  );
+  return unsentPunches.slice(lastStoredIndex + 1);
+}
+
 export function deriveClockView(
   clock: ClockRead,
   unsentPunches: QueuedPunch[],
   timeZone: string,
   nowMs: number,
 ): ClockView {
-  const lastStoredIndex = unsentPunches.findIndex(
-    (punch) => punch.localId === clock.lastPunchLocalId,
-  );
   const shifts = applyQueuedPunches(
     clock.shift ? [clock.shift] : [],
-    unsentPunches.slice(lastStoredIndex + 1),
+    dropStoredPunches(clock, unsentPunches),
     timeZone,
   );
   const latestShift = shifts.at(-1);
