@@ -1,6 +1,9 @@
-import { eachDayOfInterval, formatISO, getISODay, parseISO } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
-interface WorkCalendar {
+export interface WorkCalendar {
   /** ISO weekdays, 1 (Monday) to 7. */
   workingDays: number[];
   holidays: string[];

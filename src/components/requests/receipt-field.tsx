@@ -1,0 +1,87 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AttachmentThumbnail } from '@/components/files/attachment-thumbnail';
+import { AttachButton } from '@/components/requests/attach-button';
+import { AttachmentUpload } from '@/components/requests/attachment-upload';
+import { InlineAction } from '@/components/requests/inline-action';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { FieldFrame } from '@/components/ui/field-frame';
+import { Text } from '@/components/ui/text';
+import type { TileStyle } from '@/constants/request-styles';
+import type { Receipt } from '@/hooks/requests/use-receipt';
+import type { ReceiptStatus } from '@/hooks/requests/use-receipt-reading';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useColors } from '@/hooks/use-colors';
+import { isUploaded } from '@/lib/requests/attachments';
+
+const PHOTO_SIZE_CLASS = 'h-[120px] w-[92px]';
+
+const STATUS_CHIPS: Record<ReceiptStatus, TileStyle> = {
+  idle: { tone: 'neutral', icon: 'attachment' },
+  reading: { tone: 'info', icon: 'receipt' },
+  read: { tone: 'success', icon: 'checkCircle' },
+  failed: { tone: 'warning', icon: 'warning' },
+};
+
+function ReadingStatus({ status }: { status: ReceiptStatus }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const label = t(`requests.receipt.${status}`);
+  useAnnouncement(label);
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Chip {...STATUS_CHIPS[status]} label={label} />
+        {status === 'reading' && <ActivityIndicator aria-hidden color={colors.info} />}
+      </View>
+      <Text variant="caption" color="secondary">
+        {t(`requests.receipt.${status}Hint`)}
+      </Text>
+    </View>
+  );
+}
+
+interface ReceiptFieldProps {
+  receipt: Receipt;
+  onOpenCamera: () => void;
+}
+
+export function ReceiptField({ receipt, onOpenCamera }: ReceiptFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { attachment, status, error, completeUpload } = receipt;
+  const title = t('requests.receipt.title');
+  return (
+    <FieldFrame label={title} isLabelHidden error={error}>
+      {attachment === null ? (
+        <AttachButton
+          icon="camera"
+          title={t('requests.receipt.add')}
+          subtitle={t('requests.receipt.addHint')}
+          onPress={onOpenCamera}
+        />
+      ) : (
+        <Card className="flex-row items-center gap-4">
+          {isUploaded(attachment) ? (
+            <AttachmentThumbnail file={attachment} title={title} className={PHOTO_SIZE_CLASS} />
+          ) : (
+            <View className={`overflow-hidden rounded-tile bg-control ${PHOTO_SIZE_CLASS}`}>
+              <Image alt={title} source={{ uri: attachment.uri }} style={StyleSheet.absoluteFill} />
+            </View>
+          )}
+          <View className="-mb-2.5 flex-1">
+            {isUploaded(attachment) ? (
+              <ReadingStatus status={status} />
+            ) : (
+              <AttachmentUpload localFile={attachment} onUploaded={completeUpload} />
+            )}
+            <InlineAction icon="camera" label={t('requests.receipt.retake')} onPress={onOpenCamera} />
+          </View>
+        </Card>
+      )}
+    </FieldFrame>
+  );
+}

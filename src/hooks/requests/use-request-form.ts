@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { ZodType } from 'zod';
+
+import { showFieldErrors } from '@/api/field-errors';
+import type { RequestBodies } from '@/api/request-operations';
+import { showToast } from '@/components/ui/toast';
+import { useSaveRequest } from '@/hooks/requests/use-save-request';
+import { type FormDraft, useFormDraft } from '@/hooks/use-form-draft';
+import type { OwnRequestKind } from '@/lib/requests/own-request';
+
+interface RequestFormOptions<Kind extends OwnRequestKind, Values extends FieldValues> {
+  kind: Kind;
+  /** Set when the form edits a pending request. */
+  requestId: string | undefined;
+  /** Tells apart the drafts of one kind. */
+  draftName?: string;
+  defaultValues: DefaultValues<Values>;
+  draftSchema: ZodType<Values>;
+  /** Validates the values and converts them to the request's body. */
+  schema: ZodType<RequestBodies[Kind], Values>;
+}
+
+export interface RequestSubmission {
+  kind: OwnRequestKind;
+  isEdit: boolean;
+  draft: FormDraft;
+  isSending: boolean;
+  error: unknown;
+  submitForm: () => Promise<void>;
+}
+
+/** The form state, draft and submission that the three request forms share. */
+export function useRequestForm<Kind extends OwnRequestKind, Values extends FieldValues>({
+  kind,
+  requestId,
+  draftName,
+  defaultValues,
+  draftSchema,
+  schema,
+}: RequestFormOptions<Kind, Values>): {
+  form: UseFormReturn<Values, unknown, RequestBodies[Kind]>;
+  submission: RequestSubmission;
+} {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({ defaultValues, resolver: zodResolver(schema) });
+  const draft = useFormDraft(`${kind}:${requestId ?? draftName ?? 'new'}`, form, draftSchema);
+  const { mutateAsync: saveRequest, isPending: isSending, error } = useSaveRequest(kind, requestId);
+  const isEdit = requestId !== undefined;
+
+  // Awaited, since the callbacks of `mutate` do not run once the worker has left the screen.
+  async function sendRequest(body: RequestBodies[Kind]): Promise<void> {
+    try {
+      await saveRequest(body);
+    } catch (sendError) {
+      showFieldErrors(sendError, form.setError);
+      return;
+    }
+    draft.deleteDraft();
+    showToast(t(isEdit ? 'requests.form.saved' : 'requests.form.sent'));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const submitForm = form.handleSubmit(sendRequest);
+  return { form, submission: { kind, isEdit, draft, isSending, error, submitForm } };
+}
