@@ -54,6 +54,7 @@ export const ICONS = {
   mail: { ios: 'envelope.fill', android: 'mail' },
   map: { ios: 'map.fill', android: 'map' },
   meals: { ios: 'fork.knife', android: 'restaurant' },
+  merchant: { ios: 'bag.fill', android: 'storefront' },
   more: { ios: 'ellipsis', android: 'more_horiz' },
   network: { ios: 'network', android: 'lan' },
   offline: { ios: 'icloud.slash.fill', android: 'cloud_off' },

@@ -2,10 +2,10 @@ from datetime import date
 from decimal import Decimal
 from typing import Annotated, Literal
 
-from pydantic import MISSING, BeforeValidator, Field, WithJsonSchema
+from pydantic import BeforeValidator, Field, WithJsonSchema
 
 from shiftmark.core.field_messages import FieldError
-from shiftmark.core.schemas import BoundedDate, Schema, ShortText
+from shiftmark.core.schemas import BoundedDate, Schema, ShortText, UpdateSchema
 from shiftmark.core.translation import translate
 from shiftmark.expenses.amounts import parse_amount
 from shiftmark.expenses.models import MAX_TOTAL, ExpenseCategory
@@ -43,13 +43,15 @@ class ExpenseCreate(RequestCreate):
     ocr_confidence: Confidence | None = None
 
 
-class ExpenseUpdate(Schema):
-    receipt_key: FileKey | MISSING = MISSING
-    merchant: ShortText | MISSING = MISSING
-    spent_on: BoundedDate | MISSING = MISSING
-    total: ExpenseTotal | MISSING = MISSING
-    currency: CurrencyCode | MISSING = MISSING
-    category: ExpenseCategory | MISSING = MISSING
+class ExpenseUpdate(UpdateSchema):
+    nullable_fields = frozenset({"ocr_confidence"})
+
+    receipt_key: FileKey | None = None
+    merchant: ShortText | None = None
+    spent_on: BoundedDate | None = None
+    total: ExpenseTotal | None = None
+    currency: CurrencyCode | None = None
+    category: ExpenseCategory | None = None
     ocr_confidence: Confidence | None = None
 
 

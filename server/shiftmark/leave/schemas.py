@@ -1,9 +1,7 @@
 from datetime import date
 from typing import Literal
 
-from pydantic import MISSING
-
-from shiftmark.core.schemas import BoundedDate, Schema
+from shiftmark.core.schemas import BoundedDate, UpdateSchema
 from shiftmark.files.schemas import FileKey, FileRead
 from shiftmark.leave.models import LeaveType
 from shiftmark.requests.models import RequestKind
@@ -18,10 +16,12 @@ class LeaveRequestCreate(RequestCreate):
     document_key: FileKey | None = None
 
 
-class LeaveRequestUpdate(Schema):
-    type: LeaveType | MISSING = MISSING
-    start_date: BoundedDate | MISSING = MISSING
-    end_date: BoundedDate | MISSING = MISSING
+class LeaveRequestUpdate(UpdateSchema):
+    nullable_fields = frozenset({"note", "document_key"})
+
+    type: LeaveType | None = None
+    start_date: BoundedDate | None = None
+    end_date: BoundedDate | None = None
     note: OptionalText = None
     document_key: FileKey | None = None
 

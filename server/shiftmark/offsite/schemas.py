@@ -1,10 +1,10 @@
 import datetime
 from typing import Annotated, Literal
 
-from pydantic import MISSING, AfterValidator, Field, PlainSerializer, WithJsonSchema
+from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
 
 from shiftmark.core.field_messages import FieldError
-from shiftmark.core.schemas import BoundedDate, PlainText, Schema, ShortText
+from shiftmark.core.schemas import BoundedDate, PlainText, ShortText, UpdateSchema
 from shiftmark.core.translation import translate
 from shiftmark.requests.models import RequestKind
 from shiftmark.requests.schemas import RequestCreate, RequestRead
@@ -33,12 +33,12 @@ class OffsiteRequestCreate(RequestCreate):
     reason: OffsiteReason
 
 
-class OffsiteRequestUpdate(Schema):
-    date: BoundedDate | MISSING = MISSING
-    from_time: TimeOfDay | MISSING = MISSING
-    to_time: TimeOfDay | MISSING = MISSING
-    place: ShortText | MISSING = MISSING
-    reason: OffsiteReason | MISSING = MISSING
+class OffsiteRequestUpdate(UpdateSchema):
+    date: BoundedDate | None = None
+    from_time: TimeOfDay | None = None
+    to_time: TimeOfDay | None = None
+    place: ShortText | None = None
+    reason: OffsiteReason | None = None
 
 
 class OffsiteRequestRead(RequestRead):

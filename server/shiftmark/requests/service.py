@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.errors import NotFoundError
 from shiftmark.core.pagination import PageParams, ResultPage, fetch_page
-from shiftmark.core.schemas import Schema
+from shiftmark.core.schemas import UpdateSchema
 from shiftmark.events.schemas import Topic
 from shiftmark.events.service import publish_event
 from shiftmark.members.models import Member
@@ -95,12 +95,11 @@ async def edit_request(
     *,
     member: Member,
     request_id: UUID,
-    changes: Schema,
+    changes: UpdateSchema,
 ) -> AsyncIterator[RequestT]:
-    """Apply the fields set in `changes`. The block validates the result before it is stored."""
+    """Apply `changes`. The block validates the result before it is stored."""
     request = await _lock_own_request(session, model, member=member, request_id=request_id)
-    for name in changes.model_fields_set:
-        setattr(request, name, getattr(changes, name))
+    changes.apply_to(request)
     with session.no_autoflush:
         yield request
     if session.is_modified(request):
