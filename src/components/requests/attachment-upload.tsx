@@ -48,7 +48,12 @@ export function AttachmentUpload({ localFile, onUploaded }: AttachmentUploadProp
   }
   return (
     <View className="gap-3 pb-1">
-      <Chip tone="info" icon="upload" label={t('requests.upload.uploading')} className="self-start" />
+      <Chip
+        tone="info"
+        icon="upload"
+        label={t('requests.upload.uploading')}
+        className="self-start"
+      />
       <ProgressBar fraction={fraction} label={t('requests.upload.uploading')} />
     </View>
   );

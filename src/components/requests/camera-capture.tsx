@@ -9,7 +9,6 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import type { AttachmentPicker } from '@/hooks/requests/use-attachment-picker';
 import { useCameraAccess } from '@/hooks/requests/use-camera-access';
-import { useAdapters } from '@/hooks/use-adapters';
 import { ColorScope } from '@/providers/color-scope';
 
 interface CameraCaptureProps {
@@ -21,8 +20,7 @@ interface CameraCaptureProps {
 /** A whole screen that takes a photo, and offers the gallery when the camera cannot be used. */
 export function CameraCapture({ title, hint, picker }: CameraCaptureProps): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
-  const isGranted = useCameraAccess();
+  const { isGranted, openSettings } = useCameraAccess();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (isGranted === false || hasFailed) {
@@ -45,7 +43,7 @@ export function CameraCapture({ title, hint, picker }: CameraCaptureProps): Reac
             <Button
               label={t('requests.camera.openSettings')}
               variant="secondary"
-              onPress={() => void system.openSettings()}
+              onPress={openSettings}
             />
           )}
         </ScrollBody>

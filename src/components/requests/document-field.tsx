@@ -35,7 +35,11 @@ export function DocumentField({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const sources = [
     { icon: 'camera', title: t('requests.camera.takePhoto'), openSource: onOpenCamera },
-    { icon: 'gallery', title: t('requests.camera.chooseFromGallery'), openSource: picker.pickImage },
+    {
+      icon: 'gallery',
+      title: t('requests.camera.chooseFromGallery'),
+      openSource: picker.pickImage,
+    },
     { icon: 'document', title: t('requests.document.chooseFile'), openSource: picker.pickDocument },
   ] as const;
 
@@ -63,7 +67,12 @@ export function DocumentField({
               {value.name}
             </Text>
             {isUploaded(value) ? (
-              <Chip tone="success" icon="checkCircle" label={t('requests.document.attached')} className="self-start" />
+              <Chip
+                tone="success"
+                icon="checkCircle"
+                label={t('requests.document.attached')}
+                className="self-start"
+              />
             ) : (
               <AttachmentUpload localFile={value} onUploaded={onChange} />
             )}

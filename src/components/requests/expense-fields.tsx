@@ -45,7 +45,9 @@ function useReadableField(form: ExpenseFormState, name: ReadableField): Readable
     props: {
       value,
       error: fieldState.error?.message,
-      trailing: needsCheck ? <Chip tone="warning" label={t('requests.expense.checkThis')} /> : undefined,
+      trailing: needsCheck ? (
+        <Chip tone="warning" label={t('requests.expense.checkThis')} />
+      ) : undefined,
     },
   };
 }
@@ -78,7 +80,11 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
           {...currency.props}
           label={t('requests.expense.currency')}
           text={currency.props.value || undefined}
-          choices={currencies.map(({ code, name }) => ({ value: code, label: code, subtitle: name }))}
+          choices={currencies.map(({ code, name }) => ({
+            value: code,
+            label: code,
+            subtitle: name,
+          }))}
           onChange={currency.enterValue}
           className={currency.props.trailing ? 'grow basis-44' : 'grow basis-28'}
         />

@@ -78,7 +78,11 @@ export function ReceiptField({ receipt, onOpenCamera }: ReceiptFieldProps): Reac
             ) : (
               <AttachmentUpload localFile={attachment} onUploaded={completeUpload} />
             )}
-            <InlineAction icon="camera" label={t('requests.receipt.retake')} onPress={onOpenCamera} />
+            <InlineAction
+              icon="camera"
+              label={t('requests.receipt.retake')}
+              onPress={onOpenCamera}
+            />
           </View>
         </Card>
       )}

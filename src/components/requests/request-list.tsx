@@ -51,7 +51,9 @@ export function RequestList({ kind }: { kind: OwnRequestKind }): ReactElement {
         items={requests}
         getKey={(request) => request.id}
         renderItem={renderRequest}
-        header={hasTotals && requests.length > 0 && totals.data && <ExpenseTotals totals={totals.data} />}
+        header={
+          hasTotals && requests.length > 0 && totals.data && <ExpenseTotals totals={totals.data} />
+        }
         empty={
           <EmptyState
             icon={EMPTY_ICONS[kind]}

@@ -1,21 +1,36 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useAdapters } from '@/hooks/use-adapters';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 
-/** Asks for the camera, and checks again on the return from Settings. Null until it is known. */
-export function useCameraAccess(): boolean | null {
-  const { camera } = useAdapters();
+interface CameraAccess {
+  /** Null until the system has answered. */
+  isGranted: boolean | null;
+  openSettings: () => void;
+}
+
+/** Asks for the camera on mount, and again on the return from Settings. */
+export function useCameraAccess(): CameraAccess {
+  const { camera, system } = useAdapters();
   const isForeground = useIsForeground();
   const [isGranted, setIsGranted] = useState<boolean | null>(null);
+  // Android's prompt backgrounds the app, so asking on every foreground would repeat the prompt.
+  const shouldRequest = useRef(true);
 
   useEffect(() => {
-    if (isForeground) {
+    if (isForeground && shouldRequest.current) {
+      shouldRequest.current = false;
       camera.requestAccess().then(setIsGranted, () => {
         setIsGranted(false);
       });
     }
   }, [camera, isForeground]);
 
-  return isGranted;
+  return {
+    isGranted,
+    openSettings: () => {
+      shouldRequest.current = true;
+      void system.openSettings();
+    },
+  };
 }

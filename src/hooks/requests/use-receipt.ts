@@ -8,7 +8,12 @@ import { type FormAttachment, getAttachmentKey } from '@/lib/requests/attachment
 import { type ExpenseFormValues, READABLE_FIELDS } from '@/lib/requests/expense-form';
 import { fillFromReading } from '@/lib/requests/receipt-fill';
 
-const FILLED_NAMES = [...READABLE_FIELDS, 'ocrConfidence', 'enteredFields', 'unsureFields'] as const;
+const FILLED_NAMES = [
+  ...READABLE_FIELDS,
+  'ocrConfidence',
+  'enteredFields',
+  'unsureFields',
+] as const;
 
 export type ExpenseFormState = UseFormReturn<ExpenseFormValues, unknown, ExpenseCreate>;
 
@@ -22,7 +27,10 @@ export interface Receipt {
 
 /** Takes the expense form's receipt from a photo through its upload to the filled fields. */
 export function useReceipt(form: ExpenseFormState, defaultCurrency: string): Receipt {
-  const { field, fieldState, formState } = useController({ control: form.control, name: 'receipt' });
+  const { field, fieldState, formState } = useController({
+    control: form.control,
+    name: 'receipt',
+  });
   const [uploadedKey, setUploadedKey] = useState<string | null>(null);
 
   function fillFields(reading: ReceiptReadingRead | null): void {

@@ -18,7 +18,9 @@ export const offsiteDraftSchema = z.object({
 
 export type OffsiteFormValues = z.infer<typeof offsiteDraftSchema>;
 
-export function createOffsiteSchema(t: TFunction): ZodType<OffsiteRequestCreate, OffsiteFormValues> {
+export function createOffsiteSchema(
+  t: TFunction,
+): ZodType<OffsiteRequestCreate, OffsiteFormValues> {
   return offsiteDraftSchema
     .extend({
       place: z.string().trim().min(1, t('requests.offsite.placeRequired')),

@@ -55,7 +55,10 @@ export function summariseRequest(
         title: formatMoney(total, currency),
         subtitle: `${formatDateRange(spentOn, spentOn)} · ${merchant}`,
         facts: [
-          { label: t('requests.expense.category'), value: t(`requests.expense.categories.${category}`) },
+          {
+            label: t('requests.expense.category'),
+            value: t(`requests.expense.categories.${category}`),
+          },
         ],
       };
     }

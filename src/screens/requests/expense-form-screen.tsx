@@ -62,12 +62,18 @@ function ExpenseForm({ expense }: { expense?: ExpenseRead }): ReactElement {
   );
 }
 
-export function ExpenseFormScreen({ route }: StaticScreenProps<{ requestId?: string }>): ReactElement {
+export function ExpenseFormScreen({
+  route,
+}: StaticScreenProps<{ requestId?: string }>): ReactElement {
   const { requestId } = route.params;
   if (requestId === undefined) {
     return <ExpenseForm />;
   }
   return (
-    <EditedRequest kind="expense" requestId={requestId} renderForm={(expense) => <ExpenseForm expense={expense} />} />
+    <EditedRequest
+      kind="expense"
+      requestId={requestId}
+      renderForm={(expense) => <ExpenseForm expense={expense} />}
+    />
   );
 }

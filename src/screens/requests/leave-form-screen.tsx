@@ -89,12 +89,18 @@ function LeaveForm({ leave }: { leave?: LeaveRequestRead }): ReactElement {
   );
 }
 
-export function LeaveFormScreen({ route }: StaticScreenProps<{ requestId?: string }>): ReactElement {
+export function LeaveFormScreen({
+  route,
+}: StaticScreenProps<{ requestId?: string }>): ReactElement {
   const { requestId } = route.params;
   if (requestId === undefined) {
     return <LeaveForm />;
   }
   return (
-    <EditedRequest kind="leave" requestId={requestId} renderForm={(leave) => <LeaveForm leave={leave} />} />
+    <EditedRequest
+      kind="leave"
+      requestId={requestId}
+      renderForm={(leave) => <LeaveForm leave={leave} />}
+    />
   );
 }

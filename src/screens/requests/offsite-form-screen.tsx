@@ -29,7 +29,9 @@ interface OffsiteFormProps {
 function OffsiteForm({ offsite, punchAt }: OffsiteFormProps): ReactElement {
   const { t } = useTranslation();
   const { getDate, getToday, formatTime } = useFormat();
-  const punchWindow = punchAt ? { date: getDate(punchAt), ...suggestWindow(formatTime(punchAt)) } : undefined;
+  const punchWindow = punchAt
+    ? { date: getDate(punchAt), ...suggestWindow(formatTime(punchAt)) }
+    : undefined;
   const { form, submission } = useRequestForm({
     kind: 'offsite',
     requestId: offsite?.id,
