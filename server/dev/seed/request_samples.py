@@ -59,7 +59,7 @@ SAMPLES = [
         "We need you at the depot for the audit.",
     ),
     Sample(WORKER, -2, LeaveSample(LeaveType.ANNUAL, 26, 30, "Visiting family in Malmö.")),
-    Sample(WORKER, -20, LeaveSample(LeaveType.SICK, -20, -20), ApprovalStatus.APPROVED),
+    Sample(WORKER, -27, LeaveSample(LeaveType.SICK, -27, -27), ApprovalStatus.APPROVED),
     Sample(
         WORKER,
         -42,

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from dev.seed.company import seed_company
+from dev.seed.requests import seed_requests
 from dev.seed.shifts import seed_shifts
 from shiftmark.auth.models import User
 from shiftmark.core.database import create_session
@@ -13,5 +14,6 @@ async def seed_empty_database(services: Services) -> None:
         if await session.scalar(select(User.id).limit(1)) is None:
             company = await seed_company(session)
             await seed_shifts(session, company)
+            await seed_requests(session, company, services)
             print(f"Seeded {company.organisation.name}.")
     await services.engine.dispose()
