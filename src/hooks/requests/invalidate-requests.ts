@@ -10,5 +10,10 @@ export function invalidateRequests(): void {
     'listExpenses',
     'getExpense',
     'getExpenseTotals',
+    'listCorrections',
+    'getCorrection',
+    'listShifts',
+    'getShift',
+    'listUnresolvedItems',
   );
 }
