@@ -10,7 +10,6 @@ from shiftmark.core.errors import NotFoundError
 from shiftmark.core.jobs import RECEIPTS_QUEUE, enqueue_job
 from shiftmark.core.receipt_reader import ReceiptFields
 from shiftmark.core.services import Services
-from shiftmark.files.errors import ReceiptUnavailableError
 from shiftmark.files.models import StoredFile
 from shiftmark.files.service import lock_own_file, read_file_content
 from shiftmark.members.models import Member
@@ -27,7 +26,7 @@ async def start_reading(
 ) -> ReceiptReading:
     """Return the reading of a file. Only a first or a failed reading is queued."""
     file = await lock_own_file(
-        session, member_id=member.id, key=receipt_key, error_class=ReceiptUnavailableError
+        session, member_id=member.id, key=receipt_key, error_class=NotFoundError
     )
     reading = await session.scalar(select(ReceiptReading).filter_by(receipt_key=file.key))
     if reading is None:

@@ -2,9 +2,10 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
+from babel.core import get_global
 from price_parser import Price
 
 from shiftmark.receipts.extraction.labels import Role, classify_label
@@ -12,9 +13,11 @@ from shiftmark.receipts.extraction.layout import Line
 
 # An amount is not part of a longer number, a date, a time or a percentage.
 INTEGER_PART = r"(?<!\d)(?<!\d[.,/:\-])(?:\d{1,3}(?:[.,' ]\d{3}){1,2}|\d{1,7})"
+OMITTED_ZERO = r"(?<=[ $\-])(?=\.\d)"
 AMOUNT_END = r"(?!\d|[.,/:\-]\d| ?%)"
-WHOLE_AMOUNT_PATTERN = re.compile(rf"{INTEGER_PART}{AMOUNT_END}(?=\D{{0,6}}$)")
-MISREAD_ZERO_PATTERN = re.compile(r"[Oo](?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[.,]\d)[OoU]\b")
+WHOLE_AMOUNT = rf"{INTEGER_PART}{AMOUNT_END}(?=\D{{0,6}}$)"
+MISREAD_ZERO_PATTERN = re.compile(r"O(?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[.,]\d)[OoU]\b")
+COLUMN_END_PATTERN = re.compile(r"\d {2}")
 WORD_PATTERN = re.compile(r"[^\W\d_]{4}")
 
 
@@ -25,36 +28,53 @@ class Amount:
     line_index: int
 
 
-def find_amounts(lines: Sequence[Line], *, fraction_digits: int) -> list[Amount]:
+def find_amounts(lines: Sequence[Line], *, currency: str | None) -> list[Amount]:
     """Return the unsigned amounts of `lines` in reading order.
 
-    Whole numbers count as amounts only when no total is printed with a fraction, as in yen or
-    forints. Elsewhere they are quantities and codes.
+    Whole numbers are mostly quantities and codes. They count as amounts in a currency that is
+    paid in whole units, such as yen or forints, and where the only total is a whole number.
     """
-    fraction = rf"(?P<separator>[.,]) ?\d{{2,{max(fraction_digits, 2)}}}"
-    amounts = list(_match_amounts(lines, re.compile(INTEGER_PART + fraction + AMOUNT_END)))
-    if any(amount.role not in (Role.ITEM, Role.TAX, Role.SUBTOTAL) for amount in amounts):
-        return amounts
-    whole_amounts = list(_match_amounts(lines, WHOLE_AMOUNT_PATTERN))
-    has_total = any(amount.role in (Role.TOTAL, Role.AMOUNT_DUE) for amount in whole_amounts)
-    return whole_amounts if has_total else amounts
+    fractions = get_global("currency_fractions")
+    digit_count, _, cash_digit_count, _ = fractions.get(currency or "", fractions["DEFAULT"])
+    fraction = rf"(?P<separator>[.,]) ?\d{{2,{max(digit_count, 2)}}}"
+    decimal_amount = f"(?:{INTEGER_PART}|{OMITTED_ZERO}){fraction}{AMOUNT_END}"
+    decimal_amounts = list(_match_lines(lines, decimal_amount))
+    all_amounts = list(_match_lines(lines, f"{decimal_amount}|{WHOLE_AMOUNT}"))
+    allows_whole_amounts = cash_digit_count == 0 or not _has_total(decimal_amounts)
+    return all_amounts if allows_whole_amounts and _has_total(all_amounts) else decimal_amounts
 
 
-def _match_amounts(lines: Sequence[Line], pattern: re.Pattern[str]) -> Iterator[Amount]:
+def _has_total(amounts: Sequence[Amount]) -> bool:
+    return any(amount.role in (Role.TOTAL, Role.AMOUNT_DUE) for amount in amounts)
+
+
+def _match_lines(lines: Sequence[Line], pattern: str) -> Iterator[Amount]:
     previous_label = ""
     for line_index, line in enumerate(lines):
-        text = MISREAD_ZERO_PATTERN.sub("0", line.text)
-        matches = list(pattern.finditer(text))
-        label_start = 0
-        for match in matches:
-            role = classify_label(text[label_start : match.start()])
-            if role is Role.ITEM and len(matches) == 1 and not WORD_PATTERN.search(text):
-                # An amount alone on its line belongs to the label above it.
-                role = classify_label(previous_label)
-            price = Price.fromstring(
-                re.sub(r"[' ]", "", match[0]), decimal_separator=match.groupdict().get("separator")
-            )
-            if price.amount is not None:
-                yield Amount(price.amount, role, line_index)
-            label_start = match.end()
-        previous_label = "" if matches else text
+        amounts = list(_match_line(line, line_index, pattern))
+        if [each.role for each in amounts] == [Role.ITEM] and not WORD_PATTERN.search(line.text):
+            # An amount alone on its line belongs to the label above it.
+            yield replace(amounts[0], role=classify_label(previous_label))
+        elif not _is_tip_suggestion(line, amounts):
+            yield from amounts
+        previous_label = "" if amounts else line.text
+
+
+def _match_line(line: Line, line_index: int, pattern: str) -> Iterator[Amount]:
+    text = MISREAD_ZERO_PATTERN.sub("0", line.text)
+    label_start = 0
+    for match in re.finditer(pattern, text):
+        price = Price.fromstring(re.sub("[' ]", "", match[0]), decimal_separator=match["separator"])
+        if price.amount is not None:
+            yield Amount(price.amount, _find_role(text[label_start : match.start()]), line_index)
+        label_start = match.end()
+
+
+def _find_role(preceding_text: str) -> Role:
+    """Return the role of the nearest label: "Total" and not "Qty" in "Qty 4  Total"."""
+    roles = map(classify_label, reversed(COLUMN_END_PATTERN.split(preceding_text)))
+    return next((role for role in roles if role is not Role.ITEM), Role.ITEM)
+
+
+def _is_tip_suggestion(line: Line, amounts: Sequence[Amount]) -> bool:
+    return "%" in line.text and len(amounts) > 1 and amounts[0].role is Role.SURCHARGE

@@ -12,7 +12,7 @@ from shiftmark.receipts.extraction.layout import Line
 KEYWORDS_BY_COUNTRIES = {
     "DE AT CH LI": "mwst, ust, summe, rückgeld, rechnung",
     "FR BE LU CH MA TN RO": "tva, ttc",
-    "ES IT PT MX CL CO AR": "iva, i v a",
+    "ES IT PT CH MX AR CL CO CR EC GT UY": "iva, i v a",
     "NL BE": "btw, totaal",
     "SE DK": "moms",
     "CZ SK": "dph",
@@ -29,7 +29,7 @@ KEYWORDS_BY_COUNTRIES = {
     "IN": "gstin, cgst, pvt ltd",
     "MX": "rfc",
     "MY": "sdn bhd, berhad",
-    "MY ID SG BN": "jalan, jln",
+    "MY ID SG BN": "jalan, jln, taman",
     "NO": "mva",
     "PL": "ptu, paragon fiskalny",
     "RO": "bon fiscal",

@@ -40,18 +40,20 @@ def find_currency(
     local = _find_local_currency(country, today)
     weights = Counter[tuple[str, ...]]()
     for line in lines:
-        is_total_line = classify_label(line.text) in (Role.AMOUNT_DUE, Role.TOTAL, Role.PAYMENT)
-        for currencies in dict.fromkeys(_find_markers(line, is_total_line=is_total_line)):
+        role = classify_label(line.text)
+        is_total_line = role in (Role.AMOUNT_DUE, Role.TOTAL, Role.PAYMENT)
+        for currencies in dict.fromkeys(_find_markers(line, role)):
             weights[currencies] += TOTAL_LINE_WEIGHT if is_total_line else 1
 
-    # A receipt that also shows a converted amount was still paid in the local currency.
-    if local and local.is_confirmed and any(local.value in each for each in weights):
-        return local
     printed = max(weights, key=lambda each: _rank_marker(each, weights[each]), default=None)
     if printed is None:
         return local
     if local and local.value in printed:
         return Finding(local.value, is_confirmed=True)
+    # A receipt that also shows a converted amount was still paid in the local currency.
+    other_markers = (each for each in weights if printed[0] not in each)
+    if local and local.is_confirmed and any(local.value in each for each in other_markers):
+        return local
     # A stray symbol may be a misread character, and many tills print "$" in every country.
     if local and local.is_confirmed and (weights[printed] < MIN_WEIGHT or len(printed) > 1):
         return Finding(local.value, is_confirmed=False)
@@ -70,13 +72,13 @@ def _find_local_currency(country: Finding[str] | None, today: date) -> Finding[s
     return Finding(currencies[-1], country.is_confirmed) if currencies else None
 
 
-def _find_markers(line: Line, *, is_total_line: bool) -> Iterator[tuple[str, ...]]:
+def _find_markers(line: Line, role: Role) -> Iterator[tuple[str, ...]]:
     """Yield the possible currencies of each code or symbol on `line`."""
     tokens = TOKEN_PATTERN.findall(line.text)
+    # Many codes are also words (CUP, PEN, TOP), so those in an item's name do not count.
+    accepts_codes = role is not Role.ITEM or len(tokens) == 1
     for token in tokens:
-        # Many codes are also words (CUP, PEN, TOP), so letters in an item's name do not count.
-        is_trusted = is_total_line or len(tokens) == 1
-        if token in CURRENCY_CODES and is_trusted and _is_beside_amount(token, line.text):
+        if accepts_codes and token in CURRENCY_CODES and _is_beside_amount(token, line.text):
             yield (token,)
         elif token.lower() in CURRENCIES_BY_SYMBOL and _is_beside_amount(token, line.text):
             yield tuple(CURRENCIES_BY_SYMBOL[token.lower()].split())

@@ -33,12 +33,14 @@ MONTH_BY_NAME = {
 DAY = r"(?P<day>[0-3]?\d)"
 MONTH = r"(?P<month>[0-3]?\d)"
 MONTH_NAME = rf"(?P<month>{'|'.join(sorted(MONTH_BY_NAME, key=len, reverse=True))})"
+# A date starts its number, unless its full form is joined to one, as in "#000418/03/2027".
+DATE_START = r"(?:(?<!\d)(?<!\d\.)|(?=\d\d\W\d\d\W20\d\d))"
 # A date ends its number, unless a time is joined to it, as in "18-03-201811:23".
 DATE_END = r"(?:(?![\d:])|(?=\d\d?:\d\d))"
-YEAR = rf"(?P<year>20\d\d|\d\d(?![.,/\-]\d)){DATE_END}"
+YEAR = rf"(?P<year>20\d\d|\d\d(?![.,/\-]\d+(?![\d:]))){DATE_END}"
 GAP = r"[ .,/'\-]*"
 NUMERIC_PATTERN = re.compile(
-    rf"(?<!\d){DAY} ?(?P<separator>[./\-]) ?{MONTH} ?(?P=separator) ?{YEAR}"
+    rf"{DATE_START}{DAY} ?(?P<separator>[./\-]) ?{MONTH} ?(?P=separator) ?{YEAR}"
 )
 UNAMBIGUOUS_PATTERNS = [
     re.compile(rf"(?<!\d)(?P<year>20\d\d)(?:[./\-]|nian) ?{MONTH}(?:[./\-]|yue) ?{DAY}{DATE_END}"),

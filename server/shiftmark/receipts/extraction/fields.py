@@ -1,8 +1,6 @@
 from collections.abc import Sequence
 from datetime import date
 
-from babel.numbers import get_currency_precision
-
 from shiftmark.core.receipt_reader import ReceiptField, ReceiptFields
 from shiftmark.receipts.extraction.amounts import find_amounts
 from shiftmark.receipts.extraction.country import find_country
@@ -20,8 +18,7 @@ def extract_fields(
     lines = group_lines(boxes)
     country = find_country(lines, home_country=home_country)
     currency = find_currency(lines, country=country, today=today)
-    fraction_digits = get_currency_precision(currency.value) if currency else 2
-    amounts = find_amounts(lines, fraction_digits=fraction_digits)
+    amounts = find_amounts(lines, currency=currency.value if currency else None)
     total = find_total(amounts)
     purchase_date = find_date(lines, country=country, currency=currency, today=today)
     if total is None and not (amounts and purchase_date):

@@ -30,7 +30,8 @@ KEYWORDS_BY_ROLE = {
     Role.COUNT: """qty, quantity, item count, total item, total items, points, punkte, puntos,
         punti, anzahl, aantal, remaining balance, card balance, new balance, suggested""",
     Role.AMOUNT_DUE: """grand total, final total, rounded total, total rounded, after rounding,
-        after adj, after adjustment, nett total, total due, amount due, balance due, payable,
+        after adj, after adjustment, nett total, total due, amount due, balance due,
+        total payable, amount payable, amt payable, payable amount, net payable, πληρωτέο,
         to pay, zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, à payer, à régler,
         total ttc, a pagar, importe total, totale complessivo, da pagare, te betalen, do zapłaty,
         k úhradě, k platbě, na úhradu, att betala, at betale, å betale, maksettava, fizetendő,
@@ -47,8 +48,8 @@ KEYWORDS_BY_ROLE = {
         mezisoučet, delsumma, opodatkowana, ara toplam, 小計, 小计""",
     Role.TAX: """tax, taxes, vat, gst, sst, hst, pst, cgst, sgst, mwst, ust, steuer, tva, tps, tvq,
         iva, i v a, btw, ptu, dph, moms, mva, alv, áfa, pdv, ddv, kdv, topkdv, 消費税""",
-    Role.SURCHARGE: """tip, gratuity, grat, service, svc, surcharge, trinkgeld, pourboire, propina,
-        servicio, servizio, coperto, gorjeta, fooi, dricks""",
+    Role.SURCHARGE: """tip, gratuity, grat, service, svc, srv, surcharge, trinkgeld, pourboire,
+        propina, servicio, servizio, coperto, gorjeta, fooi, dricks""",
     Role.CASH: """cash, tender, tendered, received, bar, bargeld, barzahlung, gegeben, espèces,
         efectivo, entregado, contanti, contante, dinheiro, numerário, contant, gotówka, hotovost,
         kontant, käteinen, készpénz, numerar, nakit, tunai, お預り, 現金, 现金""",
@@ -59,7 +60,8 @@ KEYWORDS_BY_ROLE = {
     Role.TOTAL: """total, totl, ttl, amount, amt, balance, summe, gesamt, gesamtbetrag,
         gesamtsumme, betrag, brutto, montant, importe, totale, importo, totaal, bedrag, suma, razem,
         celkem, spolu, celkom, totalt, summa, sum, i alt, belopp, yhteensä, összesen, ukupno,
-        skupaj, kokku, toplam, jumlah, 合計, 合计, 总计""",
+        skupaj, kokku, toplam, jumlah, σύνολο, 合計, 合计, 总计, total amount,
+        total sales, net total, total eur""",
 }
 PATTERN_BY_ROLE = {role: compile_keywords(keywords) for role, keywords in KEYWORDS_BY_ROLE.items()}
 

@@ -15,10 +15,16 @@ TRADE_PATTERN = compile_keywords(
     bistro, grill, grille, diner, kitchen, cuisine, cafe, caffe, coffee, bar, pub, bakery,
     bäckerei, boulangerie, hotel, gasthaus, gasthof, market, markt, mart, supermarket, supermarkt,
     supermercado, supermarché, store, stores, shop, kedai, pharmacy, apotheke, apotek, pharmacie,
-    farmacia, hardware, stationery, books, electrical, machinery, motor, food, foods, trading,
-    enterprise, enterprises, perniagaan, syarikat, marketing, retail, services, supplies, supply,
-    centre, center, company, co, corporation, group, holdings, international, industries"""
+    farmacia, hardware, stationery, books, electrical, machinery, motor, food, foods,
+    centre, center"""
 )
+COMPANY_PATTERN = compile_keywords(
+    """trading, enterprise, enterprises, perniagaan, syarikat, marketing, retail, services, supply,
+    supplies, company, co, corporation, group, holdings, international, industries"""
+)
+# Germanic languages join words, as in "Stadtbäckerei".
+COMPOUND_TRADE_PATTERN = re.compile(r"[a-z]{4,}(?:hotel|gasthof|gasthaus|backerei|apotheke|cafe)")
+STAMP_PATTERN = compile_keywords("paid, posted, received, copy, duplicate")
 ADDRESS_PATTERN = compile_keywords(
     """street, st, road, rd, avenue, ave, av, avda, blvd, boulevard, drive, dr, lane, highway, hwy,
     parkway, suite, floor, level, unit, lot, rue, quai, calle, plaza, paseo, via, viale, piazza,
@@ -30,7 +36,7 @@ STREET_SUFFIX_PATTERN = re.compile(
 BOILERPLATE_PATTERN = compile_keywords(
     """receipt, invoice, bill, copy, duplicate, reprint, order, table, guest, guests, server,
     cashier, check, date, tel, telephone, phone, fax, email, vat, gst, abn, reg no, co no,
-    company no, thank, thanks, welcome, dine in, take away, take out, posted, paid, survey,
+    company no, thank, thanks, welcome, dine in, take away, take out, cash sale, survey,
     feedback, rechnung, quittung, kassenbon, beleg, kundenbeleg, tisch, willkommen, danke, dank,
     telefon, ticket, facture, bienvenue, merci, siret, factura, fatura, bienvenido, gracias, nif,
     cif, scontrino, documento commerciale, grazie, kassabon, welkom, paragon, nip, účtenka, kvitto,

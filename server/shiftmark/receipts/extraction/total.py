@@ -1,6 +1,7 @@
 """Chooses the amount that was paid, by its labels and by the sums that agree with it."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from decimal import Decimal
 from itertools import accumulate, pairwise, takewhile
 
@@ -26,13 +27,23 @@ PAYMENT_ROLES = (Role.CASH, Role.PAYMENT)
 
 
 def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
-    candidates = (_get_values(amounts, *SCORE_BY_ROLE) | _compute_net_payments(amounts)) & {
-        amount.value for amount in amounts if amount.value > 0
+    amounts = [_relabel_rounded_total(amount) for amount in amounts]
+    net_payments = _compute_net_payments(amounts)
+    candidates = {
+        amount.value
+        for amount in amounts
+        if amount.value > 0 and (amount.role in SCORE_BY_ROLE or amount.value in net_payments)
     }
     if not candidates:
         return None
     total = max(candidates, key=lambda value: (_score_candidate(value, amounts), value))
     return Finding(total, is_confirmed=_count_checks(total, amounts) > 0)
+
+
+def _relabel_rounded_total(amount: Amount) -> Amount:
+    """Some tills print the rounded total, and not the difference, beside "Rounding"."""
+    is_total = amount.role is Role.ROUNDING and amount.value > MAX_ROUNDING
+    return replace(amount, role=Role.TOTAL) if is_total else amount
 
 
 def _score_candidate(value: Decimal, amounts: Sequence[Amount]) -> int:
@@ -65,17 +76,18 @@ def _is_partial_sum(value: Decimal, amounts: Sequence[Amount]) -> bool:
     if last is None or value in _compute_net_payments(amounts):
         return False
     later_amounts = [amount for amount in amounts if amount.line_index > last.line_index]
-    final_values = _get_values(later_amounts, *TOTAL_ROLES, *PAYMENT_ROLES, Role.ROUNDING)
+    final_values = _get_values(later_amounts, *TOTAL_ROLES, *PAYMENT_ROLES)
     return not _compute_adjusted_sums(last, amounts).isdisjoint(
         final_values | _compute_net_payments(amounts)
     )
 
 
 def _compute_net_payments(amounts: Sequence[Amount]) -> set[Decimal]:
-    return {
-        tendered - change
-        for tendered in _get_values(amounts, *PAYMENT_ROLES)
-        for change in _get_values(amounts, Role.CHANGE)
+    """Return what was tendered less the change, for all payments together and for each alone."""
+    payments = _get_values(amounts, *PAYMENT_ROLES)
+    changes = _get_values(amounts, Role.CHANGE)
+    return {sum(payments) - change for change in changes} | {
+        payment - change for payment in payments for change in changes if change
     }
 
 
@@ -98,7 +110,7 @@ def _get_signed_values(adjustment: Amount) -> tuple[Decimal, ...]:
             return (adjustment.value,)
         case Role.DISCOUNT:
             return (-adjustment.value,)
-        case Role.ROUNDING if adjustment.value <= MAX_ROUNDING:
+        case Role.ROUNDING:
             # OCR often loses a minus sign.
             return (adjustment.value, -adjustment.value)
         case _:

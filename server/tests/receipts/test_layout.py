@@ -1,0 +1,19 @@
+import cmath
+import math
+from dataclasses import replace
+
+import pytest
+
+from shiftmark.receipts.extraction.layout import group_lines
+from tests.receipts.printed_text import build_boxes
+
+
+@pytest.mark.parametrize("degrees", [0, 8, 90, 180, 265])
+def test_lines_follow_the_direction_of_the_text(degrees):
+    rotation = cmath.rect(1, math.radians(degrees))
+    boxes = [
+        replace(box, start=box.start * rotation, end=box.end * rotation)
+        for box in reversed(build_boxes("Tea | 4.00", "Total | 9.00"))
+    ]
+
+    assert [line.text for line in group_lines(boxes)] == ["Tea  4.00", "Total  9.00"]

@@ -1,0 +1,146 @@
+from decimal import Decimal
+
+import pytest
+
+from tests.receipts.printed_text import read_lines
+
+
+@pytest.mark.parametrize(
+    "label",
+    [
+        "TOTAL",
+        "Balance due",
+        "Summe",
+        "Gesamtbetrag",
+        "zu zahlen",
+        "Total TTC",
+        "Net à payer",
+        "Total (IVA incluido)",
+        "TOTALE COMPLESSIVO",
+        "Te betalen",
+        "SUMA PLN",
+        "Celkem",
+        "Att betala",
+        "YHTEENSÄ",
+        "Total incl. 20% VAT",
+        "Total (3 items)",
+        "TOTAL FOR 3 ITEMS",
+        "TOTALAMOUNT",
+        "ΣΥΝΟΛΟ",
+    ],
+)
+def test_total_label_is_recognised(label):
+    assert read_lines("Lunch | 99,00", f"{label} | 42,50").total == Decimal("42.50")
+
+
+@pytest.mark.parametrize(
+    "printed", ["1,234.50", "1.234,50", "1 234,50", "1'234.50", "1234,50 €", "$1234. 50", "1234.5O"]
+)
+def test_number_format_is_parsed(printed):
+    assert read_lines(f"Total | {printed}").total == Decimal("1234.50")
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("合計 | ¥1,280", "1280"),
+        ("ÖSSZESEN: | 4 590 Ft", "4590"),
+        ("Celkem | 245,- Kč", "245"),
+        ("Total | KWD 3.750", "3.750"),
+    ],
+)
+def test_currency_without_two_fraction_digits_is_parsed(line, expected):
+    assert read_lines(line).total == Decimal(expected)
+
+
+def test_whole_total_is_kept_beside_a_converted_amount():
+    assert read_lines("Összesen | 4 590 Ft", "Total EUR | 11,80").total == Decimal(4590)
+
+
+def test_label_with_one_misread_letter_is_recognised():
+    assert read_lines("T0TAL | 9.00").total == Decimal("9.00")
+
+
+def test_amount_under_its_label_is_found():
+    assert read_lines("Tea | 50.00", "TOTAL", "EUR 9.00").total == Decimal("9.00")
+
+
+def test_subtotal_is_not_the_total():
+    assert read_lines("Sub-total | 40.00", "Tax | 2.50", "Total | 42.50").total == Decimal("42.50")
+
+
+def test_total_before_tax_is_not_the_total():
+    assert read_lines("Total | 40.00", "Tax | 2.50", "Amount | 42.50").total == Decimal("42.50")
+
+
+@pytest.mark.parametrize("label", ["Total VAT", "Total savings", "Total qty", "Total excl. VAT"])
+def test_other_sum_is_not_the_total(label):
+    assert read_lines("Total | 12.00", f"{label} | 20.00").total == Decimal("12.00")
+
+
+def test_sum_row_of_a_tax_table_is_not_the_total():
+    assert read_lines("Total | 10.60", "Total | 10.00 | 0.60").total == Decimal("10.60")
+
+
+def test_tendered_cash_is_not_the_total():
+    assert read_lines("Total | 7.60", "Total paid | 10.00").total == Decimal("7.60")
+
+
+def test_cash_less_change_identifies_a_total_without_a_label():
+    assert read_lines("L | 7.60", "Cash | 10.00", "Change | 2.40").total == Decimal("7.60")
+
+
+def test_rounded_total_replaces_the_unrounded_one():
+    fields = read_lines("Tea | 9.02", "Total | 9.02", "Rounding | -0.02", "Total | 9.00")
+
+    assert fields.total == Decimal("9.00")
+
+
+def test_rounded_total_may_carry_the_rounding_label():
+    fields = read_lines("Total | 9.02", "Rounding adj | -.02", "Rounding | 9.00")
+
+    assert fields.total == Decimal("9.00")
+
+
+def test_discounted_total_replaces_the_full_price():
+    fields = read_lines("Shirt | 50.00", "Total | 50.00", "Discount | -5.00", "Total | 45.00")
+
+    assert fields.total == Decimal("45.00")
+
+
+def test_paid_tip_is_included():
+    assert read_lines("Amount | 40.00", "Tip | 6.00", "Total | 46.00").total == Decimal("46.00")
+
+
+def test_suggested_tip_is_not_included():
+    fields = read_lines("Total | 40.00", "18% Tip 7.20 Total 47.20", "20% Tip 8.00 Total 48.00")
+
+    assert fields.total == Decimal("40.00")
+
+
+def test_settled_balance_is_not_the_total():
+    assert read_lines("Total | 80.00", "Visa | 80.00", "Balance due | 0.00").total == Decimal(80)
+
+
+def test_part_of_a_split_payment_is_not_the_total():
+    fields = read_lines("Total | 80.00", "Visa | 50.00", "Cash | 30.00", "Change | 0.00")
+
+    assert fields.total == Decimal("80.00")
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ("Tea | 4.00", "Cake | 5.00", "Total | 9.00"),
+        ("Subtotal | 8.00", "Tax | 1.00", "Total | 9.00"),
+        ("Total | 9.00", "Cash | 10.00", "Change | 1.00"),
+        ("Total | 9.00", "Visa | 9.00"),
+        ("Total | 9.00", "20% | 7.50 | 1.50"),
+    ],
+)
+def test_total_that_agrees_with_another_sum_is_confirmed(lines):
+    assert "total" not in read_lines(*lines).unsure_fields
+
+
+def test_total_that_agrees_with_nothing_is_unsure():
+    assert "total" in read_lines("Tea | 4.00", "Cake | 5.00", "Total | 8.00").unsure_fields
