@@ -45,10 +45,10 @@ def sanitise_upload(upload: Upload) -> SanitisedFile:
 def _encode_pixels(image: Image.Image, image_format: str) -> bytes:
     """Encode `image` upright and without its EXIF, XMP or comments, which can hold a position."""
     image.thumbnail((MAX_STORED_SIDE_PX, MAX_STORED_SIDE_PX))
-    ImageOps.exif_transpose(image, in_place=True)
-    image.info = {name: value for name, value in image.info.items() if name == "transparency"}
+    upright = ImageOps.exif_transpose(image)
+    upright.info = {name: value for name, value in image.info.items() if name == "transparency"}
     output = BytesIO()
-    image.save(output, image_format, quality=JPEG_QUALITY)
+    upright.save(output, image_format, quality=JPEG_QUALITY)
     return output.getvalue()
 
 
