@@ -1,0 +1,110 @@
+"""What a manager sees beside an item. Each function serves a whole page with one statement."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import RowMapping, Select, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from shiftmark.approvals.queue import ENTRIES
+from shiftmark.leave.models import LeaveRequest
+from shiftmark.members.models import Member, MemberStatus
+from shiftmark.punches.models import Punch
+from shiftmark.requests.models import ApprovalStatus
+from shiftmark.shifts.models import Shift
+
+RECENT_SHIFT_COUNT = 3
+RECENT_PUNCH_COUNT = 10
+CONCURRENT_LEAVE_COUNT = 3
+MAX_SEQUENCE_NUMBER = 2**31 - 1
+
+RowsById = defaultdict[UUID, list[RowMapping]]
+
+
+async def load_recent_shifts(session: AsyncSession, member_ids: Collection[UUID]) -> RowsById:
+    shifts = (
+        select(Shift.id, Shift.date, Shift.start_at, Shift.net_min)
+        .where(Shift.member_id == Member.id, ~Shift.voided)
+        .order_by(Shift.date.desc(), Shift.start_at.desc())
+        .limit(RECENT_SHIFT_COUNT)
+        .lateral()
+    )
+    return await _group_rows(
+        session,
+        select(Member.id.label("group_id"), shifts)
+        .join_from(Member, shifts, true())
+        .where(Member.id.in_(member_ids))
+        .order_by(shifts.c.start_at),
+    )
+
+
+async def load_recent_punches(session: AsyncSession, entry_ids: Collection[UUID]) -> RowsById:
+    """Return the punches that lead up to each flagged punch, and the latest for each request."""
+    punches = (
+        select(
+            Punch.id,
+            Punch.sequence_number,
+            Punch.distance_m,
+            Punch.site_radius_m.label("radius_m"),
+            Punch.verdict,
+        )
+        .where(
+            Punch.member_id == ENTRIES.c.member_id,
+            Punch.sequence_number <= func.coalesce(ENTRIES.c.sequence_number, MAX_SEQUENCE_NUMBER),
+        )
+        .order_by(Punch.sequence_number.desc())
+        .limit(RECENT_PUNCH_COUNT)
+        .lateral()
+    )
+    return await _group_rows(
+        session,
+        select(ENTRIES.c.id.label("group_id"), punches)
+        .join_from(ENTRIES, punches, true())
+        .where(ENTRIES.c.id.in_(entry_ids))
+        .order_by(punches.c.sequence_number),
+    )
+
+
+async def load_concurrent_leaves(session: AsyncSession, leave_ids: Collection[UUID]) -> RowsById:
+    """Return colleagues' leaves that share a day with each leave. Rows carry `total_count`."""
+    other = aliased(LeaveRequest, flat=True)
+    is_pending = (other.status == ApprovalStatus.PENDING).label("is_pending")
+    leaves = (
+        select(
+            other.id,
+            other.start_date,
+            other.end_date,
+            is_pending,
+            Member.name.label("member_name"),
+            func.count().over().label("total_count"),
+        )
+        .join(Member, Member.id == other.member_id)
+        .where(
+            other.organisation_id == LeaveRequest.organisation_id,
+            other.member_id != LeaveRequest.member_id,
+            other.status.in_((ApprovalStatus.APPROVED, ApprovalStatus.PENDING)),
+            other.start_date <= LeaveRequest.end_date,
+            other.end_date >= LeaveRequest.start_date,
+            Member.status == MemberStatus.ACTIVE,
+        )
+        .order_by(is_pending, other.start_date, other.id)
+        .limit(CONCURRENT_LEAVE_COUNT)
+        .lateral()
+    )
+    return await _group_rows(
+        session,
+        select(LeaveRequest.id.label("group_id"), leaves)
+        .join_from(LeaveRequest, leaves, true())
+        .where(LeaveRequest.id.in_(leave_ids))
+        .order_by(leaves.c.is_pending, leaves.c.start_date),
+    )
+
+
+async def _group_rows(session: AsyncSession, statement: Select[*tuple[Any, ...]]) -> RowsById:
+    rows_by_id: RowsById = defaultdict(list)
+    for row in (await session.execute(statement)).mappings():
+        rows_by_id[row["group_id"]].append(row)
+    return rows_by_id
