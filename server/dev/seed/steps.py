@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from dev.seed.addresses import seed_addresses
 from dev.seed.company import seed_company
 from dev.seed.requests import seed_requests
 from dev.seed.shifts import seed_shifts
@@ -13,6 +14,7 @@ async def seed_empty_database(services: Services) -> None:
     async with create_session(services.engine) as session, session.begin():
         if await session.scalar(select(User.id).limit(1)) is None:
             company = await seed_company(session)
+            await seed_addresses(session)
             await seed_shifts(session, company)
             await seed_requests(session, company, services)
             print(f"Seeded {company.organisation.name}.")

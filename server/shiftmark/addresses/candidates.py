@@ -1,12 +1,16 @@
 from dataclasses import dataclass
 
-from shiftmark.addresses.schemas import AddressSuggestion
+from shiftmark.addresses.schemas import SuggestionKind
 
 # The number of rows that each source hands to the ranking.
 CANDIDATE_LIMIT = 60
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class Candidate:
-    suggestion: AddressSuggestion
+    kind: SuggestionKind
+    label: str
+    lat: float
+    lon: float
+    credit: str | None
     search_text: str

@@ -25,6 +25,10 @@ def score_match(query_words: Sequence[str], candidate_words: Collection[str]) ->
     return _score_words(query_words, candidate_words)
 
 
+def has_unmatched_word(query_words: Sequence[str], candidate_words: Collection[str]) -> bool:
+    return any(_score_word(word, candidate_words) == 0 for word in query_words)
+
+
 def _score_words(words: Sequence[str], candidate_words: Collection[str]) -> float:
     matched_length = sum(len(word) * _score_word(word, candidate_words) for word in words)
     return matched_length / sum(len(word) for word in words)

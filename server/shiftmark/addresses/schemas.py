@@ -1,5 +1,7 @@
 from enum import StrEnum
 
+from pydantic import Field
+
 from shiftmark.core.schemas import Schema
 
 
@@ -12,10 +14,9 @@ class SuggestionKind(StrEnum):
 
 
 class AddressSuggestion(Schema):
-    """A client must show `credit`, the attribution of the data, beside the suggestion."""
-
     kind: SuggestionKind
     label: str
     lat: float
     lon: float
-    credit: str | None
+    credit: str | None = Field(description="The attribution that a client must show with it")
+    is_partial: bool = Field(description="Whether the query has a word that it does not match")

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.addresses.candidates import Candidate
 from shiftmark.addresses.coordinates import Coordinates, parse_coordinates
-from shiftmark.addresses.ranking import get_name_words, score_match
+from shiftmark.addresses.ranking import get_name_words, has_unmatched_word, score_match
 from shiftmark.addresses.schemas import AddressSuggestion, SuggestionKind
 from shiftmark.addresses.search_text import split_search_words
 from shiftmark.addresses.site_search import find_sites
@@ -28,11 +28,11 @@ async def search_addresses(
         return []
     towns = await find_mentioned_towns(session, country=organisation.country, words=words)
     if candidates := await _find_candidates(session, organisation, words, is_fuzzy=False):
-        return _select_suggestions(_rank_candidates(words, [*towns, *candidates]))
+        return _build_suggestions(words, _rank_candidates(words, [*towns, *candidates]))
     # The fuzzy pass is slower, so it runs only if nothing matches as typed.
     candidates = await _find_candidates(session, organisation, words, is_fuzzy=True)
     # For a street that is not imported, its town is a starting point for placing the pin.
-    return _select_suggestions([*_rank_candidates(words, [*towns, *candidates]), *towns])
+    return _build_suggestions(words, [*_rank_candidates(words, [*towns, *candidates]), *towns])
 
 
 async def _find_candidates(
@@ -56,11 +56,23 @@ def _rank_candidates(words: Sequence[str], candidates: Iterable[Candidate]) -> l
     return [item for score, item in sorted(scored, key=lambda pair: -pair[0]) if score > 0]
 
 
-def _select_suggestions(candidates: Iterable[Candidate]) -> list[AddressSuggestion]:
-    suggestions_by_label: dict[str, AddressSuggestion] = {}
+def _build_suggestions(
+    words: Sequence[str], candidates: Iterable[Candidate]
+) -> list[AddressSuggestion]:
+    candidates_by_label: dict[str, Candidate] = {}
     for candidate in candidates:
-        suggestions_by_label.setdefault(candidate.suggestion.label, candidate.suggestion)
-    return list(suggestions_by_label.values())[:MAX_SUGGESTION_COUNT]
+        candidates_by_label.setdefault(candidate.label, candidate)
+    return [
+        AddressSuggestion(
+            kind=candidate.kind,
+            label=candidate.label,
+            lat=candidate.lat,
+            lon=candidate.lon,
+            credit=candidate.credit,
+            is_partial=has_unmatched_word(words, candidate.search_text.split()),
+        )
+        for candidate in list(candidates_by_label.values())[:MAX_SUGGESTION_COUNT]
+    ]
 
 
 def _build_coordinates_suggestion(coordinates: Coordinates) -> AddressSuggestion:
@@ -71,4 +83,5 @@ def _build_coordinates_suggestion(coordinates: Coordinates) -> AddressSuggestion
         lat=lat,
         lon=lon,
         credit=None,
+        is_partial=False,
     )

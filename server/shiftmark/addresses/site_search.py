@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.addresses.candidates import CANDIDATE_LIMIT, Candidate
-from shiftmark.addresses.schemas import AddressSuggestion, SuggestionKind
+from shiftmark.addresses.schemas import SuggestionKind
 from shiftmark.addresses.search_text import build_prefix_filter
 from shiftmark.sites.models import Site
 
@@ -26,7 +26,11 @@ async def find_sites(
 
 
 def _build_candidate(site: Site) -> Candidate:
-    suggestion = AddressSuggestion(
-        kind=SuggestionKind.SITE, label=site.address, lat=site.lat, lon=site.lon, credit=None
+    return Candidate(
+        kind=SuggestionKind.SITE,
+        label=site.address,
+        lat=site.lat,
+        lon=site.lon,
+        credit=None,
+        search_text=site.search_text,
     )
-    return Candidate(suggestion, site.search_text)

@@ -10,7 +10,7 @@ from shiftmark.addresses.candidates import CANDIDATE_LIMIT, Candidate
 from shiftmark.addresses.labels import format_address, get_country_name
 from shiftmark.addresses.models import Address, Street
 from shiftmark.addresses.ranking import get_name_words
-from shiftmark.addresses.schemas import AddressSuggestion, SuggestionKind
+from shiftmark.addresses.schemas import SuggestionKind
 from shiftmark.addresses.search_text import build_prefix_filter, build_search_text, get_base_number
 from shiftmark.sites.models import Site
 
@@ -89,13 +89,11 @@ def _build_candidate(street: Street, address: Address | None) -> Candidate:
         locality=street.locality,
         country=street.country,
     )
-    suggestion = AddressSuggestion(
+    return Candidate(
         kind=SuggestionKind.ADDRESS if address else SuggestionKind.STREET,
         label=label,
         lat=(address or street).lat,
         lon=(address or street).lon,
         credit=CREDIT,
-    )
-    return Candidate(
-        suggestion, build_search_text(label, street.postcode, get_country_name(street.country))
+        search_text=build_search_text(label, street.postcode, get_country_name(street.country)),
     )

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.addresses.candidates import CANDIDATE_LIMIT, Candidate
 from shiftmark.addresses.models import Town
-from shiftmark.addresses.schemas import AddressSuggestion, SuggestionKind
+from shiftmark.addresses.schemas import SuggestionKind
 from shiftmark.addresses.search_text import build_prefix_filter, build_search_text
 
 CREDIT = "GeoNames (CC BY 4.0)"
@@ -60,7 +60,11 @@ async def _fetch_towns(
 
 
 def _build_candidate(town: Town, mentioned_name: str = "") -> Candidate:
-    suggestion = AddressSuggestion(
-        kind=SuggestionKind.TOWN, label=town.label, lat=town.lat, lon=town.lon, credit=CREDIT
+    return Candidate(
+        kind=SuggestionKind.TOWN,
+        label=town.label,
+        lat=town.lat,
+        lon=town.lon,
+        credit=CREDIT,
+        search_text=town.search_text + mentioned_name,
     )
-    return Candidate(suggestion, town.search_text + mentioned_name)

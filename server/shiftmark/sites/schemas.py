@@ -5,7 +5,7 @@ from pydantic import AfterValidator, Field
 
 from shiftmark.core.field_messages import FieldError
 from shiftmark.core.pagination import Page
-from shiftmark.core.schemas import OrganisationId, PlainText, Schema, ShortText
+from shiftmark.core.schemas import OrganisationId, PlainText, Schema, ShortText, UpdateSchema
 from shiftmark.core.translation import translate
 from shiftmark.sites.models import MAX_RADIUS_M, MIN_RADIUS_M
 from shiftmark.sites.networks import normalise_network_ip, normalise_wifi_name
@@ -64,7 +64,7 @@ class SiteCreate(Schema):
     archived: bool = False
 
 
-class SiteUpdate(Schema):
+class SiteUpdate(UpdateSchema):
     """An omitted or null field keeps its value. A list replaces the stored list."""
 
     name: ShortText | None = None

@@ -73,8 +73,7 @@ async def update_site(
     site = await get_site(
         session, organisation_id=organisation_id, site_id=site_id, for_update=True
     )
-    for name, value in changes.model_dump(exclude={"member_ids"}, exclude_none=True).items():
-        setattr(site, name, value)
+    changes.apply_to(site, exclude={"member_ids"})
     if changes.member_ids is not None:
         await replace_assigned_members(session, site=site, member_ids=changes.member_ids)
     publish_event(session, topic=Topic.SITES, organisation_id=organisation_id)
