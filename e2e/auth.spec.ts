@@ -27,19 +27,24 @@ async function signInWithCode(page: Page, email: string) {
   await enterCode(page, await requestCode(page, email));
 }
 
+async function declinePasskey(page: Page) {
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+}
+
 test('acceptance check 1: a new user creates an organisation, is its admin and sees the empty Sites state', async ({
   openApp,
 }) => {
   const email = createEmail();
   const page = await openApp(null);
   await signInWithCode(page, email);
+  await declinePasskey(page);
 
   await page.getByRole('button', { name: 'Create an organisation' }).click();
   await page.getByRole('textbox', { name: 'Organisation name' }).fill('Harbour Logistics');
   await page.getByRole('textbox', { name: 'Your name' }).fill('Maya Lindqvist');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Create organisation' }).click();
-  await page.getByRole('button', { name: 'Not now' }).click();
 
   await expect(page.getByRole('heading', { name: 'Add your first site' })).toBeVisible();
   const { client } = await createUser(email);
@@ -54,12 +59,12 @@ test('an invited worker joins and can clock in at their site', async ({ openApp,
   await inviteMember({ client: team.manager.client, body: { email, siteIds: [team.site.id] } });
   const page = await openApp(null);
   await signInWithCode(page, email);
+  await declinePasskey(page);
 
   await expect(page.getByRole('heading', { name: 'Join Harbour Logistics' })).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('textbox', { name: 'Your name' }).fill('Jonas Weber');
   await page.getByRole('button', { name: 'Join the team' }).click();
-  await page.getByRole('button', { name: 'Not now' }).click();
 
   await expect(page.getByRole('button', { name: 'Clock in' })).toBeVisible();
 });
@@ -117,6 +122,6 @@ test('the sign-in screens pass the accessibility check', async ({ openApp }) => 
   await expectAccessible(page);
 
   await enterCode(page, code);
-  await page.getByRole('heading', { name: 'Welcome to Shiftmark' }).waitFor();
+  await declinePasskey(page);
   await expectAccessible(page);
 });

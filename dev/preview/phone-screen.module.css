@@ -1,19 +1,3 @@
-/* The safe area is measured from an element padded by env(), which is 0 on a computer. */
-body > div[style*='safe-area-inset-top'] {
-  padding-top: 50px !important;
-  padding-bottom: 22px !important;
-}
-
-/* Phones draw no focus outline around a text field and reserve no space for a scroll bar. */
-input,
-textarea {
-  outline: none;
-}
-
-div {
-  scrollbar-width: none;
-}
-
 .statusBar {
   position: fixed;
   inset: 0 0 auto;

@@ -1,3 +1,5 @@
+import './browser-overrides.css';
+
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
@@ -40,7 +42,7 @@ export function withPhoneScreen(App: ComponentType): ComponentType {
 
     return (
       <>
-        <View style={{ flex: 1, overflow: 'hidden' }} {...directionProps}>
+        <View style={{ flex: 1 }} {...directionProps}>
           <App />
         </View>
         <StatusBar />

@@ -64,13 +64,14 @@ test('create organisation', async ({ openApp, t, captureScreen }) => {
   await page.getByRole('button', { name: t('auth.signIn.sendCode') }).click();
   await page.getByText(t('auth.code.title')).waitFor();
   await page.getByRole('textbox').fill(await getSignInCode(email));
-  const createButton = page.getByRole('button', { name: t('auth.welcome.createOrganisation') });
-  await createButton.waitFor();
+  await page.getByText(t('auth.passkeyOffer.title')).waitFor();
+  await captureScreen(page, 'passkey-offer');
+
+  await page.getByRole('button', { name: t('auth.passkeyOffer.decline') }).click();
   await captureScreen(page, 'welcome');
 
-  await createButton.click();
-  const submitButton = page.getByRole('button', { name: t('auth.organisation.submit') });
-  await submitButton.click();
+  await page.getByRole('button', { name: t('auth.welcome.createOrganisation') }).click();
+  await page.getByRole('button', { name: t('auth.organisation.submit') }).click();
   await captureScreen(page, 'organisation-invalid');
 
   await page.getByLabel(t('auth.organisation.name')).fill('Harbour Logistics');
@@ -79,11 +80,6 @@ test('create organisation', async ({ openApp, t, captureScreen }) => {
 
   await page.getByRole('button', { name: t('auth.organisation.timeZone') }).click();
   await captureScreen(page, 'organisation-time-zones');
-
-  await page.getByRole('button', { name: t('common.close') }).click();
-  await submitButton.click();
-  await page.getByText(t('auth.passkeyOffer.title')).waitFor();
-  await captureScreen(page, 'passkey-offer');
 });
 
 test('join', async ({ openApp, t, captureScreen }) => {

@@ -21,7 +21,7 @@ export const auth: Translation<typeof englishAuth> = {
   },
   code: {
     title: 'تحقق من بريدك',
-    message: 'أرسلنا رمزًا من ستة أرقام إلى {{email}}. وهو صالح لمدة 10 دقائق.',
+    message: 'أرسلنا رمزًا من ستة أرقام إلى هذا البريد. وهو صالح لمدة 10 دقائق.',
     label: 'رمز الدخول',
     incomplete: 'أدخل الأرقام الستة كلها.',
     submit: 'متابعة',
@@ -29,6 +29,7 @@ export const auth: Translation<typeof englishAuth> = {
     resendIn: 'إرسال رمز جديد بعد {{time}}',
     resent: 'رمز جديد في طريقه إليك.',
     locked: 'أدخلت رموزًا خاطئة كثيرة',
+    backToSignIn: 'العودة إلى تسجيل الدخول',
     waitTime: 'يمكنك المحاولة مرة أخرى بعد {{time}}.',
   },
   passkeyOffer: {

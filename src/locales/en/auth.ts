@@ -18,7 +18,7 @@ export const auth = {
   },
   code: {
     title: 'Check your e-mail',
-    message: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
+    message: 'We sent a six-digit code to this address. It works for 10 minutes.',
     label: 'Sign-in code',
     incomplete: 'Enter all six digits.',
     submit: 'Continue',
@@ -26,6 +26,7 @@ export const auth = {
     resendIn: 'Send a new code in {{time}}',
     resent: 'A new code is on its way.',
     locked: 'Too many wrong codes',
+    backToSignIn: 'Back to sign in',
     waitTime: 'You can try again in {{time}}.',
   },
   passkeyOffer: {

@@ -1,12 +1,14 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CodeField } from '@/components/auth/code-field';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormScreen } from '@/components/ui/form-screen';
+import { IconTile } from '@/components/ui/icon-tile';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
@@ -16,6 +18,7 @@ import { formatBase60 } from '@/lib/auth/time-text';
 
 function WaitNotice({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   useAnnouncement(t('auth.code.locked'));
   return (
     <StackScreen title={t('auth.signIn.title')}>
@@ -24,6 +27,11 @@ function WaitNotice({ remainingSeconds }: { remainingSeconds: number }): ReactEl
           icon="hourglass"
           title={t('auth.code.locked')}
           message={t('auth.code.waitTime', { time: formatBase60(remainingSeconds) })}
+          action={{
+            label: t('auth.code.backToSignIn'),
+            variant: 'secondary',
+            onPress: () => navigation.goBack(),
+          }}
         />
       </ScrollBody>
     </StackScreen>
@@ -47,14 +55,20 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
         onPress: () => entry.submitCode(entry.code),
       }}
     >
-      <View className="gap-2 pb-3 pt-4">
+      <View className="gap-2 pb-1 pt-3">
         <Text role="heading" variant="title">
           {t('auth.code.title')}
         </Text>
         <Text variant="paragraph" color="secondary">
-          {t('auth.code.message', { email })}
+          {t('auth.code.message')}
         </Text>
       </View>
+      <Card className="mb-2 flex-row items-center gap-3">
+        <IconTile icon="mail" tone="info" />
+        <Text variant="strong" className="flex-1">
+          {email}
+        </Text>
+      </Card>
       <CodeField code={entry.code} error={entry.codeError} onChangeText={entry.changeCode} />
       <Button
         label={

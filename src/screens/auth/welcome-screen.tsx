@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { DeletionPendingView } from '@/components/auth/deletion-pending-view';
 import { InvitationView } from '@/components/auth/invitation-view';
 import { NoInvitationView } from '@/components/auth/no-invitation-view';
+import { PasskeyOffer } from '@/components/auth/passkey-offer';
 import { useMe } from '@/hooks/account/use-me';
 
 /** The first screen of a signed-in user who is not an active member. */
@@ -15,13 +16,18 @@ export function WelcomeScreen(): ReactElement | null {
   if (purgeAt !== null) return <DeletionPendingView email={email} purgeAt={purgeAt} />;
 
   const invitation = invitations.find(({ id }) => id === selectedInvitationId) ?? invitations[0];
-  if (!invitation) return <NoInvitationView email={email} />;
-
   return (
-    <InvitationView
-      invitations={invitations}
-      selectedInvitation={invitation}
-      onSelect={setSelectedInvitationId}
-    />
+    <>
+      {invitation ? (
+        <InvitationView
+          invitations={invitations}
+          selectedInvitation={invitation}
+          onSelect={setSelectedInvitationId}
+        />
+      ) : (
+        <NoInvitationView email={email} />
+      )}
+      <PasskeyOffer />
+    </>
   );
 }
