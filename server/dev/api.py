@@ -47,12 +47,15 @@ def serve_api(
     migrate_database(settings.database_url)
     asyncio.run(seed_empty_database(create_dev_services(settings)))
     source_directories = [str(SERVER_DIRECTORY / name) for name in ("shiftmark", "dev")]
+    print(
+        f"API: http://127.0.0.1:{settings.api_port}  Preview: {settings.preview_origin}", flush=True
+    )
     uvicorn.run(
         "dev.api:create_dev_app",
         factory=True,
         host="127.0.0.1",
         port=settings.api_port,
-        access_log=False,
+        log_level="warning",
         reload=reload,
         reload_dirs=source_directories if reload else None,
     )

@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.requests import HTTPConnection
 from fastapi.responses import JSONResponse
+from pydantic.alias_generators import to_camel
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 from typing_extensions import TypedDict
@@ -84,7 +85,9 @@ def _convert_exception(exception: Exception) -> ApiError:
 def _add_validation_messages(body: ErrorBody, exception: RequestValidationError) -> None:
     for details in exception.errors():
         # `loc` starts with the source (body, query, path). List indexes are not input names.
-        input_name = ".".join(part for part in details["loc"][1:] if isinstance(part, str))
+        input_name = ".".join(
+            to_camel(part) for part in details["loc"][1:] if isinstance(part, str)
+        )
         if input_name:
             body.setdefault("fields", {}).setdefault(input_name, render_field_message(details))
         elif details["type"] == "value_error":

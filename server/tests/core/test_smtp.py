@@ -1,30 +1,12 @@
 from dataclasses import replace
-from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
 from shiftmark.core.services import Mail
 from shiftmark.core.smtp import SmtpMailSender
 from tests.auth.builders import post_code, post_code_request
 from tests.support.responses import get_refusal
-
-UNKNOWN_MAILBOX = "unknown@example.com"
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
-        if address == UNKNOWN_MAILBOX:
-            return "550 No such mailbox"
-        envelope.rcpt_tos.append(address)
-        return "250 OK"
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+from tests.support.smtp_server import UNKNOWN_MAILBOX, run_smtp_server
 
 
 @pytest.fixture
@@ -41,12 +23,8 @@ def services(services, settings):
 
 @pytest.fixture
 def smtp_server(settings):
-    controller = Controller(
-        RecordingHandler(), hostname=settings.smtp_host, port=settings.smtp_port
-    )
-    controller.start()
-    yield controller.handler
-    controller.stop()
+    with run_smtp_server(settings.smtp_port) as server:
+        yield server
 
 
 async def test_code_from_the_delivered_subject_signs_in(anonymous_client, smtp_server):
