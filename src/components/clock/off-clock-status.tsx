@@ -53,7 +53,7 @@ export function OffClockStatus({
   const endedShift =
     view.endedShift ?? (resultShift?.state === 'closed' ? toLocalShift(resultShift) : null);
   return (
-    <View className="gap-0.5">
+    <View className="-mt-1 gap-1">
       <View className="min-h-[26px] flex-row flex-wrap items-center gap-x-2">
         <Text variant="overline" color="secondary" className="grow">
           {t('clock.state.offClock')}

@@ -17,7 +17,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   return (
     <View className="items-center gap-2 px-3 pb-6 pt-12">
       <ZoneRings icon={icon} />
-      <Text role="heading" variant="heading" className="pt-5 text-center">
+      <Text role="heading" variant="heading" className="max-w-72 pt-5 text-center">
         {title}
       </Text>
       <Text variant="paragraph" color="secondary" className="text-center">

@@ -7,6 +7,7 @@ import { fetchNextPageIfIdle, type PagedQuery } from '@/api/paging';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { GroupedRow } from '@/components/ui/row-group';
 import { SavedDataNotice } from '@/components/ui/saved-data-notice';
+import { SkeletonRows } from '@/components/ui/skeleton';
 import { useColors } from '@/hooks/use-colors';
 import { useContentPadding } from '@/hooks/use-content-padding';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -73,7 +74,14 @@ export function QueryList<Item>({
         </View>
       }
       ListEmptyComponent={
-        query.data === undefined ? <QueryPlaceholder query={query} skeleton={skeleton} /> : empty
+        query.data === undefined ? (
+          <QueryPlaceholder
+            query={query}
+            skeleton={skeleton ?? <SkeletonRows isGrouped={isGrouped} />}
+          />
+        ) : (
+          empty
+        )
       }
       ListFooterComponent={
         <>

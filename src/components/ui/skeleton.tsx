@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Card } from '@/components/ui/card';
+import { RowGroup } from '@/components/ui/row-group';
 
 /** Pulses its content, and presents it to screen readers as one loading indicator. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {
@@ -35,20 +36,43 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
 
 /** `className` gives the block its size and corner radius. */
 export function SkeletonBlock({ className }: { className: string }): ReactElement {
-  return <View className={clsx('bg-control', className)} />;
+  return <View className={clsx('bg-border', className)} />;
 }
 
-export function SkeletonRows({ rowCount = 4 }: { rowCount?: number }): ReactElement {
+function SkeletonRow({ className }: { className?: string }): ReactElement {
+  return (
+    <View className={clsx('flex-row items-center gap-3', className)}>
+      <SkeletonBlock className="size-11 rounded-tile" />
+      <View className="flex-1 gap-2">
+        <SkeletonBlock className="h-3.5 w-3/5 rounded-full" />
+        <SkeletonBlock className="h-3 w-2/5 rounded-full" />
+      </View>
+      <SkeletonBlock className="h-6 w-16 rounded-full" />
+    </View>
+  );
+}
+
+interface SkeletonRowsProps {
+  rowCount?: number;
+  isGrouped?: boolean;
+}
+
+export function SkeletonRows({ rowCount = 4, isGrouped = false }: SkeletonRowsProps): ReactElement {
+  const indexes = Array.from({ length: rowCount }, (_, index) => index);
+  if (isGrouped) {
+    return (
+      <RowGroup>
+        {indexes.map((index) => (
+          <SkeletonRow key={index} className="py-3" />
+        ))}
+      </RowGroup>
+    );
+  }
   return (
     <>
-      {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index} className="flex-row items-center gap-3">
-          <SkeletonBlock className="size-11 rounded-tile" />
-          <View className="flex-1 gap-2">
-            <SkeletonBlock className="h-3.5 w-3/5 rounded-full" />
-            <SkeletonBlock className="h-3 w-2/5 rounded-full" />
-          </View>
-          <SkeletonBlock className="h-6 w-16 rounded-full" />
+      {indexes.map((index) => (
+        <Card key={index}>
+          <SkeletonRow />
         </Card>
       ))}
     </>
