@@ -6,20 +6,31 @@ from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
 
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, Table, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, Table, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shiftmark.account.personal_data import AUTHORED_TEXT_COLUMNS, build_own_members_filter
 from shiftmark.auth.models import User
 from shiftmark.core.database import Base
 from shiftmark.core.services import Services
+from shiftmark.corrections.models import Correction
 from shiftmark.files.service import list_member_files, read_file_content
 from shiftmark.members.models import Member
+from shiftmark.members.queries import build_own_members_filter
 from shiftmark.organisations.models import Organisation
+from shiftmark.period_lock.models import PeriodLockChange
+from shiftmark.punches.models import Punch
+from shiftmark.requests.models import Request
 from shiftmark.shifts.models import Shift
 from shiftmark.sites.models import Site, SiteAssignment
 
 SECRET_COLUMN_NAMES = {"token_hash", "challenge"}
+# Text that a manager writes on rows that belong to others, as (author column, text column).
+AUTHORED_TEXT_COLUMNS: dict[str, tuple[SQLColumnExpression[Any], SQLColumnExpression[Any]]] = {
+    "request_comments_written": (Request.reviewer_id, Request.review_comment),
+    "punch_comments_written": (Punch.reviewer_id, Punch.review_comment),
+    "correction_reasons_written": (Correction.author_id, Correction.reason),
+    "unlock_reasons_written": (PeriodLockChange.author_id, PeriodLockChange.reason),
+}
 
 
 async def write_data_archive(

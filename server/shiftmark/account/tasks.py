@@ -1,3 +1,4 @@
+from shiftmark.account.purge import purge_next_account
 from shiftmark.core.jobs import Job
 
-JOBS: list[Job] = []
+JOBS = [Job(purge_next_account, is_periodic=True)]

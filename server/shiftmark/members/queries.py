@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from shiftmark.auth.models import User
 from shiftmark.core.errors import NotFoundError
-from shiftmark.members.models import Member, MemberStatus, Role
+from shiftmark.members.models import HAS_EMAIL, Member, MemberStatus, Role
 
 # Built once: every punch runs it.
 LOCK_MEMBER_STATEMENT = (
@@ -66,3 +66,8 @@ async def find_colleague_roles(session: AsyncSession, member: Member) -> set[Rol
         )
     )
     return set(roles)
+
+
+def build_own_members_filter(user: User) -> ColumnElement[bool]:
+    """Match the current and past memberships of `user`, and invitations to their address."""
+    return or_(Member.user_id == user.id, and_(HAS_EMAIL, Member.email == user.email))

@@ -76,6 +76,10 @@ async def remove_member(session: AsyncSession, *, manager: Member, member: Membe
     check_can_manage_role(manager, member.role)
     if member.status is MemberStatus.ACTIVE:
         await offboard_member(session, member=member)
+    await mark_member_removed(session, member=member)
+
+
+async def mark_member_removed(session: AsyncSession, *, member: Member) -> None:
     member.status = MemberStatus.REMOVED
     await session.execute(delete(SiteAssignment).where(SiteAssignment.member_id == member.id))
     publish_event(session, topic=Topic.MEMBERS, organisation_id=member.organisation_id)
