@@ -1,9 +1,11 @@
 import { files } from '@/adapters/native/files';
 import { uploadFile } from '@/api/generated';
-import { createClient } from '@/api/generated/client';
 import { createUploadOptions } from '@/api/uploads';
 
-const NativeFormData = require('react-native/Libraries/Network/FormData').default;
+// axios reads the global FormData as it loads, so it is loaded again after the phone's is set.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+jest.resetModules();
+const { createClient } = require('@/api/generated/client');
 
 const NOTE = {
   uri: 'file:///cache/note.pdf',
@@ -11,10 +13,6 @@ const NOTE = {
   mimeType: 'application/pdf',
   sizeBytes: 900,
 };
-
-beforeAll(() => {
-  globalThis.FormData = NativeFormData;
-});
 
 async function sendNote(onProgress?: (fraction: number) => void) {
   const adapter = jest.fn().mockResolvedValue({ status: 201, headers: {}, data: {} });

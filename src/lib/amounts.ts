@@ -1,4 +1,5 @@
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
+import { toLatinDigits } from '@/lib/digits';
+
 const SPACING = /[\s\u066c]/g;
 // A comma or point groups thousands only when the other one follows as the decimal separator.
 const GROUP_SEPARATORS = /,(?=\d{3}\.)|\.(?=\d{3},)/g;
@@ -10,9 +11,7 @@ const AMOUNT = /^(\d+\.?\d*|\.\d+)$/;
  * Returns null when `text` is not an unsigned decimal number.
  */
 export function parseAmount(text: string): string | null {
-  const normalised = text
-    // Both digit blocks start at a multiple of 16.
-    .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+  const normalised = toLatinDigits(text)
     .replace(SPACING, '')
     .replace(GROUP_SEPARATORS, '')
     .replace(DECIMAL_SEPARATORS, '.');

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftNotices } from '@/components/requests/draft-notices';
 import { FormScreen } from '@/components/ui/form-screen';
-import { Notice } from '@/components/ui/notice';
 import type { RequestSubmission } from '@/hooks/requests/use-request-form';
-import { useIsOnline } from '@/hooks/use-is-online';
 
 interface RequestFormFrameProps {
   submission: RequestSubmission;
@@ -14,7 +13,6 @@ interface RequestFormFrameProps {
 /** The title, draft and offline notices, and send button around a request form's fields. */
 export function RequestFormFrame({ submission, children }: RequestFormFrameProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { kind, isEdit, draft, isSending, error, submitForm } = submission;
   return (
     <FormScreen
@@ -27,23 +25,7 @@ export function RequestFormFrame({ submission, children }: RequestFormFrameProps
         onPress: () => void submitForm(),
       }}
     >
-      {!isOnline && (
-        <Notice
-          tone="neutral"
-          icon="offline"
-          title={t('requests.form.offline')}
-          message={t('requests.form.offlineHint')}
-        />
-      )}
-      {draft.isRestored && (
-        <Notice
-          tone="info"
-          icon="history"
-          title={t('requests.form.draftRestored')}
-          message={t('requests.form.draftRestoredHint')}
-          actions={[{ label: t('requests.form.discardDraft'), onPress: draft.resetForm }]}
-        />
-      )}
+      <DraftNotices draft={draft} />
       {children}
     </FormScreen>
   );

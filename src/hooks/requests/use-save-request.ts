@@ -1,10 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
 import { queryClient } from '@/api/query-client';
 import { REQUEST_OPERATIONS, type RequestBodies } from '@/api/request-operations';
 import { invalidateRequests } from '@/hooks/requests/invalidate-requests';
+import { useLocalId } from '@/hooks/requests/use-local-id';
 import type { OwnRequestKind, RequestOfKind } from '@/lib/requests/own-request';
 
 /** Sends a new request, or the edit of the request with `requestId`. */
@@ -13,16 +12,7 @@ export function useSaveRequest<Kind extends OwnRequestKind>(
   requestId: string | undefined,
 ): UseMutationResult<RequestOfKind<Kind>, Error, RequestBodies[Kind]> {
   const { createRequest, updateRequest, getRequestKey } = REQUEST_OPERATIONS[kind];
-  const localIdsByBody = useRef(new Map<string, string>());
-
-  // A send that timed out may have been stored. With the same `localId`, its repeat is not.
-  function getLocalId(body: RequestBodies[Kind]): string {
-    const bodyJson = JSON.stringify(body);
-    const localId = localIdsByBody.current.get(bodyJson) ?? randomUUID();
-    localIdsByBody.current.set(bodyJson, localId);
-    return localId;
-  }
-
+  const getLocalId = useLocalId();
   return useMutation({
     mutationFn: async (body) => {
       const response = await (requestId === undefined
