@@ -88,6 +88,7 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
+  { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],

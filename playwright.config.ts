@@ -29,7 +29,11 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     baseURL: PREVIEW_URL,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Hinting, which phones do not apply, spaces Inter's letters unevenly.
+      args: ['--font-render-hinting=none'],
+    },
     locale: 'en-GB',
     timezoneId: 'Europe/Madrid',
     viewport: { width: 390, height: 844 },

@@ -1,6 +1,7 @@
 import { buildMe } from '@test/builders/account';
 import { buildPage } from '@test/builders/page';
 import { type ApiRoutes, buildApiError, failConnection } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -21,14 +22,14 @@ async function renderForm(routes: ApiRoutes = {}) {
       ...routes,
     },
   });
-  await userEvent.press(await screen.findByRole('button', { name: 'Create an organisation' }));
+  await pressButton('Create an organisation');
   return phone;
 }
 
 async function submitForm({ name = 'Harbour Logistics' } = {}) {
   await userEvent.paste(screen.getByLabelText('Organisation name'), name);
   await userEvent.paste(screen.getByLabelText('Your name'), 'Maya Lindqvist');
-  await userEvent.press(screen.getByRole('button', { name: 'Create organisation' }));
+  await pressButton('Create organisation');
 }
 
 test('the regional settings come from the phone', async () => {
@@ -43,7 +44,7 @@ test('the regional settings come from the phone', async () => {
 
 test('another time zone can be chosen', async () => {
   const { api } = await renderForm();
-  await userEvent.press(screen.getByRole('button', { name: 'Time zone: Calcutta' }));
+  await pressButton('Time zone: Calcutta');
   await userEvent.press(await screen.findByRole('radio', { name: /UTC−3:30/ }));
 
   await submitForm();
@@ -55,7 +56,7 @@ test('another time zone can be chosen', async () => {
 
 test('another first day of the week can be chosen', async () => {
   const { api } = await renderForm();
-  await userEvent.press(screen.getByRole('button', { name: 'Week starts on: Sunday' }));
+  await pressButton('Week starts on: Sunday');
   await userEvent.press(screen.getByRole('radio', { name: 'Saturday' }));
 
   await submitForm();

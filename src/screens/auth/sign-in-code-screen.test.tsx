@@ -1,5 +1,6 @@
 import { buildMe } from '@test/builders/account';
 import { ApiResponse, type ApiRoutes, buildApiError } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -22,7 +23,7 @@ async function renderCodeScreen(routes: ApiRoutes = {}) {
     },
   });
   await userEvent.paste(await screen.findByLabelText('E-mail'), 'maya@example.com');
-  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+  await pressButton('Send me a code');
   await screen.findByText('Check your e-mail');
   return phone;
 }
@@ -46,7 +47,7 @@ test('an incomplete code is not sent', async () => {
   const { api } = await renderCodeScreen();
   await enterCode('123');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   expect(screen.getByText('Enter all six digits.')).toBeOnTheScreen();
   expect(api.getRequests(VERIFY_ROUTE)).toEqual([]);
@@ -99,7 +100,7 @@ test('a new code can be requested after 30 seconds', async () => {
   const { api } = await renderCodeScreen();
   await advanceTime(30_000);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
   expect(api.getRequests('POST /auth/code/request')).toHaveLength(2);
@@ -114,7 +115,7 @@ describe('the passkey offer after a code sign-in', () => {
     adapters.passkeys.createCredential.mockResolvedValue({ id: 'credential' });
     await enterCode('123456');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Create a passkey' }));
+    await pressButton('Create a passkey');
 
     expect(api.getRequests('POST /passkeys')).toMatchObject([
       { body: { credential: { id: 'credential' } } },
@@ -125,7 +126,7 @@ describe('the passkey offer after a code sign-in', () => {
     await renderCodeScreen();
     await enterCode('123456');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+    await pressButton('Not now');
 
     expect(screen.queryByText('Create a passkey')).not.toBeOnTheScreen();
   });

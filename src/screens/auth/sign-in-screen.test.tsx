@@ -1,5 +1,6 @@
 import { buildMe } from '@test/builders/account';
 import { type ApiRoutes, buildApiError } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -21,11 +22,7 @@ async function renderSignIn(routes: ApiRoutes = {}) {
 
 async function submitEmail(email: string) {
   await userEvent.paste(screen.getByLabelText('E-mail'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
-}
-
-async function pressPasskeyButton() {
-  await userEvent.press(await screen.findByRole('button', { name: 'Use a passkey' }));
+  await pressButton('Send me a code');
 }
 
 test('a code is requested for the trimmed address', async () => {
@@ -73,7 +70,7 @@ test('after too many requests, the latest code can still be entered', async () =
   await renderSignIn({ 'POST /auth/code/request': buildApiError(429, 'too_many_codes', 'Wait.') });
   await submitEmail('maya@example.com');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Enter the latest code' }));
+  await pressButton('Enter the latest code');
 
   expect(await screen.findByLabelText('Sign-in code')).toBeOnTheScreen();
 });
@@ -82,7 +79,7 @@ test('a passkey signs in', async () => {
   const { adapters, device } = await renderSignIn();
   adapters.passkeys.getCredential.mockResolvedValue({ id: 'credential' });
 
-  await pressPasskeyButton();
+  await pressButton('Use a passkey');
 
   expect(await screen.findByRole('tab', { name: 'Clock' })).toBeOnTheScreen();
   expect(device.getState().token).toBe('passkey-token');
@@ -92,7 +89,7 @@ test('a cancelled passkey prompt points to the code', async () => {
   const { adapters } = await renderSignIn();
   adapters.passkeys.getCredential.mockResolvedValue(null);
 
-  await pressPasskeyButton();
+  await pressButton('Use a passkey');
 
   expect(await screen.findByText('No passkey was used')).toBeOnTheScreen();
 });
@@ -101,7 +98,7 @@ test('a failure of the phone’s passkey service is shown', async () => {
   const { adapters } = await renderSignIn();
   adapters.passkeys.getCredential.mockRejectedValue(new Error('RequestFailed'));
 
-  await pressPasskeyButton();
+  await pressButton('Use a passkey');
 
   expect(await screen.findByText('Your phone couldn’t use a passkey')).toBeOnTheScreen();
 });
@@ -112,7 +109,7 @@ test('a passkey that the server refuses shows the server’s message', async () 
   });
   adapters.passkeys.getCredential.mockResolvedValue({ id: 'credential' });
 
-  await pressPasskeyButton();
+  await pressButton('Use a passkey');
 
   expect(await screen.findByText('That passkey failed.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { buildMe } from '@test/builders/account';
 import { buildApiError } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -16,10 +17,6 @@ const invitation: InvitationRead = {
 
 function buildInvitee(invitations: InvitationRead[]) {
   return buildMe({ member: null, organisation: null, invitations });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('an invited user joins with the name they confirm', async () => {
