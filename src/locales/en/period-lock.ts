@@ -1,1 +1,42 @@
-export const periodLock = {} as const;
+export const periodLock = {
+  title: 'Period lock',
+  lockedThrough: 'Locked through',
+  notLocked: 'Nothing locked yet',
+  explanation: 'Locked shifts can’t change, so what you export for payroll stays final.',
+  dateLabel: 'Lock through',
+  lock: 'Lock through {{date}}',
+  locked: 'Locked through {{date}}',
+  upToDate: 'Every past day is locked',
+  upToDateHint: 'You can lock today once it’s over.',
+  ready: 'Ready to lock',
+  readyHint: 'No shift up to this day is open, flagged or waiting for a correction.',
+  unresolvedCount_one: '{{count}} to resolve first',
+  unresolvedCount_other: '{{count}} to resolve first',
+  unresolved: {
+    open_shift: 'Still open',
+    flagged_shift: 'Flagged',
+    pending_correction: 'Correction',
+  },
+  confirm: {
+    title: 'Lock through {{date}}?',
+    message:
+      'Shifts that start on or before this day can no longer be corrected, and punches that arrive late for them are refused.',
+    action: 'Lock',
+  },
+  unlock: {
+    open: 'Unlock',
+    title: 'Unlock days',
+    message: 'Their shifts can change again. Export them afresh if they do.',
+    all: 'Unlock every day',
+    from: 'Unlock from',
+    action: 'Unlock days',
+    done: 'Days unlocked',
+  },
+  history: {
+    title: 'Lock history',
+    unlockedFrom: 'Unlocked from {{date}}',
+    unlockedAll: 'Unlocked every day',
+    emptyTitle: 'No locks yet',
+    emptyMessage: 'Each lock and unlock is listed here, with who made it and why.',
+  },
+} as const;

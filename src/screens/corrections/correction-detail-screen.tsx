@@ -1,9 +1,38 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-export function CorrectionDetailScreen(
-  _props: StaticScreenProps<{ correctionId: string }>,
-): ReactElement {
-  return <View />;
+import { CorrectionActions } from '@/components/corrections/correction-actions';
+import { CorrectionComparison } from '@/components/corrections/correction-comparison';
+import { CorrectionHeading } from '@/components/corrections/correction-heading';
+import { CorrectionReason } from '@/components/corrections/correction-reason';
+import { RequestProgress } from '@/components/requests/request-progress';
+import { Card } from '@/components/ui/card';
+import { QueryBody } from '@/components/ui/scroll-body';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useCorrection } from '@/hooks/corrections/use-correction';
+import { isDirectCorrection } from '@/lib/corrections/direct-correction';
+
+export function CorrectionDetailScreen({
+  route,
+}: StaticScreenProps<{ correctionId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useCorrection(route.params.correctionId);
+  return (
+    <StackScreen title={t('corrections.detailTitle')}>
+      <QueryBody query={query}>
+        {(correction) => (
+          <>
+            <Card className="gap-3">
+              <CorrectionHeading correction={correction} />
+              <CorrectionComparison correction={correction} />
+              <CorrectionReason correction={correction} />
+            </Card>
+            {!isDirectCorrection(correction) && <RequestProgress request={correction} />}
+          </>
+        )}
+      </QueryBody>
+      {query.data && <CorrectionActions correction={query.data} />}
+    </StackScreen>
+  );
 }

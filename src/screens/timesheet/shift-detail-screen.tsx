@@ -1,7 +1,51 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-export function ShiftDetailScreen(_props: StaticScreenProps<{ shiftId: string }>): ReactElement {
-  return <View />;
+import { ShiftHistory } from '@/components/timesheet/shift-history';
+import { Button } from '@/components/ui/button';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { QueryBody } from '@/components/ui/scroll-body';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useMembership } from '@/hooks/account/use-membership';
+import { useShift } from '@/hooks/timesheet/use-shift';
+import { useFormat } from '@/hooks/use-format';
+
+export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useMembership();
+  const { formatDate } = useFormat();
+  const query = useShift(route.params.shiftId);
+  const shift = query.data;
+  return (
+    <StackScreen
+      title={shift ? formatDate(shift.date, 'weekdayLong') : t('timesheet.detail.title')}
+    >
+      <QueryBody
+        query={query}
+        skeleton={
+          <>
+            <SkeletonBlock className="h-48 rounded-card" />
+            <SkeletonRows />
+          </>
+        }
+      >
+        {(loadedShift) => <ShiftHistory shift={loadedShift} />}
+      </QueryBody>
+      {shift && !shift.voided && (
+        <ScreenFooter>
+          <Button
+            label={t(shift.memberId === member.id ? 'corrections.request' : 'corrections.correct')}
+            icon="correction"
+            variant="secondary"
+            onPress={() => {
+              navigation.navigate('CorrectionForm', { shiftId: shift.id });
+            }}
+          />
+        </ScreenFooter>
+      )}
+    </StackScreen>
+  );
 }

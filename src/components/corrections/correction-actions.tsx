@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CorrectionRead } from '@/api/generated';
+import { WithdrawSheet } from '@/components/requests/withdraw-sheet';
+import { Button } from '@/components/ui/button';
+import { ScreenFooter } from '@/components/ui/screen-footer';
+import { useMembership } from '@/hooks/account/use-membership';
+
+export function CorrectionActions({ correction }: { correction: CorrectionRead }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { member } = useMembership();
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const { id, shiftId } = correction;
+  const isPending = correction.status === 'pending';
+  const isOwn = correction.memberId === member.id;
+  return (
+    <ScreenFooter>
+      {isPending && !isOwn && (
+        <Button
+          label={t('timesheet.punch.review')}
+          onPress={() => {
+            navigation.navigate('ApprovalDetail', { itemId: id });
+          }}
+        />
+      )}
+      {shiftId !== null && (
+        <Button
+          label={t('corrections.openShift')}
+          variant="secondary"
+          onPress={() => {
+            navigation.navigate('ShiftDetail', { shiftId }, { pop: true });
+          }}
+        />
+      )}
+      {isPending && isOwn && (
+        <Button
+          label={t('corrections.withdraw')}
+          variant="danger"
+          onPress={() => {
+            setIsWithdrawing(true);
+          }}
+        />
+      )}
+      <WithdrawSheet
+        requestId={isWithdrawing ? id : null}
+        onClose={() => {
+          setIsWithdrawing(false);
+        }}
+      />
+    </ScreenFooter>
+  );
+}

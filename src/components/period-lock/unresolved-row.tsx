@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { UnresolvedItem } from '@/api/generated';
+import { Chip } from '@/components/ui/chip';
+import { Initials } from '@/components/ui/initials';
+import { ListRow } from '@/components/ui/list-row';
+import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/details';
+
+export function UnresolvedRow({ item }: { item: UnresolvedItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormat();
+  return (
+    <ListRow
+      leading={<Initials name={item.memberName} />}
+      title={item.memberName}
+      subtitle={joinDetails(formatDate(item.date), item.siteName)}
+      trailing={
+        <Chip
+          label={t(`periodLock.unresolved.${item.type}`)}
+          tone={item.type === 'flagged_shift' ? 'warning' : 'info'}
+        />
+      }
+      onPress={() => {
+        if (item.type === 'pending_correction') {
+          navigation.navigate('ApprovalDetail', { itemId: item.id });
+        } else {
+          navigation.navigate('ShiftDetail', { shiftId: item.id });
+        }
+      }}
+    />
+  );
+}

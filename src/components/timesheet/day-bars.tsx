@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DayTotals } from '@/api/generated';
+import { Text } from '@/components/ui/text';
+import { useFormat } from '@/hooks/use-format';
+
+/** A full bar is ten hours, unless a day of the week is longer. */
+const MIN_SCALE_MIN = 600;
+
+export function DayBars({ days }: { days: DayTotals[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormat();
+  const scaleMin = Math.max(MIN_SCALE_MIN, ...days.map((day) => day.netMin));
+  const dayTexts = days.map(
+    ({ date, netMin }) => `${formatDate(date, 'weekdayName')}: ${formatDuration(netMin)}`,
+  );
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('timesheet.week.chart', { days: dayTexts.join('. ') })}
+      className="mt-3 flex-row gap-3.5"
+    >
+      {days.map(({ date, netMin }) => (
+        <View key={date} className="flex-1 gap-1.5">
+          <View className="h-16 justify-end overflow-hidden rounded-[10px] bg-foreground/10">
+            {netMin > 0 && (
+              <View
+                className="min-h-1.5 rounded-[10px] bg-foreground"
+                style={{ height: `${(100 * netMin) / scaleMin}%` }}
+              />
+            )}
+          </View>
+          <Text variant="chip" className="text-center">
+            {formatDate(date, 'weekdayInitial')}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DayTotals } from '@/api/generated';
+import { CorrectionLinks } from '@/components/timesheet/correction-links';
+import { EmptyWeek } from '@/components/timesheet/empty-week';
+import { ShiftRow } from '@/components/timesheet/shift-row';
+import { WeekCard } from '@/components/timesheet/week-card';
+import { Button } from '@/components/ui/button';
+import { GroupLabel } from '@/components/ui/group-label';
+import { Notice } from '@/components/ui/notice';
+import { QueryList } from '@/components/ui/query-list';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { useMembership } from '@/hooks/account/use-membership';
+import type { TimesheetQuery } from '@/hooks/timesheet/use-timesheet';
+import type { Week } from '@/hooks/timesheet/use-week';
+import { useNow } from '@/hooks/use-now';
+import type { LocalShift } from '@/lib/clock/local-shifts';
+import { MINUTE_MS } from '@/lib/durations';
+import type { ShiftOwner } from '@/lib/timesheet/shift-owner';
+import { addQueuedTotals, sumField } from '@/lib/timesheet/week';
+
+function WeekHeader({ week, days }: { week: Week; days: DayTotals[] }): ReactElement {
+  const { t } = useTranslation();
+  const shiftCount = sumField(days, 'shiftCount');
+  return (
+    <>
+      <WeekCard week={week} days={days} />
+      <View className="flex-row flex-wrap items-end justify-between">
+        <GroupLabel>{t('timesheet.week.shiftCount', { count: shiftCount })}</GroupLabel>
+        {week.offset < -1 && (
+          <Button
+            label={t('timesheet.week.backToCurrent')}
+            variant="secondary"
+            size="pill"
+            onPress={() => {
+              week.setOffset(0);
+            }}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+interface WeekListProps {
+  owner: ShiftOwner;
+  week: Week;
+  query: TimesheetQuery;
+  shifts: LocalShift[];
+}
+
+export function WeekList({ owner, week, query, shifts }: WeekListProps): ReactElement {
+  const { t } = useTranslation();
+  const { member } = useMembership();
+  const nowMs = useNow(MINUTE_MS);
+  const timesheet = query.data?.pages[0];
+  const visibleShifts = query.isPending ? [] : shifts;
+  const partialWeekNotice = visibleShifts.length > 0 && (
+    <Notice
+      tone="neutral"
+      icon="offline"
+      title={t('timesheet.week.onlyQueued')}
+      message={t('timesheet.week.onlyQueuedHint')}
+      actions={[{ label: t('common.retry'), onPress: () => void query.refetch() }]}
+    />
+  );
+
+  return (
+    <QueryList
+      key={week.startDate}
+      query={query}
+      items={visibleShifts}
+      getKey={(shift) => shift.key}
+      renderItem={(shift) => (
+        <ShiftRow
+          shift={shift}
+          nowMs={nowMs}
+          hasPendingCorrection={
+            timesheet?.pendingCorrectionShiftIds.some((id) => id === shift.stored?.id) ?? false
+          }
+        />
+      )}
+      header={
+        timesheet ? (
+          <WeekHeader week={week} days={addQueuedTotals(timesheet.days, shifts)} />
+        ) : (
+          partialWeekNotice
+        )
+      }
+      empty={<EmptyWeek isCurrent={week.offset === 0} isOwn={owner.memberId === member.id} />}
+      footer={
+        timesheet && (
+          <CorrectionLinks
+            owner={owner}
+            week={week}
+            pendingCount={timesheet.pendingCorrectionCount}
+          />
+        )
+      }
+      skeleton={
+        <>
+          <SkeletonBlock className="mb-9 h-[218px] rounded-hero" />
+          <SkeletonRows />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { suggestLockDate } from '@/lib/period-lock';
+
+test.each([
+  [null, '2026-12-31'],
+  ['2026-12-31', '2027-01-03'],
+  ['2027-01-03', '2027-01-06'],
+  ['2027-01-06', null],
+])('on Thursday 7 January, a lock through %s is followed by %s', (lockedThrough, expected) => {
+  expect(suggestLockDate('2027-01-07', { weekStart: 1, lockedThrough })).toBe(expected);
+});
