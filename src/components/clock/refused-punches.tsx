@@ -13,7 +13,6 @@ function RefusedPunchNotice({ punch }: { punch: QueuedPunch }): ReactElement {
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
   const [isConfirming, setIsConfirming] = useState(false);
-  const refusedPunch = { kind: punch.kind, at: punch.deviceAt, siteId: punch.siteId };
   return (
     <>
       <Notice
@@ -26,7 +25,7 @@ function RefusedPunchNotice({ punch }: { punch: QueuedPunch }): ReactElement {
           {
             label: t('clock.refused.requestCorrection'),
             onPress: () => {
-              navigation.navigate('CorrectionForm', { refusedPunch });
+              navigation.navigate('CorrectionForm', { refusedPunchId: punch.localId });
             },
           },
           {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import type { LocalShift } from '@/lib/clock/local-shifts';
+import { joinDetails } from '@/lib/details';
 
 export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
         {t('clock.summary.title', { duration: formatDuration(shift.netMin ?? 0) })}
       </Text>
       <Text variant="paragraph" color="secondary">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(...details)}
       </Text>
     </>
   );
