@@ -3,8 +3,14 @@ import type { OperationId } from '@/api/query-client';
 
 type OperationsByTopic = Partial<Record<Topic, OperationId[]>>;
 
-const SHIFT_OPERATIONS: OperationId[] = ['listShifts', 'getShift'];
-const APPROVAL_OPERATIONS: OperationId[] = ['listApprovals', 'countApprovals'];
+const SHIFT_OPERATIONS: OperationId[] = [
+  'listShifts',
+  'getShift',
+  'listCorrections',
+  'getCorrection',
+  'listUnresolvedItems',
+];
+const APPROVAL_OPERATIONS: OperationId[] = ['listApprovals', 'getApproval', 'getApprovalCount'];
 const BOARD_OPERATIONS: OperationId[] = ['listTeamMembers', 'countTeamMembers'];
 
 export const INBOX_OPERATIONS: OperationId[] = ['listNotifications', 'countUnreadNotifications'];
@@ -14,28 +20,30 @@ export const MEMBER_OPERATIONS: OperationId[] = [
   'getMember',
   'listSites',
 ];
+/** Includes shifts, which show their corrections and their off-site cover. */
+export const REQUEST_QUERY_OPERATIONS: OperationId[] = [
+  ...SHIFT_OPERATIONS,
+  'listOffsiteRequests',
+  'getOffsiteRequest',
+  'listLeaveRequests',
+  'getLeaveRequest',
+  'listExpenses',
+  'getExpense',
+  'getExpenseTotals',
+];
 
 const OWN_OPERATIONS: OperationsByTopic = {
   shifts: [...SHIFT_OPERATIONS, 'getClock'],
-  requests: [
-    ...SHIFT_OPERATIONS,
-    'listOffsiteRequests',
-    'getOffsiteRequest',
-    'listLeaveRequests',
-    'getLeaveRequest',
-    'listExpenses',
-    'getExpense',
-    'getExpenseTotals',
-  ],
+  requests: REQUEST_QUERY_OPERATIONS,
   members: ['getMe', 'getClock'],
   sites: ['getClock', 'listSites'],
-  organisation: [...SHIFT_OPERATIONS, 'getMe'],
+  organisation: [...SHIFT_OPERATIONS, 'getMe', 'listPeriodLockChanges'],
 };
 
 const MANAGER_OPERATIONS: OperationsByTopic = {
-  shifts: [...BOARD_OPERATIONS, ...SHIFT_OPERATIONS],
+  shifts: [...SHIFT_OPERATIONS, ...BOARD_OPERATIONS],
   approvals: APPROVAL_OPERATIONS,
-  requests: [...APPROVAL_OPERATIONS, ...BOARD_OPERATIONS],
+  requests: [...SHIFT_OPERATIONS, ...BOARD_OPERATIONS, ...APPROVAL_OPERATIONS],
   members: MEMBER_OPERATIONS,
   live_positions: ['listLivePositions', 'countTeamMembers'],
 };

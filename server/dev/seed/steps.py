@@ -2,6 +2,8 @@ from sqlalchemy import select
 
 from dev.seed.addresses import seed_addresses
 from dev.seed.company import seed_company
+from dev.seed.live_positions import seed_live_positions
+from dev.seed.notifications import seed_read_notifications
 from dev.seed.requests import seed_requests
 from dev.seed.shifts import seed_shifts
 from shiftmark.auth.models import User
@@ -17,5 +19,7 @@ async def seed_empty_database(services: Services) -> None:
             await seed_addresses(session)
             await seed_shifts(session, company)
             await seed_requests(session, company, services)
+            await seed_live_positions(session, company)
+            await seed_read_notifications(session)
             print(f"Seeded {company.organisation.name}.")
     await services.engine.dispose()

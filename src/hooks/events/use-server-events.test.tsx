@@ -6,7 +6,7 @@ import { useSession } from '@/stores/session';
 import { endSession } from '@/stores/session-lifecycle';
 import { buildClock } from '@test/builders/clock';
 import { buildApiError } from '@test/fake-api';
-import { advanceTime, renderComponent, type RenderOptions } from '@test/render';
+import { advanceTime, renderApp, renderComponent, type RenderOptions } from '@test/render';
 import { sendServerEvent } from '@test/server-events';
 
 const OWN_SHIFT_CHANGE = { type: 'change', topic: 'shifts', own: true } as const;
@@ -95,7 +95,8 @@ test('signing out closes the socket', async () => {
 });
 
 test('a session that is revoked elsewhere signs this phone out', async () => {
-  const { api } = await renderLiveUpdates();
+  const { api } = await renderApp();
+  await advanceTime(1);
   api.setRoutes({ 'GET /me': buildApiError(401, 'not_signed_in', 'Sign in to continue.') });
 
   api.sockets[0]?.emitEvent('close', { code: 4401 });

@@ -5,7 +5,6 @@ import type { MemberCreate, MemberSiteRead, Role } from '@/api/generated';
 
 export const ROLES = ['worker', 'manager', 'admin'] as const satisfies Role[];
 export const MAX_EMAIL_LENGTH = 254;
-export const MAX_NAME_LENGTH = 200;
 export const MAX_EMPLOYEE_NUMBER_LENGTH = 50;
 
 export interface InvitationValues {

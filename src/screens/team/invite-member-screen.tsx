@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +12,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SelectField } from '@/components/ui/select-field';
 import { showToast } from '@/components/ui/toast';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useInviteMember } from '@/hooks/team/use-member';
 import { useRoleChoices } from '@/hooks/team/use-role-choices';
@@ -20,7 +21,6 @@ import {
   EMPTY_INVITATION,
   MAX_EMAIL_LENGTH,
   MAX_EMPLOYEE_NUMBER_LENGTH,
-  MAX_NAME_LENGTH,
 } from '@/lib/team/member-form';
 
 export function InviteMemberScreen(): ReactElement {
@@ -35,11 +35,17 @@ export function InviteMemberScreen(): ReactElement {
   });
   const { isDirty } = useFormState({ control });
 
+  // In an effect, so that the discard guard has been lifted by the time the screen closes.
+  useEffect(() => {
+    if (invitation.isSuccess) {
+      navigation.goBack();
+    }
+  }, [invitation.isSuccess, navigation]);
+
   const sendInvitation = handleSubmit((invitee) => {
     invitation.mutate(invitee, {
       onSuccess: () => {
         showToast(t('team.invite.sent', { email: invitee.email }));
-        navigation.goBack();
       },
       onError: (error) => {
         showFieldErrors(error, setError);
@@ -85,7 +91,7 @@ export function InviteMemberScreen(): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="done"
       />
       <Controller
@@ -119,7 +125,7 @@ export function InviteMemberScreen(): ReactElement {
         maxLength={MAX_EMPLOYEE_NUMBER_LENGTH}
         returnKeyType="done"
       />
-      <DiscardGuard hasUnsavedChanges={isDirty && (invitation.isIdle || invitation.isError)} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !invitation.isSuccess} />
     </FormScreen>
   );
 }

@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { deleteMe } from '@/api/generated';
+
+import {
+  addMember,
+  API_URL,
+  createAdmin,
+  expect,
+  getDemoUser,
+  test,
+  updateSimulation,
+} from '../support';
+import { holdRequests } from '../support/held-requests';
+
+async function openTeam(page: Page, t: TFunction) {
+  await page.getByRole('tab', { name: t('common.tabs.manage') }).click();
+  await page.getByRole('tab', { name: t('common.manage.team') }).click();
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+test('the board', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'));
+  await openTeam(page, t);
+  await expect(page.getByText('Aisha Rahman')).toBeVisible();
+  await captureScreen(page, 'board');
+
+  await pressButton(page, t('team.menu.title'));
+  await captureScreen(page, 'menu');
+  await pressButton(page, t('common.close'));
+
+  await pressButton(page, t('team.board.filterBySite'));
+  await page.getByRole('radio', { name: 'Riverside Depot' }).click();
+  await page.getByRole('checkbox', { name: t('team.presence.on_clock') }).click();
+  await captureScreen(page, 'board-filtered');
+
+  await page.getByLabel(t('team.board.search')).fill('Zoe');
+  await expect(page.getByText(t('team.board.noMatch.title'))).toBeVisible();
+  await captureScreen(page, 'board-no-match');
+
+  await pressButton(page, t('team.board.noMatch.action'));
+  await updateSimulation(page, { isOffline: true });
+  await captureScreen(page, 'board-offline');
+});
+
+test('a new organisation’s board', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(await createAdmin());
+  const failRequests = await holdRequests(page, `${API_URL}/team{,/counts}`);
+  await openTeam(page, t);
+  await captureScreen(page, 'board-loading');
+
+  failRequests();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'board-failed');
+
+  await page.unrouteAll();
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByText(t('team.board.alone.title'))).toBeVisible();
+  await captureScreen(page, 'board-empty');
+});
+
+test('the invitation form', async ({ openApp, captureScreen, t }) => {
+  const admin = await getDemoUser('admin');
+  const page = await openApp(admin);
+  await openTeam(page, t);
+  await pressButton(page, t('team.invite.title'));
+  await captureScreen(page, 'invite');
+
+  await page.getByLabel(t('team.invite.email')).fill(admin.email);
+  await pressButton(page, t('team.invite.send'));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'invite-refused');
+});
+
+test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'));
+  await openTeam(page, t);
+  await pressButton(page, 'Aisha Rahman');
+  await expect(page.getByText(t('team.member.timesheetHint'))).toBeVisible();
+  await captureScreen(page, 'member');
+
+  const sheetButtons = {
+    sites: t('team.fields.sites'),
+    role: t('team.fields.role'),
+    'employee-number': t('team.fields.employeeNumber'),
+    removal: t('team.remove.action'),
+  };
+  for (const [sheetName, buttonName] of Object.entries(sheetButtons)) {
+    await pressButton(page, buttonName);
+    await captureScreen(page, `member-${sheetName}`);
+    await pressButton(page, t('common.close'));
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await pressButton(page, t('common.back'));
+  await page.getByLabel(t('team.board.search')).fill('Yasmin');
+  await pressButton(page, 'Yasmin Farouk');
+  await expect(page.getByText(t('team.member.resend'))).toBeVisible();
+  await captureScreen(page, 'member-invited');
+});
+
+test('a member with a long name who deleted their account', async ({
+  team,
+  openApp,
+  captureScreen,
+  t,
+}) => {
+  const name = 'María de los Ángeles Fernández-Villaverde y Santibáñez';
+  const member = await addMember(team.manager, name);
+  await deleteMe({ client: member.client });
+  const page = await openApp(team.manager);
+
+  await pressButton(page, t('inbox.title'));
+  await pressButton(page, name);
+  await expect(page.getByText(t('team.member.timesheetHint'))).toBeVisible();
+  await captureScreen(page, 'member-deleted');
+});
+
+test('the live map', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('manager'));
+  await openTeam(page, t);
+  await pressButton(page, t('team.liveMap.title'));
+  await expect(page.getByLabel(t('team.liveMap.mapLabel'))).toBeVisible();
+  await captureScreen(page, 'live-map');
+
+  await pressButton(page, 'Jonas Weber');
+  await captureScreen(page, 'live-map-selected');
+});
+
+test('the live map with nobody sharing', async ({ team, openApp, captureScreen, t }) => {
+  const page = await openApp(team.manager);
+  const failRequests = await holdRequests(page, `${API_URL}/live-positions?*`);
+  await openTeam(page, t);
+  await pressButton(page, t('team.liveMap.title'));
+  await captureScreen(page, 'live-map-loading');
+
+  failRequests();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await page.unrouteAll();
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByText(t('team.liveMap.empty.message'))).toBeVisible();
+  await captureScreen(page, 'live-map-empty');
+});
