@@ -1,8 +1,9 @@
 """The development worker and scheduler in one process: `python -m dev.worker`."""
 
 from dataclasses import replace
+from threading import Thread
 
-from celery.beat import EmbeddedService
+from celery.beat import Scheduler, Service
 from redis import Redis, RedisError
 
 from dev.services import create_dev_services
@@ -24,7 +25,8 @@ def run_worker() -> None:
     services = replace(create_dev_services(settings), receipt_reader=OcrReceiptReader())
     celery = create_worker(settings, services)
     celery.conf.worker_redirect_stdouts = False
-    EmbeddedService(celery, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    beat = Service(celery, scheduler_cls=Scheduler)
+    Thread(target=beat.start, daemon=True).start()
     celery.worker_main(["--quiet", "worker", "--pool=solo", "--loglevel=WARNING"])
 
 

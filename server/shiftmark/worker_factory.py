@@ -1,5 +1,6 @@
 import asyncio
 
+import structlog
 from celery import Celery
 
 from shiftmark.account import tasks as account_tasks
@@ -25,6 +26,8 @@ JOBS = (
     *shifts_tasks.JOBS,
 )
 
+logger = structlog.get_logger()
+
 
 def create_worker(settings: Settings, services: Services) -> Celery:
     load_metadata()
@@ -36,7 +39,11 @@ def create_worker(settings: Settings, services: Services) -> Celery:
     def register_job(job: Job) -> None:
         @celery.task(name=job.function.__name__, shared=False)
         def run_task(*arguments: str) -> None:
-            runner.run(run_job(services, job.function, *arguments))
+            try:
+                runner.run(run_job(services, job.function, *arguments))
+            except Exception:
+                # Celery's own record would quote the exception's message.
+                logger.exception("job_failed", job=job.function.__name__)
 
         if job.is_periodic:
             celery.add_periodic_task(

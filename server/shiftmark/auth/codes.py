@@ -21,6 +21,7 @@ from shiftmark.rate_limits.service import (
     reset_rate_limit,
     undo_attempt,
 )
+from shiftmark.sites.networks import normalise_network_ip
 
 CODE_LIFETIME = timedelta(minutes=10)
 LIMIT_WINDOW = timedelta(minutes=15)
@@ -92,8 +93,10 @@ async def enforce_client_limit(
     session: AsyncSession, settings: Settings, *, client_ip: str | None
 ) -> None:
     """Count one call to a sign-in route against the client's network address."""
+    # An IPv6 client can choose any address in its /64.
+    network = normalise_network_ip(client_ip or "") or client_ip or ""
     limit = RateLimit(
-        key=f"sign-in-client:{_compute_keyed_hash(settings, client_ip or '')}",
+        key=f"sign-in-client:{_compute_keyed_hash(settings, network)}",
         max_count=settings.sign_in_limit_per_client,
         window=LIMIT_WINDOW,
     )

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, select
+from sqlalchemy import ColumnElement, and_, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -61,5 +61,8 @@ async def authenticate_token(session: AsyncSession, token: str) -> Caller:
     if idle_time > IDLE_TIMEOUT:
         raise NotSignedInError
     if idle_time > LAST_SEEN_RESOLUTION:
-        caller.auth_session.last_seen_at = now
+        # Unlike a flush, this does not fail when the session is revoked concurrently.
+        await session.execute(
+            update(AuthSession).filter_by(id=caller.auth_session.id).values(last_seen_at=now)
+        )
     return caller

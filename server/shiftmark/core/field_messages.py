@@ -30,4 +30,7 @@ def render_field_message(details: ErrorDetails) -> str:
         return str(context["error"])
     if context.get("min_length") == 1:
         return translate(REQUIRED_MESSAGE)
-    return translate(MESSAGES_BY_ERROR_TYPE.get(details["type"], FALLBACK_MESSAGE), **context)
+    values = {
+        name: f"{value:g}" if isinstance(value, float) else value for name, value in context.items()
+    }
+    return translate(MESSAGES_BY_ERROR_TYPE.get(details["type"], FALLBACK_MESSAGE), **values)

@@ -26,8 +26,12 @@ def configure_logging() -> None:
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
     logging.getLogger("uvicorn").handlers = [handler]
-    # uvicorn's access log holds client addresses and query strings.
+    # uvicorn's access records hold client addresses and query strings. It writes those of
+    # WebSockets to its error logger.
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(
+        lambda record: '"WebSocket ' not in str(record.msg)
+    )
 
 
 def format_exception(exc_info: ExcInfo) -> str:

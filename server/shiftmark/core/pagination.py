@@ -3,7 +3,6 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple
 
 from fastapi import Depends, Query
@@ -84,7 +83,9 @@ async def fetch_row_page(
     descending: bool = False,
 ) -> ResultPage[tuple[*ColumnTs]]:
     """Page a statement. The `order_by` expressions must be typed, non-null and jointly unique."""
-    keys = [column.label(f"sort_key_{index}") for index, column in enumerate(order_by)]
+    keys: list[Label[Any]] = [
+        column.label(f"sort_key_{index}") for index, column in enumerate(order_by)
+    ]
     if params.cursor:
         row_key, cursor_key = tuple_(*order_by), tuple_(*_decode_cursor(params.cursor, keys))
         statement = statement.where(row_key < cursor_key if descending else row_key > cursor_key)
@@ -103,13 +104,12 @@ async def fetch_row_page(
 def _decode_cursor(cursor: str, keys: Sequence[Label[Any]]) -> list[SQLColumnExpression[Any]]:
     try:
         return [
-            literal(_get_value_adapter(key.type.python_type).validate_python(value), key.type)
+            literal(_parse_cursor_value(value, key.type.python_type), key.type)
             for key, value in zip(keys, from_json(urlsafe_b64decode(cursor)), strict=True)
         ]
     except (ValueError, TypeError):
         raise InvalidCursorError from None
 
 
-@cache
-def _get_value_adapter(python_type: type) -> TypeAdapter[Any]:
-    return TypeAdapter(CURSOR_VALUE_TYPES.get(python_type, python_type))
+def _parse_cursor_value(value: object, python_type: type) -> object:
+    return TypeAdapter(CURSOR_VALUE_TYPES.get(python_type, python_type)).validate_python(value)

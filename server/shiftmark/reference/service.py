@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from functools import cache
 from importlib.resources import files
-from operator import attrgetter
+from unicodedata import normalize
 from zoneinfo import ZoneInfo
 
 from babel import Locale
@@ -25,14 +25,14 @@ def list_time_zones(language: Language) -> list[TimeZoneRead]:
         offset = now.astimezone(zone).utcoffset() or timedelta()
         offset_min = offset // timedelta(minutes=1)
         items.append(TimeZoneRead(code=zone.key, name=name, utc_offset_min=offset_min))
-    return sorted(items, key=attrgetter("name"))
+    return sorted(items, key=_get_sort_key)
 
 
 def list_countries(language: Language) -> list[ReferenceItemRead]:
     names = Locale(language).territories
     codes = set(_load_countries_by_zone().values())
     items = [ReferenceItemRead(code=code, name=names[code]) for code in codes]
-    return sorted(items, key=attrgetter("name"))
+    return sorted(items, key=_get_sort_key)
 
 
 def list_currencies(language: Language) -> list[ReferenceItemRead]:
@@ -43,6 +43,11 @@ def list_currencies(language: Language) -> list[ReferenceItemRead]:
         ReferenceItemRead(code=code, name=get_currency_name(code, locale=language))
         for code in sorted(codes)
     ]
+
+
+def _get_sort_key(item: ReferenceItemRead) -> str:
+    # Decomposed, an accented letter sorts with its base letter.
+    return normalize("NFD", item.name)
 
 
 @cache

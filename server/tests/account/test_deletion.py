@@ -27,6 +27,16 @@ async def test_managers_are_notified(worker_client, manager, services):
     assert [push.member_id for push in services.push_sender.pushes] == [manager.id]
 
 
+async def test_managers_of_a_past_organisation_are_notified(
+    worker, worker_client, manager, manager_client, services
+):
+    await manager_client.delete(f"/members/{worker.id}")
+
+    await worker_client.delete("/me")
+
+    assert [push.member_id for push in services.push_sender.pushes] == [manager.id]
+
+
 async def test_purge_is_due_after_28_days(returning_client):
     assert read_json(await returning_client.get("/me"))["purgeAt"] == "2027-03-29T08:00:00Z"
 

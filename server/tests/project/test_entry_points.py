@@ -1,6 +1,7 @@
 import json
 
 import httpx
+from websockets.sync.client import connect
 
 from dev.seed.people import INVITED
 from tests.project.processes import TIMEOUT_S, run_python_module, wait_until
@@ -19,6 +20,13 @@ def test_api_log_holds_no_query_string(api_url, api_log_path, admin_headers):
     ).raise_for_status()
 
     assert "40.416812" not in api_log_path.read_text()
+
+
+def test_api_log_holds_no_socket_url(api_url, api_log_path):
+    with connect(f"{api_url.replace('http', 'ws')}/events?name=Maya") as socket:
+        socket.ping().wait(TIMEOUT_S)
+
+    assert "name=Maya" not in api_log_path.read_text()
 
 
 def test_beat_and_worker_deliver_a_queued_invitation(
