@@ -38,7 +38,7 @@ export function IdentityCard(): ReactElement {
           </Text>
           <View className="rounded-full bg-onAccent px-2.5 py-[5px]">
             <Text variant="chip" color="accent">
-              {t(`profile.roles.${member.role}`)}
+              {t(`team.roles.${member.role}`)}
             </Text>
           </View>
         </View>

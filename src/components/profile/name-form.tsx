@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
-import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useUpdateMe } from '@/hooks/profile/use-update-me';
 
 export function NameForm({ name, onSaved }: { name: string; onSaved: () => void }): ReactElement {

@@ -40,7 +40,7 @@ export function ReferenceField({
       choices={query.data.items.map((item) => ({
         value: item.code,
         label: item.name,
-        subtitle: item.code,
+        subtitle: name === 'currency' ? item.code : null,
       }))}
       value={field.value}
       onChange={field.onChange}

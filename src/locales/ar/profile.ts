@@ -3,7 +3,6 @@ import type { Translation } from '@/locales/translation';
 
 export const profile: Translation<typeof source> = {
   version: 'Shiftmark، الإصدار {{version}}',
-  roles: { worker: 'موظف', manager: 'مدير', admin: 'مسؤول' },
   groups: {
     privacy: 'الموقع والخصوصية',
     preferences: 'التفضيلات',

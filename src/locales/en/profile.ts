@@ -1,6 +1,5 @@
 export const profile = {
   version: 'Shiftmark {{version}}',
-  roles: { worker: 'Worker', manager: 'Manager', admin: 'Admin' },
   groups: {
     privacy: 'Location and privacy',
     preferences: 'Preferences',

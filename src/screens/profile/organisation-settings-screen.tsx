@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,7 +14,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { GroupLabel } from '@/components/ui/group-label';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/components/ui/toast';
-import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useUpdateOrganisation } from '@/hooks/profile/use-update-organisation';
 import { useCountries } from '@/hooks/reference/use-countries';
@@ -37,12 +37,14 @@ export function OrganisationSettingsScreen(): ReactElement {
   });
   const { isDirty } = useFormState({ control });
 
+  // An effect runs after DiscardGuard has rendered the saved state; `onSuccess` can run before it.
+  useEffect(() => {
+    if (updateOrganisation.isSuccess) navigation.goBack();
+  }, [updateOrganisation.isSuccess, navigation]);
+
   const submitForm = handleSubmit((body) =>
     updateOrganisation.mutate(body, {
-      onSuccess: () => {
-        showToast(t('profile.organisation.saved'));
-        navigation.goBack();
-      },
+      onSuccess: () => showToast(t('profile.organisation.saved')),
       onError: (error) => showFieldErrors(error, setError),
     }),
   );

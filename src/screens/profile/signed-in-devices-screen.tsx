@@ -11,12 +11,15 @@ import { useAuthSessions } from '@/hooks/profile/use-auth-sessions';
 export function SignedInDevicesScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useAuthSessions();
+  const authSessions = getPagedItems(query.data).sort(
+    (first, second) => Number(second.isCurrent) - Number(first.isCurrent),
+  );
 
   return (
     <StackScreen title={t('profile.devices.title')}>
       <QueryList
         query={query}
-        items={getPagedItems(query.data)}
+        items={authSessions}
         getKey={(authSession) => authSession.id}
         renderItem={(authSession) => <DeviceRow authSession={authSession} />}
         isGrouped

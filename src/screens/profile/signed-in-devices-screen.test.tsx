@@ -1,0 +1,29 @@
+import { buildPage } from '@test/builders/page';
+import { pressButton } from '@test/interactions';
+import { renderScreen } from '@test/render';
+import { screen } from '@testing-library/react-native';
+
+const TIMES = { createdAt: '2027-01-04T08:00:00Z', lastSeenAt: '2027-01-06T08:00:00Z' };
+const ROUTES = {
+  'GET /auth/sessions': buildPage([
+    { ...TIMES, id: 'session-2', deviceName: 'Galaxy A54', isCurrent: false },
+    { ...TIMES, id: 'session-1', deviceName: 'Pixel 9', isCurrent: true },
+  ]),
+  'DELETE /auth/sessions/session-2': null,
+};
+
+test('this device is marked and cannot be revoked', async () => {
+  await renderScreen('SignedInDevices', undefined, { routes: ROUTES });
+
+  expect(await screen.findByText('This device')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Sign out Pixel 9' })).not.toBeOnTheScreen();
+});
+
+test('another device is signed out after a confirmation', async () => {
+  await renderScreen('SignedInDevices', undefined, { routes: ROUTES });
+
+  await pressButton('Sign out Galaxy A54');
+  await pressButton('Sign out device');
+
+  expect(await screen.findByText('Device signed out')).toBeOnTheScreen();
+});
