@@ -29,6 +29,7 @@ LAYOUT = TableLayout(
         "wifi": "wifi_names",
         "wifi name": "wifi_names",
     },
+    verbatim_columns=("wifi_names",),
 )
 DEFAULT_RADIUS_M = 100
 # No radius is below 25, so "1,500" and "1.500" can only be fifteen hundred.

@@ -27,6 +27,8 @@ class TableLayout:
     optional_columns: Sequence[str]
     # Maps another header that people write to its column.
     aliases: Mapping[str, str]
+    # Columns whose cells are only trimmed, because their inner white space is significant.
+    verbatim_columns: Sequence[str] = ()
 
     def match_columns(self, headers: Sequence[str]) -> list[str | None]:
         """Return the column that each header names, whatever its case and punctuation."""
@@ -57,7 +59,8 @@ def read_table(content: bytes, layout: TableLayout) -> Table:
     headers = _read_headers(records, layout)
     columns = layout.match_columns(headers)
     rows = [
-        _build_row(number, cells, columns) for number, cells in islice(records, MAX_ROW_COUNT + 1)
+        _build_row(number, cells, columns, layout)
+        for number, cells in islice(records, MAX_ROW_COUNT + 1)
     ]
     if len(rows) > MAX_ROW_COUNT:
         raise TooManyRowsError(limit=f"{MAX_ROW_COUNT:,}")
@@ -89,7 +92,7 @@ def _choose_delimiter(text: str, layout: TableLayout) -> str:
 
 
 def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
-    """Yield the row number and the cleaned cells of each row that is not empty."""
+    """Yield the row number and the trimmed cells of each row that is not empty."""
     # Without `strict`, an unclosed quote would turn all later rows into one cell.
     reader = csv.reader(
         StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
@@ -98,7 +101,7 @@ def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
     try:
         for row_number, cells in enumerate(reader, 1):
             if "".join(cells).strip():
-                yield row_number, [clean_cell(cell) for cell in cells[:MAX_COLUMN_COUNT]]
+                yield row_number, [cell.strip() for cell in cells[:MAX_COLUMN_COUNT]]
     except csv.Error:
         raise UnbalancedQuoteError(row=row_number + 1) from None
 
@@ -115,10 +118,16 @@ def _read_headers(records: Iterator[tuple[int, list[str]]], layout: TableLayout)
     raise MissingColumnsError(columns=", ".join(layout.required_columns))
 
 
-def _build_row(number: int, cells: list[str], columns: list[str | None]) -> TableRow:
+def _build_row(
+    number: int, cells: list[str], columns: list[str | None], layout: TableLayout
+) -> TableRow:
     return TableRow(
         number,
-        cells={column: cell for column, cell in zip_longest(columns, cells) if column and cell},
+        cells={
+            column: cell if column in layout.verbatim_columns else clean_cell(cell)
+            for column, cell in zip_longest(columns, cells)
+            if column and cell
+        },
         has_extra_cells=any(cells[len(columns) :]),
     )
 

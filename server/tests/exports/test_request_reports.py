@@ -1,0 +1,59 @@
+import pytest
+
+from tests.exports.builders import export_column, export_rows, update_row
+from tests.requests.builders import approve_request, create_expense, create_leave_request
+
+
+async def test_leave_over_a_weekend_counts_working_days(manager_client, worker_client):
+    leave = await create_leave_request(worker_client, startDate="2027-03-04", endDate="2027-03-09")
+    await approve_request(manager_client, leave)
+
+    assert await export_column(manager_client, "leave", "days") == ["4"]
+
+
+async def test_leave_over_a_month_end_is_split_between_the_months(manager_client, worker_client):
+    leave = await create_leave_request(worker_client, startDate="2027-03-29", endDate="2027-04-02")
+    await approve_request(manager_client, leave)
+
+    [march_row] = await export_rows(manager_client, "leave")
+    [april_row] = await export_rows(manager_client, "leave", ("2027-04-01", "2027-04-30"))
+
+    assert (march_row["days_in_range"], april_row["days_in_range"]) == ("3", "2")
+
+
+async def test_leave_keeps_its_approved_days_when_the_working_week_changes(
+    session, organisation, manager_client, worker_client
+):
+    leave = await create_leave_request(worker_client, startDate="2027-03-08", endDate="2027-03-12")
+    await approve_request(manager_client, leave)
+
+    await update_row(session, organisation, working_days=[1, 2, 3, 4])
+
+    assert await export_column(manager_client, "leave", "days_in_range") == ["5"]
+
+
+async def test_expenses_stay_in_their_own_currencies(manager_client, worker_client):
+    for total, currency in [("42.50", "EUR"), ("30.00", "USD")]:
+        await approve_request(
+            manager_client, await create_expense(worker_client, total=total, currency=currency)
+        )
+
+    rows = await export_rows(manager_client, "expenses")
+
+    assert [(row["total"], row["currency"]) for row in rows] == [("42.50", "EUR"), ("30.00", "USD")]
+
+
+async def test_expense_belongs_to_the_day_of_the_purchase(manager_client, worker_client):
+    for spent_on in ("2026-12-31", "2027-01-01"):
+        await approve_request(manager_client, await create_expense(worker_client, spentOn=spent_on))
+
+    assert await export_column(manager_client, "expenses", "spent_on") == ["2027-01-01"]
+
+
+@pytest.mark.parametrize(
+    ("report", "create_request"), [("leave", create_leave_request), ("expenses", create_expense)]
+)
+async def test_pending_request_is_omitted(manager_client, worker_client, report, create_request):
+    await create_request(worker_client)
+
+    assert await export_rows(manager_client, report) == []
