@@ -22,11 +22,12 @@ export function useSites({
   isEnabled = true,
 }: SiteFilter): UseInfiniteQueryResult<InfiniteData<SitePage>, unknown> {
   const query = useDebouncedValue(searchText.trim());
-  return useInfiniteQuery({
+  const result = useInfiniteQuery({
     ...listSitesInfiniteOptions({ query: { query, archived: isArchived } }),
     ...CURSOR_PAGING,
     enabled: isEnabled,
     placeholderData: keepPreviousData,
     meta: { isTransient: query !== '' },
   });
+  return result;
 }

@@ -1,7 +1,40 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-export function SiteFormScreen(_props: StaticScreenProps<{ siteId?: string }>): ReactElement {
-  return <View />;
+import { SiteForm } from '@/components/sites/site-form';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useSite } from '@/hooks/sites/use-site';
+
+function ExistingSiteForm({ siteId }: { siteId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useSite(siteId);
+  if (query.data) {
+    return <SiteForm site={query.data} />;
+  }
+  return (
+    <StackScreen title={t('sites.form.editTitle')}>
+      <ScrollBody>
+        <QueryPlaceholder
+          query={query}
+          skeleton={
+            <>
+              <SkeletonBlock className="mt-6 h-14 rounded-field" />
+              <SkeletonBlock className="mt-6 h-14 rounded-field" />
+              <SkeletonBlock className="h-72 rounded-card" />
+              <SkeletonRows rowCount={2} />
+            </>
+          }
+        />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
+
+export function SiteFormScreen({ route }: StaticScreenProps<{ siteId?: string }>): ReactElement {
+  const { siteId } = route.params;
+  return siteId ? <ExistingSiteForm siteId={siteId} /> : <SiteForm />;
 }

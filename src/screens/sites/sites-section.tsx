@@ -1,7 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ArchivedSitesLink } from '@/components/sites/archived-sites-link';
+import { SiteList } from '@/components/sites/site-list';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
+import { Text } from '@/components/ui/text';
 
 export function SitesSection(props: TabSectionProps): ReactElement {
-  return <TabScreen {...props}>{null}</TabScreen>;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openForm(): void {
+    navigation.navigate('SiteForm', {});
+  }
+
+  function openImport(): void {
+    navigation.navigate('Import', { kind: 'sites' });
+  }
+
+  return (
+    <TabScreen
+      {...props}
+      actions={
+        <>
+          <IconButton icon="upload" label={t('sites.import')} onPress={openImport} />
+          <IconButton
+            icon="add"
+            variant="accent"
+            label={t('sites.form.newTitle')}
+            onPress={openForm}
+          />
+        </>
+      }
+    >
+      <SiteList
+        renderSummary={({ activeCount, archivedCount }) => (
+          <View className="-my-2 -me-4 min-h-11 flex-row flex-wrap items-center justify-between">
+            <Text role="heading" variant="overline" color="secondary">
+              {t('sites.siteCount', { count: activeCount })}
+            </Text>
+            {archivedCount > 0 && <ArchivedSitesLink count={archivedCount} />}
+          </View>
+        )}
+        renderEmpty={({ archivedCount }) => (
+          <View className="items-center">
+            <EmptyState
+              icon="addSite"
+              title={t(archivedCount > 0 ? 'sites.noneActive.title' : 'sites.empty.title')}
+              message={t(archivedCount > 0 ? 'sites.noneActive.message' : 'sites.empty.message')}
+              action={{ label: t('sites.add'), icon: 'add', onPress: openForm }}
+            />
+            <View className="-mt-4">
+              {archivedCount > 0 ? (
+                <ArchivedSitesLink count={archivedCount} />
+              ) : (
+                <Button
+                  label={t('sites.empty.import')}
+                  variant="plain"
+                  size="pill"
+                  onPress={openImport}
+                />
+              )}
+            </View>
+          </View>
+        )}
+      />
+    </TabScreen>
+  );
 }

@@ -1,0 +1,95 @@
+import { API_URL, createAdmin, expect, getDemoUser, test } from '../support';
+import { openManageSection, tapBesidePin } from '../support/sites';
+
+test('list and form of the demo company', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await getDemoUser('manager'), { wifiName: 'Depot-5G' });
+  const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  await openManageSection(page, t, 'sites');
+  await expect(page.getByText('Airport Cargo Hub')).toBeVisible();
+  await captureScreen(page, 'list');
+
+  await page.getByLabel(t('sites.search')).fill('moon');
+  await expect(page.getByText(t('sites.noMatch.title'))).toBeVisible();
+  await captureScreen(page, 'list-no-match');
+
+  await page.getByLabel(t('sites.search')).fill('river');
+  await pressButton(new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
+  await expect(page.getByText(t('sites.zone.hint'))).toBeVisible();
+  await captureScreen(page, 'form');
+
+  await tapBesidePin(page, t);
+  await captureScreen(page, 'form-pin-moved');
+
+  await pressButton(t('sites.wifi.title'));
+  await pressButton(t('sites.wifi.addCurrent'));
+  await captureScreen(page, 'wifi');
+  await pressButton(t('sites.wifi.addIp'));
+  await expect(page.getByText(t('sites.wifi.problems.noPublicIp'))).toBeVisible();
+  await captureScreen(page, 'wifi-no-public-address');
+  await pressButton(t('common.done'));
+
+  await pressButton(new RegExp(`^${t('sites.members.title')}`));
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'workers');
+});
+
+test('a first site', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await createAdmin());
+  const addressField = page.getByRole('textbox', { name: t('sites.address.label') });
+  await openManageSection(page, t, 'sites');
+  await expect(page.getByText(t('sites.empty.message'))).toBeVisible();
+  await captureScreen(page, 'list-empty');
+
+  await page
+    .getByRole('button', { name: t('sites.add') })
+    .last()
+    .click();
+  await page.getByRole('button', { name: t('sites.form.save') }).click();
+  await captureScreen(page, 'form-errors');
+
+  await page.getByRole('textbox', { name: t('sites.form.name') }).fill('North Clinic');
+  await addressField.fill('atocha 12');
+  await expect(page.getByText('Calle de Atocha 12')).toBeVisible();
+  await captureScreen(page, 'form-suggestions');
+
+  await addressField.fill('Wharfside Mews 12');
+  await expect(page.getByText(t('sites.address.noMatchTitle'))).toBeVisible();
+  await captureScreen(page, 'form-no-match');
+
+  await addressField.fill('40.4168, -3.7038');
+  await expect(page.getByText(t('sites.address.kinds.coordinates'))).toBeVisible();
+  await captureScreen(page, 'form-coordinates');
+});
+
+test('archiving', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.manager);
+  const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
+  await openManageSection(page, t, 'sites');
+  await pressButton(new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
+  await pressButton(t('sites.archive.action'));
+  await captureScreen(page, 'archive-confirmation');
+
+  await pressButton(t('sites.archive.confirm'));
+  await page.getByText(t('sites.archive.archived')).waitFor();
+  await page.getByText(t('sites.archive.archived')).click();
+  await captureScreen(page, 'archived-form');
+
+  await pressButton(t('common.back'));
+  await captureScreen(page, 'list-none-active');
+
+  await pressButton(t('sites.archive.link', { count: 1 }));
+  await captureScreen(page, 'archived-list');
+});
+
+test('loading and failure', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.manager);
+  await page.route(`${API_URL}/sites*`, () => {});
+  await openManageSection(page, t, 'sites');
+  await captureScreen(page, 'list-loading');
+
+  await page.route(`${API_URL}/sites*`, (route) => route.abort());
+  await page.reload();
+  await openManageSection(page, t, 'sites');
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'list-error');
+});

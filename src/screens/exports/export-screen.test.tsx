@@ -1,0 +1,74 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildMe, buildMember, buildOrganisation } from '@test/builders/account';
+import { API_URL } from '@test/fake-api';
+import { pickDateTime, type RenderOptions, renderScreen } from '@test/render';
+
+function renderExport(options: RenderOptions = {}) {
+  return renderScreen('Export', undefined, { role: 'manager', ...options });
+}
+
+function pressExport() {
+  return userEvent.press(screen.getByRole('button', { name: 'Export as CSV' }));
+}
+
+test('the chosen report and preset are downloaded with the session token', async () => {
+  const { adapters } = await renderExport();
+
+  await userEvent.press(screen.getByRole('radio', { name: 'This week' }));
+  await userEvent.press(screen.getByRole('radio', { name: /^Shifts/ }));
+  await pressExport();
+
+  expect(adapters.files.downloadFile).toHaveBeenCalledWith(
+    expect.objectContaining({
+      url: `${API_URL}/exports/shifts?from=2027-01-04&to=2027-01-10`,
+      headers: expect.objectContaining({ Authorization: 'Bearer session-token' }),
+    }),
+  );
+});
+
+test('the totals of last month are shared by default', async () => {
+  const { adapters } = await renderExport();
+
+  await pressExport();
+
+  expect(adapters.files.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'shiftmark-totals-2026-12-01-to-2026-12-31.csv' }),
+  );
+});
+
+test('presets follow the date in the time zone of the organisation', async () => {
+  await renderExport({ now: '2027-01-31T23:30:00Z' });
+
+  expect(screen.getByText('31 Jan 2027')).toBeOnTheScreen();
+});
+
+test('picking a day deselects the preset', async () => {
+  await renderExport();
+
+  await userEvent.press(screen.getByRole('button', { name: /First day/ }));
+  await pickDateTime('2026-12-15');
+
+  expect(screen.getByRole('radio', { name: 'Last month' })).not.toBeChecked();
+});
+
+test.each([
+  ['2026-12-31', 'This period is locked'],
+  ['2026-12-30', 'This period isn’t locked'],
+])('with a lock through %s December shows “%s”', async (lockedThrough, expectedText) => {
+  const organisation = buildOrganisation({ lockedThrough });
+
+  await renderExport({ me: buildMe({ member: buildMember({ role: 'manager' }), organisation }) });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a failed download is reported and nothing is shared', async () => {
+  const { adapters } = await renderExport();
+  jest.mocked(adapters.files.downloadFile).mockRejectedValue(new Error('Connection reset'));
+
+  await pressExport();
+
+  expect(await screen.findByText(/Couldn’t export/)).toBeOnTheScreen();
+  expect(adapters.files.shareFile).not.toHaveBeenCalled();
+});
