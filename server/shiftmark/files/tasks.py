@@ -1,7 +1,7 @@
 from contextlib import suppress
 from datetime import UTC, datetime
 
-from sqlalchemy import select, union_all
+from sqlalchemy import Result, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.jobs import Job
@@ -37,7 +37,7 @@ async def delete_unused_files(session: AsyncSession, services: Services) -> None
 
 async def _find_uses(session: AsyncSession, keys: list[str]) -> set[tuple[str, ApprovalStatus]]:
     """Return the file key and status of each request that uses one of `keys`."""
-    rows = await session.execute(
+    rows: Result[str, ApprovalStatus] = await session.execute(
         union_all(
             select(Expense.receipt_key, Expense.status).where(Expense.receipt_key.in_(keys)),
             select(LeaveRequest.document_key, LeaveRequest.status).where(

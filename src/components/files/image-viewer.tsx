@@ -59,6 +59,7 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
             <ZoomView>
               <Image
                 accessible
+                testID="viewer-image"
                 alt={title}
                 source={source}
                 contentFit="contain"

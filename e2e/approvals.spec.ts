@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import { createLeaveRequest, getApprovalCount, getLeaveRequest } from '@/api/generated';
+
+import { expect, expectAccessible, getDemoUser, recordPunch, test, type User } from './support';
+
+async function requestLeave({ client }: User) {
+  const body = { type: 'annual', startDate: '2027-03-08', endDate: '2027-03-12' } as const;
+  const { id } = (await createLeaveRequest({ client, body })).data;
+  return { fetchLeave: async () => (await getLeaveRequest({ client, path: { id } })).data };
+}
+
+function openApprovals(page: Page) {
+  return page.getByRole('tab', { name: /^Manage/ }).click();
+}
+
+test('acceptance check 3: a clock-in 400 m away is flagged and appears in the manager’s queue', async ({
+  team,
+  openApp,
+}) => {
+  const managerPage = await openApp(team.manager);
+  await openApprovals(managerPage);
+  await expect(managerPage.getByText('All caught up')).toBeVisible();
+  const workerPage = await openApp(team.worker, { position: 'outside' });
+
+  await workerPage.getByRole('button', { name: 'Clock in' }).click();
+
+  await expect(workerPage.getByText('Flagged: 300 m outside site zone')).toBeVisible();
+  await expect(managerPage.getByText('300 m outside site zone')).toBeVisible();
+  await expect(managerPage.getByRole('tab', { name: 'Manage, 1 waiting' })).toBeVisible();
+  await expectAccessible(managerPage);
+});
+
+test('acceptance check 11: a rejection is blocked until it has a comment', async ({
+  team,
+  openApp,
+}) => {
+  const { fetchLeave } = await requestLeave(team.worker);
+  const page = await openApp(team.manager);
+  await openApprovals(page);
+  await page.getByRole('button', { name: /^Reject:/ }).click();
+  const sheet = page.getByRole('dialog', { name: 'Reject this leave?' });
+
+  await sheet.getByRole('button', { name: 'Reject' }).click();
+
+  await expect(sheet.getByText('Add a comment that says why.')).toBeVisible();
+  expect(await fetchLeave()).toMatchObject({ status: 'pending' });
+
+  await sheet.getByLabel('Comment').fill('Stocktake that week.');
+  await sheet.getByRole('button', { name: 'Reject' }).click();
+
+  await expect(page.getByText('All caught up')).toBeVisible();
+  expect(await fetchLeave()).toMatchObject({
+    status: 'rejected',
+    reviewComment: 'Stocktake that week.',
+  });
+});
+
+test('a manager approves a punch and a request together', async ({ team, openApp }) => {
+  await recordPunch(team.worker, team.site, 'in', { position: 'outside' });
+  await requestLeave(team.worker);
+  const page = await openApp(team.manager);
+  await openApprovals(page);
+  await page.getByRole('button', { name: 'Select several' }).click();
+  await page.getByRole('button', { name: 'Select all' }).click();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await page.getByRole('button', { name: 'Approve selected' }).click();
+
+  await expect(page.getByText('2 items approved')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await getApprovalCount({ client: team.manager.client })).data.count).toBe(0);
+});
+
+test('a manager opens a receipt and zooms into it', async ({ openApp }) => {
+  const page = await openApp(await getDemoUser('manager'));
+  await openApprovals(page);
+  await page.getByRole('button', { name: 'Filter' }).click();
+  await page.getByRole('radio', { name: 'Expenses' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page
+    .getByRole('button', { name: /^Open Receipt/ })
+    .first()
+    .click();
+  const receipt = page.getByAltText(/^Receipt/);
+  await expect(receipt).not.toHaveJSProperty('naturalWidth', 0);
+  const measureWidth = async () => Math.round((await receipt.boundingBox())?.width ?? NaN);
+  const fittedWidth = await measureWidth();
+
+  await receipt.dblclick();
+
+  await expect.poll(measureWidth).toBe(2 * fittedWidth);
+  await expectAccessible(page);
+});

@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { createLeaveRequest, updateLeaveRequest, withdrawRequest } from '@/api/generated';
+import { APPROVAL_TYPES } from '@/constants/approval-styles';
+
+import { API_URL, expect, getDemoUser, recordPunch, test, updateSimulation } from '../support';
+
+const LEAVE = { type: 'annual', startDate: '2027-03-08', endDate: '2027-03-12' } as const;
+
+function openApprovals(page: Page, t: TFunction) {
+  return page.getByRole('tab', { name: t('common.tabs.manage') }).click();
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+function pressSheetButton(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+test('the queue, its five types and the receipt', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await getDemoUser('manager'));
+  await openApprovals(page, t);
+  await expect(page.getByRole('button', { name: t('approvals.selection.start') })).toBeVisible();
+  await captureScreen(page, 'queue');
+
+  for (const type of APPROVAL_TYPES) {
+    await pressButton(page, t('approvals.filter.title'));
+    await page.getByRole('radio', { name: t(`approvals.filter.types.${type}`) }).click();
+    await pressSheetButton(page, t('common.done'));
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await captureScreen(page, type);
+    if (type === 'expense') {
+      await page
+        .getByRole('button')
+        .filter({ has: page.locator('img') })
+        .first()
+        .click();
+      await captureScreen(page, 'receipt');
+      await pressSheetButton(page, t('common.close'));
+    }
+  }
+
+  await pressButton(page, t('approvals.filter.title'));
+  await captureScreen(page, 'filter');
+});
+
+test('multi-select', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await getDemoUser('manager'));
+  await openApprovals(page, t);
+  await pressButton(page, t('approvals.selection.start'));
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'multi-select');
+
+  await pressButton(page, t('approvals.selection.all'));
+  await pressButton(page, t('approvals.approve'));
+  await captureScreen(page, 'multi-select-confirm');
+});
+
+test('rejecting a punch', async ({ team, openApp, t, captureScreen }) => {
+  await recordPunch(team.worker, team.site, 'in', { position: 'outside' });
+  await createLeaveRequest({ client: team.manager.client, body: LEAVE });
+  const page = await openApp(team.manager);
+  await openApprovals(page, t);
+  await pressButton(page, t('approvals.reject'));
+  await pressSheetButton(page, t('approvals.reject'));
+  await captureScreen(page, 'reject');
+
+  await page.getByLabel(t('approvals.rejection.comment')).fill('You were not at the depot.');
+  await pressSheetButton(page, t('approvals.reject'));
+  await expect(page.getByText(t('approvals.offer.message'))).toBeVisible();
+  await captureScreen(page, 'correction-offer');
+
+  await pressSheetButton(page, t('approvals.offer.cancel'));
+  await captureScreen(page, 'own-item');
+});
+
+test('changed and withdrawn meanwhile', async ({ team, openApp, t, captureScreen }) => {
+  const { client } = team.worker;
+  const path = { id: (await createLeaveRequest({ client, body: LEAVE })).data.id };
+  // Without live updates, the manager learns of a change only by deciding.
+  const page = await openApp(team.manager, {
+    preparePage: (newPage) => newPage.routeWebSocket(/\/events/, () => {}),
+  });
+  await openApprovals(page, t);
+  await expect(page.getByText(t('approvals.leave.nobodyElse'))).toBeVisible();
+
+  await updateLeaveRequest({ client, path, body: { endDate: '2027-03-19' } });
+  await pressButton(page, `${t('approvals.approve')}:`);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'changed-meanwhile');
+
+  await withdrawRequest({ client, path });
+  await pressButton(page, `${t('approvals.approve')}:`);
+  await expect(page.getByText(t('approvals.empty.title'))).toBeVisible();
+  await captureScreen(page, 'decided-meanwhile');
+});
+
+test('one item, opened from the inbox', async ({ team, openApp, t, captureScreen }) => {
+  await createLeaveRequest({ client: team.worker.client, body: LEAVE });
+  await createLeaveRequest({ client: team.manager.client, body: LEAVE });
+  const page = await openApp(team.manager, { notificationAccess: 'denied' });
+  await pressButton(page, t('inbox.title'));
+  await pressButton(page, team.worker.member.name);
+  await expect(page.getByText(t('approvals.leave.alsoOff'))).toBeVisible();
+  await captureScreen(page, 'item');
+
+  await pressButton(page, `${t('approvals.approve')}:`);
+  await expect(page.getByText(t('requests.progress.title'), { exact: true })).toBeVisible();
+  await captureScreen(page, 'item-decided');
+});
+
+test('loading, failed and offline', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await getDemoUser('manager'));
+  await page.route(`${API_URL}/approvals`, async (route) => {
+    await captureScreen(page, 'loading');
+    await route.abort();
+  });
+  await openApprovals(page, t);
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'error');
+
+  await page.unrouteAll();
+  await pressButton(page, t('common.retry'));
+  await expect(page.getByRole('button', { name: t('approvals.selection.start') })).toBeVisible();
+  await updateSimulation(page, { isOffline: true });
+  await pressButton(page, `${t('approvals.approve')}:`);
+  await captureScreen(page, 'offline');
+});

@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ApprovalRead } from '@/api/generated';
+import { Button } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useApproveItems } from '@/hooks/approvals/use-approve-items';
+import type { ItemSelection } from '@/hooks/approvals/use-item-selection';
+
+interface SelectionToolbarProps {
+  selection: ItemSelection;
+  selectableItems: ApprovalRead[];
+}
+
+export function SelectionToolbar({
+  selection: { selectedItems, selectItems },
+  selectableItems,
+}: SelectionToolbarProps): ReactElement {
+  const { t } = useTranslation();
+  const approval = useApproveItems();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isAllSelected = selectedItems.length === selectableItems.length;
+  // Approved items leave the selection one by one, while the sheet still names them all.
+  const count = (approval.variables ?? selectedItems).length;
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        label={t(isAllSelected ? 'approvals.selection.clear' : 'approvals.selection.all')}
+        variant="secondary"
+        size="small"
+        className="flex-1"
+        onPress={() => {
+          selectItems(isAllSelected ? [] : selectableItems);
+        }}
+      />
+      <Button
+        label={t('approvals.approve')}
+        icon="checkAll"
+        size="small"
+        isBusy={approval.isPending}
+        isDisabled={count === 0}
+        className="flex-1"
+        onPress={() => {
+          setIsConfirming(true);
+        }}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => {
+          setIsConfirming(false);
+        }}
+        title={t('approvals.selection.confirmTitle', { count })}
+        message={t('approvals.selection.confirmMessage')}
+        confirmLabel={t('approvals.selection.confirm')}
+        isBusy={approval.isPending}
+        onConfirm={() => {
+          approval.mutate(selectedItems, {
+            onSuccess: () => {
+              selectItems(null);
+            },
+          });
+        }}
+      />
+    </View>
+  );
+}

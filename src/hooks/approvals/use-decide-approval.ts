@@ -1,0 +1,65 @@
+import {
+  type InfiniteData,
+  useMutation,
+  type UseMutationResult,
+  useMutationState,
+} from '@tanstack/react-query';
+
+import { getRefusal } from '@/api/errors';
+import { decideApproval, type DecisionInput, type PageApprovalRead } from '@/api/generated';
+import { invalidateOperations, isOperationQuery, queryClient } from '@/api/query-client';
+import { invalidateRequests } from '@/hooks/requests/invalidate-requests';
+
+const MUTATION_KEY = ['decideApproval'];
+
+interface ItemDecision extends DecisionInput {
+  id: string;
+}
+
+/** Returns whether `error` says that the item was decided or withdrawn in the meantime. */
+export function isAlreadyResolved(error: unknown): boolean {
+  return getRefusal(error)?.code === 'not_pending';
+}
+
+function removeFromQueue(itemId: string): void {
+  queryClient.setQueriesData<InfiniteData<PageApprovalRead>>(
+    { predicate: (query) => isOperationQuery(query, ['listApprovals']) },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({
+          ...page,
+          items: page.items.filter(({ id }) => id !== itemId),
+        })),
+      },
+  );
+}
+
+export function useDecideApproval(): UseMutationResult<unknown, Error, ItemDecision> {
+  return useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: ({ id, ...body }: ItemDecision) => decideApproval({ path: { id }, body }),
+    onSettled: async (_response, error, { id }) => {
+      if (error === null || isAlreadyResolved(error)) {
+        removeFromQueue(id);
+      }
+      if (error === null || getRefusal(error)) {
+        invalidateRequests();
+        void invalidateOperations('listApprovals', 'getApprovalCount');
+        // Awaited, so that the item's own screen stays busy until it can show the outcome.
+        await invalidateOperations('getApproval');
+      }
+    },
+  });
+}
+
+/** Returns the state of the latest decision on an item, whichever control sent it. */
+export function useDecisionState(itemId: string): { isSending: boolean; error: unknown } {
+  const state = useMutationState({
+    filters: {
+      mutationKey: MUTATION_KEY,
+      predicate: ({ state }) => (state.variables as ItemDecision | undefined)?.id === itemId,
+    },
+  }).at(-1);
+  return { isSending: state?.status === 'pending', error: state?.error };
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import type { ApprovalRead } from '@/api/generated';
+
+export interface ItemSelection {
+  isActive: boolean;
+  /** In queue order, each as it was when selected, so that a later edit is not approved unseen. */
+  selectedItems: ApprovalRead[];
+  isSelected: (item: ApprovalRead) => boolean;
+  toggleItem: (item: ApprovalRead) => void;
+  /** Replaces the selection. Null ends selecting. */
+  selectItems: (items: ApprovalRead[] | null) => void;
+}
+
+export function useItemSelection(queueItems: readonly ApprovalRead[]): ItemSelection {
+  const [snapshots, setSnapshots] = useState<ApprovalRead[] | null>(null);
+  const snapshotsById = new Map(snapshots?.map((item) => [item.id, item]));
+  const selectedItems = queueItems.flatMap(({ id }) => snapshotsById.get(id) ?? []);
+  return {
+    isActive: snapshots !== null,
+    selectedItems,
+    isSelected: ({ id }) => snapshotsById.has(id),
+    toggleItem: (item) => {
+      const otherItems = selectedItems.filter(({ id }) => id !== item.id);
+      setSnapshots(snapshotsById.has(item.id) ? otherItems : [...otherItems, item]);
+    },
+    selectItems: setSnapshots,
+  };
+}
