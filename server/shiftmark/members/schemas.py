@@ -62,3 +62,4 @@ class MemberSiteRead(Schema):
 
 class MemberDetailRead(MemberRead):
     sites: list[MemberSiteRead] = Field(description="The assigned sites that are not archived")
+    purge_at: datetime | None = Field(description="Set while an account deletion is pending")

@@ -1,6 +1,7 @@
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shiftmark.auth.models import User
 from shiftmark.core.pagination import PageParams, ResultPage, fetch_page
 from shiftmark.events.schemas import Topic
 from shiftmark.events.service import publish_event
@@ -37,8 +38,11 @@ async def list_members(
 
 
 async def build_member_detail(session: AsyncSession, *, member: Member) -> MemberDetailRead:
-    sites = await list_member_sites(session, member=member)
-    return MemberDetailRead(**MemberRead.model_validate(member).model_dump(), sites=sites)
+    return MemberDetailRead(
+        **MemberRead.model_validate(member).model_dump(),
+        sites=await list_member_sites(session, member=member),
+        purge_at=await session.scalar(select(User.purge_at).where(User.id == member.user_id)),
+    )
 
 
 async def create_member(session: AsyncSession, *, manager: Member, body: MemberCreate) -> Member:

@@ -41,6 +41,13 @@ async def test_purge_is_due_after_28_days(returning_client):
     assert read_json(await returning_client.get("/me"))["purgeAt"] == "2027-03-29T08:00:00Z"
 
 
+@pytest.mark.usefixtures("returning_client")
+async def test_manager_sees_the_purge_time(manager_client, worker):
+    member = read_json(await manager_client.get(f"/members/{worker.id}"))
+
+    assert member["purgeAt"] == "2027-03-29T08:00:00Z"
+
+
 async def test_repeated_request_does_not_postpone_the_purge(returning_client, frozen_clock):
     frozen_clock.shift(timedelta(days=10))
 
