@@ -30,12 +30,9 @@ async function sendOffsiteForm(page: Page) {
   await expect(page.getByText('Sent to your manager')).toBeVisible();
 }
 
-async function approveNewestItem(managerPage: Page) {
+async function approveOffsiteRequest(managerPage: Page) {
   await managerPage.getByRole('tab', { name: /^Manage/ }).click();
-  await managerPage
-    .getByRole('button', { name: /^Approve/ })
-    .last()
-    .click();
+  await managerPage.getByRole('button', { name: /^Approve:.*Off-site/ }).click();
 }
 
 test('acceptance check 7: a punch under an approved off-site request is verified as covered', async ({
@@ -48,7 +45,7 @@ test('acceptance check 7: a punch under an approved off-site request is verified
   await chooseDateTime(page, 'To', '23:59');
   await sendOffsiteForm(page);
 
-  await approveNewestItem(await openApp(team.manager));
+  await approveOffsiteRequest(await openApp(team.manager));
   await expect
     .poll(async () => (await getDeviceActivity(page)).shownNotifications)
     .toMatchObject([{ title: 'Off-site request approved' }]);
@@ -69,7 +66,7 @@ test('a request made from a flagged punch covers that punch once approved', asyn
   await pressButton(page, 'Request off-site');
   await sendOffsiteForm(page);
 
-  await approveNewestItem(await openApp(team.manager));
+  await approveOffsiteRequest(await openApp(team.manager));
 
   await expect
     .poll(async () => (await listShifts({ client: team.worker.client })).data.items)

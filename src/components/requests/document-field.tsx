@@ -50,6 +50,7 @@ export function DocumentField({
           icon="attachment"
           title={t('requests.document.attach')}
           subtitle={t('requests.document.limits')}
+          isBusy={picker.isPreparing}
           onPress={() => {
             Keyboard.dismiss();
             setIsSheetOpen(true);

@@ -18,7 +18,12 @@ import { EXPENSE_CATEGORIES, type ReadableField } from '@/lib/requests/expense-f
 interface ReadableFieldState {
   inputRef: Ref<TextInput>;
   enterValue: (value: string) => void;
-  props: { value: string; error: string | undefined; trailing: ReactElement | undefined };
+  props: {
+    value: string;
+    error: string | undefined;
+    trailing: ReactElement | undefined;
+    accessibilityHint: string | undefined;
+  };
 }
 
 /** Binds a field that a reading can fill. A value that the worker enters needs no check. */
@@ -33,6 +38,7 @@ function useReadableField(form: ExpenseFormState, name: ReadableField): Readable
     name: ['enteredFields', 'unsureFields'],
   });
   const isEntered = enteredFields.includes(name);
+  const checkLabel = t('requests.expense.checkThis');
   const needsCheck = unsureFields.includes(name) && !isEntered;
   return {
     inputRef,
@@ -45,9 +51,8 @@ function useReadableField(form: ExpenseFormState, name: ReadableField): Readable
     props: {
       value,
       error: fieldState.error?.message,
-      trailing: needsCheck ? (
-        <Chip tone="warning" label={t('requests.expense.checkThis')} />
-      ) : undefined,
+      accessibilityHint: needsCheck ? checkLabel : undefined,
+      trailing: needsCheck ? <Chip tone="warning" label={checkLabel} /> : undefined,
     },
   };
 }
@@ -55,7 +60,8 @@ function useReadableField(form: ExpenseFormState, name: ReadableField): Readable
 export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElement {
   const { t } = useTranslation();
   const { getToday } = useFormat();
-  const currencies = useCurrencies().data?.items ?? [];
+  const currencyQuery = useCurrencies();
+  const currencies = currencyQuery.data?.items ?? [];
   const { inputRef: totalRef, ...total } = useReadableField(form, 'total');
   const { inputRef: merchantRef, ...merchant } = useReadableField(form, 'merchant');
   const currency = useReadableField(form, 'currency');
@@ -79,6 +85,11 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
         <SelectField
           {...currency.props}
           label={t('requests.expense.currency')}
+          hint={
+            currencyQuery.error && currencies.length === 0
+              ? t('requests.expense.currenciesUnavailable')
+              : undefined
+          }
           text={currency.props.value || undefined}
           choices={currencies.map(({ code, name }) => ({
             value: code,
@@ -93,6 +104,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
         {...merchant.props}
         ref={merchantRef}
         label={t('requests.expense.merchant')}
+        placeholder={t('requests.expense.merchantExample')}
         icon="merchant"
         autoCapitalize="words"
         returnKeyType="done"

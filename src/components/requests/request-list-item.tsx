@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/details';
 import type { OwnRequest } from '@/lib/requests/own-request';
 
 interface RequestListItemProps {
@@ -58,7 +59,7 @@ export function RequestListItem({ request, onWithdraw }: RequestListItemProps): 
         {reviewComment !== null && decidedAt !== null && (
           <ReviewComment
             comment={reviewComment}
-            attribution={[reviewerName, formatDate(getDate(decidedAt))].filter(Boolean).join(' · ')}
+            attribution={joinDetails(reviewerName, formatDate(getDate(decidedAt)))}
           />
         )}
       </Pressable>

@@ -6,6 +6,7 @@ import {
   OFFSITE_STYLE,
   type TileStyle,
 } from '@/constants/request-styles';
+import { joinDetails } from '@/lib/details';
 import type { Format } from '@/lib/format';
 import type { OwnRequest } from '@/lib/requests/own-request';
 
@@ -16,6 +17,10 @@ export interface RequestSummary extends TileStyle {
   facts: { label: string; value: string }[];
 }
 
+function preventWrap(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function summariseRequest(
   request: OwnRequest,
   t: TFunction,
@@ -23,29 +28,35 @@ export function summariseRequest(
 ): RequestSummary {
   switch (request.kind) {
     case 'offsite': {
-      const hours = t('requests.offsite.window', { from: request.fromTime, to: request.toTime });
+      const { date, fromTime: from, toTime: to, place, reason } = request;
       return {
         ...OFFSITE_STYLE,
-        title: request.place,
-        subtitle: `${formatDateRange(request.date, request.date)} · ${hours}`,
-        facts: [
-          { label: t('requests.offsite.date'), value: formatDate(request.date, 'weekdayLong') },
-          { label: t('requests.offsite.reason'), value: request.reason },
-        ],
+        title: place,
+        subtitle: joinDetails(
+          formatDateRange(date, date),
+          preventWrap(t('requests.offsite.window', { from, to })),
+        ),
+        facts: [{ label: t('requests.offsite.reason'), value: reason }],
       };
     }
     case 'leave': {
       const { type, startDate, endDate, days, note } = request;
-      const workingDays = t('requests.leave.workingDays', { count: days });
+      const firstDay = formatDate(startDate, 'weekdayLong');
+      const dateFacts =
+        startDate === endDate
+          ? [{ label: t('requests.leave.day'), value: firstDay }]
+          : [
+              { label: t('requests.leave.startDate'), value: firstDay },
+              { label: t('requests.leave.endDate'), value: formatDate(endDate, 'weekdayLong') },
+            ];
       return {
         ...LEAVE_TYPE_STYLES[type],
         title: t(`requests.leave.typeTitles.${type}`),
-        subtitle: `${formatDateRange(startDate, endDate)} · ${workingDays}`,
-        facts: [
-          { label: t('requests.leave.startDate'), value: formatDate(startDate, 'weekdayLong') },
-          { label: t('requests.leave.endDate'), value: formatDate(endDate, 'weekdayLong') },
-          ...(note === null ? [] : [{ label: t('requests.leave.note'), value: note }]),
-        ],
+        subtitle: joinDetails(
+          formatDateRange(startDate, endDate),
+          preventWrap(t('requests.leave.workingDays', { count: days })),
+        ),
+        facts: note ? [...dateFacts, { label: t('requests.leave.note'), value: note }] : dateFacts,
       };
     }
     case 'expense': {
@@ -53,7 +64,7 @@ export function summariseRequest(
       return {
         ...EXPENSE_CATEGORY_STYLES[category],
         title: formatMoney(total, currency),
-        subtitle: `${formatDateRange(spentOn, spentOn)} · ${merchant}`,
+        subtitle: joinDetails(formatDateRange(spentOn, spentOn), merchant),
         facts: [
           {
             label: t('requests.expense.category'),
