@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getShift, listShifts } from '@/api/generated';
 
 import {
@@ -11,10 +9,7 @@ import {
   recordPunch,
   type User,
 } from './support';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
+import { pressButton } from './support/requests';
 
 async function fetchLatestShift({ client }: User) {
   const [shift] = (await listShifts({ client })).data.items;

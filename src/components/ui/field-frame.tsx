@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -16,6 +16,9 @@ export interface FieldFrameProps {
 export const FIELD_BOX_CLASS =
   'min-h-14 flex-row items-center gap-2.5 rounded-field border bg-card px-4';
 
+/** Collects the fields that show an error, for a form to scroll to. */
+export const InvalidFieldsContext = createContext<Set<View> | null>(null);
+
 /** Puts a label above an input, and its error or hint below. */
 export function FieldFrame({
   label,
@@ -25,9 +28,23 @@ export function FieldFrame({
   className,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  const frameRef = useRef<View>(null);
+  const invalidFields = use(InvalidFieldsContext);
   useAnnouncement(error);
+
+  useEffect(() => {
+    const frame = frameRef.current;
+    if (!error || !frame) {
+      return undefined;
+    }
+    invalidFields?.add(frame);
+    return () => {
+      invalidFields?.delete(frame);
+    };
+  }, [error, invalidFields]);
+
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View ref={frameRef} className={clsx('gap-1.5', className)}>
       {!isLabelHidden && (
         <Text variant="label" color="secondary">
           {label}

@@ -1,13 +1,28 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
+import { InvalidFieldsContext } from '@/components/ui/field-frame';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { StackScreen, type StackScreenProps } from '@/components/ui/stack-screen';
 
 const FIELD_CLEARANCE = 32;
+
+// Validation is asynchronous, so its errors render after the press has been handled.
+const VALIDATION_DELAY_MS = 150;
+
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => {
+    view.measureLayout(ancestor, (_left, top) => {
+      resolve(top);
+    });
+  });
+}
 
 interface FormScreenProps extends StackScreenProps {
   submit: ButtonProps;
@@ -22,14 +37,34 @@ export function FormScreen({
   ...screenProps
 }: FormScreenProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
+  const [invalidFields] = useState(() => new Set<View>());
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  async function scrollToFirstError(): Promise<void> {
+    const content = contentRef.current;
+    if (content && invalidFields.size > 0) {
+      const tops = await Promise.all([...invalidFields].map((field) => measureTop(field, content)));
+      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...tops) - FIELD_CLEARANCE) });
+    }
+  }
+
+  function submitForm(): void {
+    submit.onPress();
+    setTimeout(() => void scrollToFirstError(), VALIDATION_DELAY_MS);
+  }
+
   return (
     <StackScreen {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         style={{ flex: 1 }}
         bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="gap-3 px-5 pb-4 pt-1">{children}</View>
+        <View ref={contentRef} className="gap-3 px-5 pb-4 pt-1">
+          <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+        </View>
       </KeyboardAwareScrollView>
       <ScreenFooter
         onLayout={(event) => {
@@ -37,7 +72,7 @@ export function FormScreen({
         }}
       >
         <ErrorNotice error={error} />
-        <Button {...submit} />
+        <Button {...submit} onPress={submitForm} />
       </ScreenFooter>
     </StackScreen>
   );

@@ -14,6 +14,7 @@ export interface PickerFieldProps extends FieldFrameProps {
   icon?: IconName;
   /** Replaces the chevron. */
   trailing?: ReactNode;
+  accessibilityHint?: string;
   onPress: () => void;
 }
 
@@ -23,6 +24,7 @@ export function PickerField({
   placeholder = '',
   icon,
   trailing,
+  accessibilityHint,
   onPress,
   ...frameProps
 }: PickerFieldProps): ReactElement {
@@ -30,6 +32,7 @@ export function PickerField({
     <FieldFrame {...frameProps}>
       <Pressable
         role="button"
+        accessibilityHint={accessibilityHint}
         aria-label={`${frameProps.label}: ${text ?? placeholder}`}
         onPress={() => {
           Keyboard.dismiss();
