@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { AuthSessionRead } from '@/api/generated';
 import { RemovalButton } from '@/components/profile/removal-button';
-import { Chip } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useRevokeAuthSession } from '@/hooks/profile/use-revoke-auth-session';
@@ -13,19 +12,19 @@ export function DeviceRow({ authSession }: { authSession: AuthSessionRead }): Re
   const { t } = useTranslation();
   const { formatDate, getDate } = useFormat();
   const revokeAuthSession = useRevokeAuthSession(authSession.id);
-  const { createdAt, isCurrent, lastSeenAt } = authSession;
+  const { isCurrent, lastSeenAt } = authSession;
   const name = authSession.deviceName ?? t('profile.devices.unnamed');
-  const date = formatDate(getDate(isCurrent ? createdAt : lastSeenAt), 'medium');
+  const date = formatDate(getDate(lastSeenAt), 'medium');
 
   return (
     <ListRow
       leading={<IconTile icon="device" tone={isCurrent ? 'success' : 'info'} />}
       title={name}
-      subtitle={t(isCurrent ? 'profile.devices.signedIn' : 'profile.devices.lastActive', { date })}
+      subtitle={
+        isCurrent ? t('profile.devices.current') : t('profile.devices.lastActive', { date })
+      }
       trailing={
-        isCurrent ? (
-          <Chip tone="success" label={t('profile.devices.current')} />
-        ) : (
+        !isCurrent && (
           <RemovalButton
             icon="signOut"
             label={t('profile.devices.revokeNamed', { name })}

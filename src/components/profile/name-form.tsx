@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { showFieldErrors } from '@/api/field-errors';
+import { OWN_NAME_FIELD_PROPS } from '@/components/auth/own-name-field-props';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
-import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useUpdateMe } from '@/hooks/profile/use-update-me';
 
 export function NameForm({ name, onSaved }: { name: string; onSaved: () => void }): ReactElement {
@@ -37,11 +37,7 @@ export function NameForm({ name, onSaved }: { name: string; onSaved: () => void 
         name="name"
         label={t('profile.name.label')}
         hint={t('profile.name.hint')}
-        icon="person"
-        autoCapitalize="words"
-        autoComplete="name"
-        maxLength={MAX_SHORT_TEXT_LENGTH}
-        returnKeyType="done"
+        {...OWN_NAME_FIELD_PROPS}
         onSubmitEditing={() => void submitForm()}
       />
       <ErrorNotice error={updateMe.error} />

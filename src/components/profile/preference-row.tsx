@@ -27,7 +27,7 @@ export function PreferenceRow<Name extends keyof Preferences>({
       <ListRow
         leading={leading}
         title={title}
-        value={choices.find((choice) => choice.value === value)?.label}
+        subtitle={choices.find((choice) => choice.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
       <ChoiceSheet

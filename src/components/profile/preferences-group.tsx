@@ -39,7 +39,10 @@ export function PreferencesGroup(): ReactElement {
       <ListRow
         leading={<IconTile icon="bell" tone="warning" />}
         title={t('profile.notifications.title')}
-        value={access && access !== 'granted' ? t('profile.notifications.off') : undefined}
+        subtitle={
+          access &&
+          t(access === 'granted' ? 'profile.notifications.on' : 'profile.notifications.off')
+        }
         onPress={() => navigation.navigate('NotificationSettings')}
       />
       <PreferenceRow

@@ -40,11 +40,11 @@ export function WorkingDaysField({ control, weekStart }: WorkingDaysFieldProps):
                 field.onChange(isSelected ? otherDays : [...otherDays, weekday].sort())
               }
               className={clsx(
-                'min-h-12 min-w-11 items-center justify-center rounded-tile border px-1.5 active:opacity-70',
+                'min-h-11 min-w-[23%] items-center justify-center rounded-tile border px-1.5 active:opacity-70',
                 isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card',
               )}
             >
-              <Text variant="label" color={isSelected ? 'card' : 'secondary'}>
+              <Text variant="control" color={isSelected ? 'card' : 'secondary'}>
                 {formatWeekday(weekday, 'weekday')}
               </Text>
             </Pressable>

@@ -39,6 +39,7 @@ export const profile: Translation<typeof source> = {
   },
   notifications: {
     title: 'الإشعارات',
+    on: 'مفعّلة',
     off: 'متوقفة',
     group: 'أرسل لي إشعارات عن',
     footnote: 'كل ما توقفه هنا يظل يظهر في صندوق الوارد.',
@@ -87,7 +88,6 @@ export const profile: Translation<typeof source> = {
       'سجّل الخروج من أي جهاز لم تعد تستخدمه أو لا تعرفه. يُسجَّل خروج الجهاز تلقائيًا بعد 90 يومًا دون استخدام.',
     unnamed: 'جهاز غير معروف',
     current: 'هذا الجهاز',
-    signedIn: 'تم الدخول في {{date}}',
     lastActive: 'آخر نشاط في {{date}}',
     revoke: 'تسجيل خروج الجهاز',
     revokeNamed: 'تسجيل الخروج من {{name}}',

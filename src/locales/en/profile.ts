@@ -36,6 +36,7 @@ export const profile = {
   },
   notifications: {
     title: 'Notifications',
+    on: 'On',
     off: 'Off',
     group: 'Notify me about',
     footnote: 'Anything you switch off still appears in your inbox.',
@@ -85,7 +86,6 @@ export const profile = {
       'Sign out any device that you no longer use or don’t recognise. A device is signed out by itself after 90 days without use.',
     unnamed: 'Unknown device',
     current: 'This device',
-    signedIn: 'Signed in {{date}}',
     lastActive: 'Last active {{date}}',
     revoke: 'Sign out device',
     revokeNamed: 'Sign out {{name}}',
