@@ -16,6 +16,7 @@ Head Office,"Calle de Goya 15, Madrid",40.4254,-3.6874`;
 
 test('import', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'));
+  const removeFile = () => page.getByRole('button', { name: t('imports.removeFile') }).click();
 
   async function captureResult(name: string, content: string | Buffer, expectedText: string) {
     await chooseCsvFile(page, t, 'March 2027.csv', content);
@@ -28,10 +29,11 @@ test('import', async ({ openApp, t, captureScreen }) => {
   await captureScreen(page, 'sites-guide');
   await captureResult('sites-preview', SITES_CSV, 'South Clinic');
 
-  await page.getByRole('button', { name: t('imports.removeFile') }).click();
+  await removeFile();
   await page.getByRole('tab', { name: t('imports.members.tab') }).click();
   await captureScreen(page, 'people-guide');
   await captureResult('people-preview', TEAM_CSV, 'Ana Ruiz');
+  await removeFile();
   await captureResult('row-errors', INVALID_CSV, t('imports.errorsMessage'));
   await captureResult('unchanged', 'email\nmaya@example.com', t('imports.allUnchanged'));
   await captureResult('file-refused', Buffer.from(TEAM_CSV, 'latin1'), 'UTF-8');

@@ -101,6 +101,14 @@ def upgrade() -> None:
         postgresql_using="gin",
     )
     op.create_index(
+        "ix_towns_prefix",
+        "towns",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index(
         "ix_towns_similarity",
         "towns",
         ["search_name"],
@@ -960,6 +968,12 @@ def downgrade() -> None:
         table_name="towns",
         postgresql_using="gist",
         postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_towns_prefix",
+        table_name="towns",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_towns_all_search_names"), table_name="towns", postgresql_using="gin")
     op.drop_table("towns")

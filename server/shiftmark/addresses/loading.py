@@ -68,6 +68,8 @@ MERGE_STAGED_ADDRESSES: LiteralString = """
 
     DROP TABLE staged_localities, staged_addresses;
     ANALYZE streets, addresses;
+    -- Until a vacuum, every search would scan the entries that the index has not merged.
+    SELECT gin_clean_pending_list('ix_streets_prefix');
 """
 
 

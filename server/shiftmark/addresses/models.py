@@ -17,6 +17,7 @@ class Town(Base):
 
     __tablename__ = "towns"
     __table_args__ = (
+        _create_trigram_index("ix_towns_prefix", "search_text", using="gin"),
         _create_trigram_index("ix_towns_similarity", "search_name", using="gist"),
         Index(None, "all_search_names", postgresql_using="gin"),
     )

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.addresses.candidates import Candidate
 from shiftmark.addresses.coordinates import Coordinates, parse_coordinates
-from shiftmark.addresses.ranking import get_name_words, has_unmatched_word, score_match
+from shiftmark.addresses.ranking import has_unmatched_word, score_match
 from shiftmark.addresses.schemas import AddressSuggestion, SuggestionKind
 from shiftmark.addresses.search_text import split_search_words
 from shiftmark.addresses.site_search import find_sites
@@ -41,9 +41,7 @@ async def _find_candidates(
     sites = await find_sites(
         session, organisation_id=organisation.id, words=words, is_fuzzy=is_fuzzy
     )
-    towns = await find_towns(
-        session, country=organisation.country, words=get_name_words(words), is_fuzzy=is_fuzzy
-    )
+    towns = await find_towns(session, country=organisation.country, words=words, is_fuzzy=is_fuzzy)
     streets = await find_streets(
         session, organisation_id=organisation.id, words=words, is_fuzzy=is_fuzzy
     )

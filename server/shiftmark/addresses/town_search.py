@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.addresses.candidates import CANDIDATE_LIMIT, Candidate
 from shiftmark.addresses.models import Town
+from shiftmark.addresses.ranking import get_name_words
 from shiftmark.addresses.schemas import SuggestionKind
 from shiftmark.addresses.search_text import build_prefix_filter, build_search_text
 
@@ -14,17 +15,22 @@ CREDIT = "GeoNames (CC BY 4.0)"
 # A town in the organisation's country ranks as if it were this many times larger.
 HOME_COUNTRY_WEIGHT = 20
 MAX_NAME_WORD_COUNT = 4
+# A longer query is a street address, not a misspelt town.
+MAX_FUZZY_WORD_COUNT = 3
 
 
 async def find_towns(
     session: AsyncSession, *, country: str | None, words: Sequence[str], is_fuzzy: bool
 ) -> list[Candidate]:
+    name_words = get_name_words(words)
     condition: ColumnElement[bool]
     if is_fuzzy:
-        distance = Town.search_name.op("<->")(" ".join(words))
+        if len(words) > MAX_FUZZY_WORD_COUNT:
+            return []
+        distance = Town.search_name.op("<->")(" ".join(name_words))
         condition = Town.id.in_(select(Town.id).order_by(distance).limit(CANDIDATE_LIMIT))
     else:
-        condition = build_prefix_filter(Town.search_text, words)
+        condition = build_prefix_filter(Town.search_text, name_words)
     return [_build_candidate(town) for town in await _fetch_towns(session, condition, country)]
 
 

@@ -13,7 +13,7 @@ import { useFormat } from '@/hooks/use-format';
 import { computeDistanceM } from '@/lib/geo';
 
 /** The caption covers the bottom of the map. */
-const MAP_INSETS = { top: 0, bottom: 24 };
+const MAP_INSETS = { top: 0, bottom: 12 };
 
 export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
 
   return (
     <View className="overflow-hidden rounded-card bg-card">
-      <View className="h-52">
+      <View className="h-48">
         <ZoneMap
           centre={centre}
           radiusM={radiusM}

@@ -52,7 +52,7 @@ export const sites = {
     unconfirmed: 'Pick a suggestion, or keep the pin where it is.',
     noMatchTitle: 'No address found',
     noMatchMessage:
-      'Add the town and move the pin from there, or paste coordinates or a full link from a map app.',
+      'Add the town and move the pin from there, or paste coordinates from a map app.',
     keepPin: 'Keep the pin where it is',
     credit: 'Address data: {{credit}}',
     kinds: {
@@ -72,7 +72,7 @@ export const sites = {
   },
   wifi: {
     title: 'Office Wi-Fi',
-    none: 'For punches indoors, where GPS is weak',
+    none: 'For when GPS is weak indoors',
     message: 'When GPS is weak, a punch made on one of these networks is verified.',
     name: 'Or type its name',
     namePlaceholder: 'Exactly as phones show it',

@@ -40,7 +40,7 @@ export function SitesSection(props: TabSectionProps): ReactElement {
     >
       <SiteList
         renderSummary={({ activeCount, archivedCount }) => (
-          <View className="-my-2 -me-4 min-h-11 flex-row flex-wrap items-center justify-between">
+          <View className="-my-2 -me-4 min-h-11 flex-row flex-wrap content-center items-center justify-between">
             <Text role="heading" variant="overline" color="secondary">
               {t('sites.siteCount', { count: activeCount })}
             </Text>
