@@ -56,7 +56,7 @@ test('a new request reaches the manager’s inbox and count', async ({ team, ope
   await expect(page.getByText('New leave request')).toBeVisible();
   await expectAccessible(page);
   await page.getByText('New leave request').click();
-  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Approve:/ })).toBeVisible();
 });
 
 test('a decision made while the phone was offline is shown once', async ({ team, openApp }) => {

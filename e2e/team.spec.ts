@@ -91,7 +91,7 @@ test('the live map shows a sharing worker until they clock out', async ({ team, 
   const page = await openApp(team.manager);
   await openTeam(page);
   await page.getByRole('button', { name: 'Live map' }).click();
-  const emptyHeading = page.getByRole('heading', { name: 'Nobody is sharing right now' });
+  const emptyHeading = page.getByRole('heading', { name: 'Nobody is sharing' });
   await expect(emptyHeading).toBeVisible();
 
   await updateLivePosition({ client, body: { lat: team.site.lat, lon: team.site.lon } });

@@ -36,6 +36,7 @@ const OWN_OPERATIONS: OperationsByTopic = {
   shifts: [...SHIFT_OPERATIONS, 'getClock'],
   requests: REQUEST_QUERY_OPERATIONS,
   members: ['getMe', 'getClock'],
+  notifications: INBOX_OPERATIONS,
   sites: ['getClock', 'listSites'],
   organisation: [...SHIFT_OPERATIONS, 'getMe', 'listPeriodLockChanges'],
 };

@@ -27,7 +27,7 @@ export function buildTeamCounts(overrides: Partial<TeamCounts> = {}): TeamCounts
 }
 
 export function buildMemberDetail(overrides: Partial<MemberDetailRead> = {}): MemberDetailRead {
-  return { ...buildMember(COLLEAGUE), sites: [], ...overrides };
+  return { ...buildMember(COLLEAGUE), sites: [], purgeAt: null, ...overrides };
 }
 
 export function buildLivePosition(overrides: Partial<LivePositionRead> = {}): LivePositionRead {

@@ -351,9 +351,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("member_id", name=op.f("pk_live_positions")),
     )
     op.create_index(
-        op.f("ix_live_positions_organisation_id_member_id"),
+        op.f("ix_live_positions_organisation_id"),
         "live_positions",
-        ["organisation_id", "member_id"],
+        ["organisation_id"],
         unique=False,
     )
     op.create_table(
@@ -930,7 +930,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_member_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
-    op.drop_index(op.f("ix_live_positions_organisation_id_member_id"), table_name="live_positions")
+    op.drop_index(op.f("ix_live_positions_organisation_id"), table_name="live_positions")
     op.drop_table("live_positions")
     op.drop_index(op.f("ix_invitation_mails_due_at"), table_name="invitation_mails")
     op.drop_table("invitation_mails")

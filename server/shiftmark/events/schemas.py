@@ -17,6 +17,7 @@ class Topic(StrEnum):
     REQUESTS = "requests"
     MEMBERS = "members"
     LIVE_POSITIONS = "live_positions"
+    NOTIFICATIONS = "notifications"
     SITES = "sites"
     ORGANISATION = "organisation"
 

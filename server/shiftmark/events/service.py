@@ -27,14 +27,19 @@ def publish_event(
 
     A topic in ORGANISATION_WIDE_TOPICS reaches every member instead.
     """
-    own_event = ChangeEvent(type="change", topic=topic, own=True)
     if topic in ORGANISATION_WIDE_TOPICS:
-        publish_to_channel(session, get_organisation_channel(organisation_id), own_event)
+        event = ChangeEvent(type="change", topic=topic, own=True)
+        publish_to_channel(session, get_organisation_channel(organisation_id), event)
         return
-    managers_event = ChangeEvent(type="change", topic=topic, own=False)
-    publish_to_channel(session, get_managers_channel(organisation_id), managers_event)
+    event = ChangeEvent(type="change", topic=topic, own=False)
+    publish_to_channel(session, get_managers_channel(organisation_id), event)
     if member_id is not None:
-        publish_to_channel(session, get_member_channel(member_id), own_event)
+        publish_to_member(session, topic=topic, member_id=member_id)
+
+
+def publish_to_member(session: AsyncSession, *, topic: Topic, member_id: UUID) -> None:
+    event = ChangeEvent(type="change", topic=topic, own=True)
+    publish_to_channel(session, get_member_channel(member_id), event)
 
 
 def close_revoked_sockets(session: AsyncSession, *, organisation_id: UUID, member_id: UUID) -> None:

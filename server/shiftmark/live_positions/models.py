@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from shiftmark.core.database import Base
@@ -12,10 +12,9 @@ class LivePosition(Base):
     """The latest position of a member who is sharing and working. No history is kept."""
 
     __tablename__ = "live_positions"
-    __table_args__ = (Index(None, "organisation_id", "member_id"),)
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), primary_key=True)
-    organisation_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
+    organisation_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"), index=True)
     lat: Mapped[float]
     lon: Mapped[float]
     at: Mapped[datetime]

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import contains_eager
 
 from shiftmark.core.pagination import PageParams, ResultPage, fetch_page
 from shiftmark.events.channels import get_managers_channel
@@ -11,6 +11,7 @@ from shiftmark.events.schemas import LivePositionEvent, Topic
 from shiftmark.events.service import publish_event, publish_to_channel
 from shiftmark.live_positions.errors import NotSharingError, NotWorkingError
 from shiftmark.live_positions.models import LivePosition
+from shiftmark.members.models import Member
 from shiftmark.members.queries import lock_member
 from shiftmark.shifts.enums import ShiftState
 from shiftmark.shifts.limits import AUTO_CLOSE_DURATION
@@ -44,10 +45,11 @@ async def list_live_positions(
 ) -> ResultPage[LivePosition]:
     statement = (
         select(LivePosition)
-        .options(joinedload(LivePosition.member, innerjoin=True))
+        .join(LivePosition.member)
+        .options(contains_eager(LivePosition.member))
         .where(LivePosition.organisation_id == organisation_id)
     )
-    return await fetch_page(session, statement, params, order_by=[LivePosition.member_id])
+    return await fetch_page(session, statement, params, order_by=[Member.name, Member.id])
 
 
 def _is_working(shift: Shift, now: datetime) -> bool:

@@ -1,12 +1,14 @@
-"""Creating and purging notifications, in the caller's transaction."""
+"""The changes that other features make to notifications, in their own transaction."""
 
 from collections.abc import Iterable
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_to_member
 from shiftmark.members.models import MANAGER_ROLES, Member, MemberStatus
 from shiftmark.notifications.models import Notification, NotificationKind, Subject
 from shiftmark.notifications.pushes import PUSH_RETRY_DELAY, send_pushes_after_commit
@@ -42,6 +44,25 @@ async def notify_managers(
     await _notify_members(session, managers, kind, subject, actor.id, comment=None)
 
 
+async def dismiss_request_notifications(
+    session: AsyncSession, *, member_id: UUID, request_id: UUID
+) -> None:
+    """Mark the managers' notifications of a request by `member_id` as read, once it is settled."""
+    manager_ids = await session.scalars(
+        update(Notification)
+        .where(
+            Notification.actor_id == member_id,
+            Notification.subject_id == request_id,
+            Notification.kind == NotificationKind.REQUEST_SUBMITTED,
+            Notification.read_at.is_(None),
+        )
+        .values(read_at=datetime.now(UTC))
+        .returning(Notification.member_id)
+    )
+    for manager_id in manager_ids:
+        publish_to_member(session, topic=Topic.NOTIFICATIONS, member_id=manager_id)
+
+
 async def purge_notifications(session: AsyncSession, *, member_id: UUID) -> None:
     """Delete the notifications that `member_id` received and those that name that member."""
     await session.execute(
@@ -62,6 +83,9 @@ async def _notify_members(
     notifications = []
     for recipient in recipients:
         is_muted = not _is_push_enabled(recipient, kind)
+        if is_muted:
+            # No push will tell the open app that its inbox has changed.
+            publish_to_member(session, topic=Topic.NOTIFICATIONS, member_id=recipient.id)
         notifications.append(
             Notification(
                 member_id=recipient.id,

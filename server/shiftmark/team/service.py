@@ -56,7 +56,7 @@ async def list_team_members(
     if query:
         statement = statement.where(build_member_search_filter(query))
     if presence:
-        statement = statement.where(presence.value == PRESENCE)
+        statement = statement.where(PRESENCE.in_([presence.value]))
     page = await fetch_row_page(session, statement, params, order_by=[Member.name, Member.id])
     field_names = BOARD_STATEMENT.selected_columns.keys()
     items = [TeamMemberRead(**dict(zip(field_names, row, strict=True))) for row in page.items]

@@ -5,6 +5,12 @@ from shiftmark.members.models import MemberStatus, Role
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.notifications.service import notify_managers, purge_notifications
 from tests.notifications.builders import build_subject, list_notifications, notify_member
+from tests.requests.builders import (
+    approve_request,
+    create_leave_request,
+    create_offsite_request,
+    withdraw_request,
+)
 from tests.support.builders import create_member
 
 ALL_SETTINGS_OFF = {"notifyDecisions": False, "notifyReminders": False, "notifyNewRequests": False}
@@ -76,6 +82,23 @@ async def test_account_deletion_is_pushed_whatever_the_settings(services, manage
     await notify_member(services, manager, "account_deleted", "member")
 
     assert get_pushed_member_ids(services) == [manager.id]
+
+
+async def test_decided_request_is_no_longer_unread_for_any_manager(
+    worker_client, manager_client, admin_client
+):
+    pending_request = await create_offsite_request(worker_client)
+
+    await approve_request(manager_client, await create_leave_request(worker_client))
+
+    unread_items = await list_notifications(admin_client, unread=True)
+    assert [item["subjectId"] for item in unread_items] == [pending_request["id"]]
+
+
+async def test_withdrawn_request_is_no_longer_unread(worker_client, manager_client):
+    await withdraw_request(worker_client, await create_leave_request(worker_client))
+
+    assert await list_notifications(manager_client, unread=True) == []
 
 
 async def test_purge_deletes_what_a_member_received_and_what_names_them(

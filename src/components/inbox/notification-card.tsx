@@ -6,11 +6,11 @@ import type { NotificationKind, NotificationRead } from '@/api/generated';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import type { Tone } from '@/constants/colors';
-import type { IconName } from '@/constants/icons';
+import { APPROVAL_TYPE_STYLES } from '@/constants/approval-styles';
+import type { TileStyle } from '@/constants/request-styles';
 import { useFormat } from '@/hooks/use-format';
 
-const KIND_TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+const KIND_TILES: Record<NotificationKind, TileStyle> = {
   long_shift: { icon: 'timer', tone: 'warning' },
   auto_closed: { icon: 'flag', tone: 'warning' },
   punch_accepted: { icon: 'verified', tone: 'success' },
@@ -23,6 +23,14 @@ const KIND_TILES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   request_rejected: { icon: 'close', tone: 'danger' },
   account_deleted: { icon: 'removePerson', tone: 'neutral' },
 };
+
+/** A new request has the tile that it has in Approvals. */
+function getTileStyle({ kind, subjectType }: NotificationRead): TileStyle {
+  const isRequest = subjectType !== 'shift' && subjectType !== 'member';
+  return kind === 'request_submitted' && isRequest
+    ? APPROVAL_TYPE_STYLES[subjectType]
+    : KIND_TILES[kind];
+}
 
 interface NotificationCardProps {
   notification: NotificationRead;
@@ -41,7 +49,7 @@ export function NotificationCard({
 
   return (
     <Card onPress={onPress} className="flex-row gap-3">
-      <IconTile {...KIND_TILES[notification.kind]} />
+      <IconTile {...getTileStyle(notification)} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">
           <Text variant="rowTitle" className="flex-1">

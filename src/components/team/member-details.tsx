@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberDetailRead } from '@/api/generated';
+import { DeletionNotice } from '@/components/team/deletion-notice';
 import { EmployeeNumberRow } from '@/components/team/employee-number-row';
 import { MemberHeader } from '@/components/team/member-header';
 import { MemberRoleRow } from '@/components/team/member-role-row';
@@ -25,6 +26,7 @@ export function MemberDetails({ member }: { member: MemberDetailRead }): ReactEl
   return (
     <>
       <MemberHeader member={member} />
+      {member.purgeAt && <DeletionNotice purgeAt={member.purgeAt} />}
       {isInvited && canManage && <ResendInvitationButton member={member} />}
       {!isInvited && (
         <RowGroup>
@@ -39,16 +41,6 @@ export function MemberDetails({ member }: { member: MemberDetailRead }): ReactEl
               });
             }}
           />
-          {isRemoved && (
-            <ListRow
-              title={t('team.menu.export')}
-              subtitle={t('team.menu.exportHint')}
-              leading={<IconTile icon="table" />}
-              onPress={() => {
-                navigation.navigate('Export');
-              }}
-            />
-          )}
         </RowGroup>
       )}
       {!isRemoved && (

@@ -45,7 +45,7 @@ export function PresenceSummary({
                 onSelect(isSelected ? undefined : presence);
               }}
               className={clsx(
-                'min-w-12 grow items-center rounded-field px-1.5 py-2.5 active:opacity-60',
+                'min-w-[21%] grow items-center rounded-field px-1.5 py-2.5 active:opacity-60',
                 isSelected ? 'bg-onAccent' : 'bg-onAccent/0',
               )}
             >

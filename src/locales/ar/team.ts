@@ -75,6 +75,8 @@ export const team: Translation<typeof source> = {
     noSites: 'لا مواقع بعد. عيّن له موقعًا ليسجّل حضوره.',
     resend: 'إعادة إرسال الدعوة',
     saved: 'تم الحفظ',
+    deletionTitle: 'تم حذف الحساب',
+    deletionMessage: 'يُمحى الاسم والطلبات والملفات في {{date}}. صدّر ما يلزمك الاحتفاظ به قبل ذلك.',
   },
   remove: {
     action: 'إزالة من الفريق',

@@ -72,6 +72,9 @@ export const team = {
     noSites: 'None yet. Assign one so they can clock in.',
     resend: 'Resend invitation',
     saved: 'Saved',
+    deletionTitle: 'Account deleted',
+    deletionMessage:
+      'Their name, requests and files are erased on {{date}}. Export what you must keep before then.',
   },
   remove: {
     action: 'Remove from team',
@@ -99,7 +102,7 @@ export const team = {
     stale: 'Out of date',
     showEveryone: 'Show everyone',
     empty: {
-      title: 'Nobody is sharing right now',
+      title: 'Nobody is sharing',
       message:
         'Sharing is each person’s own choice, in Profile. They appear here only while on the clock, never on a break.',
     },

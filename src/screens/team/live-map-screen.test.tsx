@@ -9,7 +9,7 @@ import { buildLivePosition } from '@test/builders/team';
 import { advanceTime, DEFAULT_NOW, renderScreen } from '@test/render';
 import { sendServerEvent } from '@test/server-events';
 
-const EMPTY_TITLE = 'Nobody is sharing right now';
+const EMPTY_TITLE = 'Nobody is sharing';
 const NEW_POSITION_EVENT = {
   type: 'live_position',
   ...buildLivePosition({ at: DEFAULT_NOW }),
