@@ -15,8 +15,8 @@ MIN_POPULATION = 5000
 MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000
 COLUMNS = (
     "id, name, label, country, population, lat, lon, search_name, all_search_names, search_text"
-SELECT_INDEXES = text("SELECT indexname, indexdef FROM pg_indexes WHERE indexname ~ '^ix_towns_'")
 )
+SELECT_INDEXES = text("SELECT indexname, indexdef FROM pg_indexes WHERE indexname ~ '^ix_towns_'")
 
 
 def upgrade() -> None:
