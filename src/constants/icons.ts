@@ -1,5 +1,6 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
+/** An `android` name must exist in the Material Icons font, which has fewer glyphs than Material Symbols. */
 export const ICONS = {
   add: { ios: 'plus', android: 'add' },
   addPerson: { ios: 'person.fill.badge.plus', android: 'person_add' },

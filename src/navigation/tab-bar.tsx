@@ -3,14 +3,16 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import { useApprovalCount } from '@/hooks/approvals/use-approval-count';
+import { useColors } from '@/hooks/use-colors';
 
 const TABS = {
   Clock: { icon: 'clock', labelKey: 'common.tabs.clock' },
@@ -67,6 +69,19 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
   );
 }
 
+/** Fades out the content that scrolls behind the tab bar. */
+function ContentFade(): ReactElement {
+  const { page } = useColors();
+  return (
+    <LinearGradient
+      pointerEvents="none"
+      colors={[`${page}00`, page]}
+      locations={[0, 0.6]}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const approvalCount = useApprovalCount();
@@ -77,6 +92,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      {state.routes[state.index]?.name !== 'Clock' && <ContentFade />}
       <View
         role="tablist"
         style={SHADOWS.floating}
