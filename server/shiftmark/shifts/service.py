@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
@@ -8,10 +8,8 @@ from sqlalchemy.orm import joinedload, selectinload
 from shiftmark.core.pagination import PageParams, fetch_page
 from shiftmark.corrections.models import Correction
 from shiftmark.members.models import Member
-from shiftmark.members.queries import lock_member
 from shiftmark.punches.models import Punch
 from shiftmark.requests.models import IS_PENDING
-from shiftmark.shifts.auto_close import auto_close_overdue_shift
 from shiftmark.shifts.models import Shift
 from shiftmark.shifts.queries import find_open_shift
 from shiftmark.shifts.schemas import ClockRead, DayTotals, ShiftDetail, ShiftRead, Timesheet
@@ -22,11 +20,6 @@ from shiftmark.sites.models import Site, SiteAssignment
 
 async def get_clock(session: AsyncSession, *, member: Member) -> ClockRead:
     shift = await find_open_shift(session, member.id)
-    if shift is not None and shift.is_auto_close_due(datetime.now(UTC)):
-        # Without this, a stopped job would leave the app offering punches that are refused.
-        await auto_close_overdue_shift(session, member=await lock_member(session, member.id))
-        shift = await find_open_shift(session, member.id)
-
     sites = await session.scalars(
         select(Site)
         .join(SiteAssignment)
