@@ -71,7 +71,7 @@ export const ICONS = {
   remove: { ios: 'minus', android: 'remove' },
   removePerson: { ios: 'person.fill.badge.minus', android: 'person_remove' },
   restore: { ios: 'arrow.uturn.backward', android: 'undo' },
-  resume: { ios: 'forward.frame.fill', android: 'resume' },
+  resume: { ios: 'play.circle.fill', android: 'not_started' },
   retry: { ios: 'arrow.clockwise', android: 'refresh' },
   role: { ios: 'person.badge.shield.checkmark.fill', android: 'admin_panel_settings' },
   search: { ios: 'magnifyingglass', android: 'search' },

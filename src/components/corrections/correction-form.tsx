@@ -56,6 +56,7 @@ export function CorrectionForm({
     <FormScreen
       title={shift ? editTitle : t('corrections.add')}
       backIcon="close"
+      action={shift && <VoidShiftButton shift={shift} isOwn={isOwn} draft={draft} />}
       error={error}
       submit={{
         label: t(isOwn ? 'requests.form.send' : 'corrections.form.apply'),
@@ -83,7 +84,6 @@ export function CorrectionForm({
           message={t('corrections.form.stillOpenHint')}
         />
       )}
-      {shift && <VoidShiftButton shift={shift} isOwn={isOwn} draft={draft} />}
     </FormScreen>
   );
 }

@@ -25,7 +25,7 @@ export function CorrectionHeading({ correction }: { correction: CorrectionRead }
     correction.selfCorrected ? 'corrections.selfCorrected' : 'corrections.applied',
   );
   return (
-    <View className="-my-3">
+    <View className="-mb-1 -mt-3">
       <ListRow
         leading={<IconTile {...ACTION_STYLES[correction.action]} />}
         title={t(`corrections.action.${correction.action}`)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
 import { ReasonSheet } from '@/components/corrections/reason-sheet';
-import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { useCorrectionSubmission } from '@/hooks/corrections/use-correction-submission';
 import type { FormDraft } from '@/hooks/use-form-draft';
 
@@ -19,11 +19,9 @@ export function VoidShiftButton({ shift, isOwn, draft }: VoidShiftButtonProps): 
   const { submitCorrection, isSending, error } = useCorrectionSubmission(draft);
   return (
     <>
-      <Button
+      <IconButton
         label={t('corrections.void.open')}
         icon="delete"
-        variant="plain"
-        size="small"
         onPress={() => {
           setIsConfirming(true);
         }}

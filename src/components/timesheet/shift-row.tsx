@@ -6,12 +6,31 @@ import { View } from 'react-native';
 import { DateTile } from '@/components/timesheet/date-tile';
 import { TimeStatusChip } from '@/components/timesheet/time-status-chip';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import type { IconName } from '@/constants/icons';
 import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
 import { countNetMinutes, type LocalShift } from '@/lib/clock/local-shifts';
-import { joinDetails } from '@/lib/details';
 import { listShiftStatuses } from '@/lib/timesheet/shift-status';
+
+interface IconCaptionProps {
+  icon: IconName;
+  text: string;
+  /** What a screen reader says in place of `text`. */
+  label?: string;
+}
+
+function IconCaption({ icon, text, label }: IconCaptionProps): ReactElement {
+  return (
+    <View accessible role="img" aria-label={label ?? text} className="flex-row items-center gap-1">
+      <Icon name={icon} size={14} color="secondary" />
+      <Text variant="caption" color="secondary">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface ShiftRowProps {
   shift: LocalShift;
@@ -45,13 +64,19 @@ export function ShiftRow({ shift, hasPendingCorrection, nowMs }: ShiftRowProps):
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="caption" color="secondary" className="shrink grow basis-28">
-            {joinDetails(
-              shift.siteName,
-              isOvernight && t('timesheet.row.overnight'),
-              breakMin > 0 && t('timesheet.row.break', { duration: formatDuration(breakMin) }),
+          <View className="shrink grow basis-28 flex-row flex-wrap gap-x-2">
+            <Text variant="caption" color="secondary" className="shrink">
+              {shift.siteName}
+            </Text>
+            {breakMin > 0 && (
+              <IconCaption
+                icon="break"
+                text={formatDuration(breakMin)}
+                label={t('timesheet.row.break', { duration: formatDuration(breakMin) })}
+              />
             )}
-          </Text>
+            {isOvernight && <IconCaption icon="dark" text={t('timesheet.row.overnight')} />}
+          </View>
           {status && <TimeStatusChip status={status} />}
         </View>
       </View>

@@ -64,6 +64,7 @@ export function ShiftTotalsCard({
     return sumField(matchingSegments, 'durationMin');
   }
 
+  const [mainStatus, ...otherStatuses] = statuses;
   const unpaidMin = sumMinutes('unpaidBreak');
   return (
     <Card className="gap-3">
@@ -72,9 +73,7 @@ export function ShiftTotalsCard({
           <Text variant="overline" color="secondary" className="shrink grow">
             {shift.siteName}
           </Text>
-          {statuses.map((status) => (
-            <TimeStatusChip key={status} status={status} />
-          ))}
+          {mainStatus && <TimeStatusChip status={mainStatus} />}
         </View>
         <Text variant="display" isTabular testID="shift-net-time">
           {formatDuration(shift.netMin ?? countNetMinutes(shift, nowMs))}
@@ -83,6 +82,13 @@ export function ShiftTotalsCard({
           {joinDetails(memberName, !shift.stored?.voided && formatTimeRange(shift))}
         </Text>
       </View>
+      {otherStatuses.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {otherStatuses.map((status) => (
+            <TimeStatusChip key={status} status={status} />
+          ))}
+        </View>
+      )}
       <View
         aria-hidden
         className={clsx('h-3.5 flex-row gap-0.5 rounded-md', segments.length === 0 && 'bg-control')}

@@ -6,7 +6,6 @@ import { PunchReview } from '@/components/timesheet/punch-review';
 import { PunchStep } from '@/components/timesheet/punch-step';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinDetails } from '@/lib/details';
 import { getPunchStatus } from '@/lib/timesheet/shift-status';
 
 const MIN_SHOWN_SYNC_DELAY_MIN = 5;
@@ -35,19 +34,28 @@ export function StoredPunchStep({
         ? t('timesheet.punch.networkAddress')
         : t('timesheet.punch.wifi', { name: wifiName });
     }
-    return joinDetails(
-      distanceM !== null && t('timesheet.punch.distance', { distance: formatDistance(distanceM) }),
-      isFlagged &&
-        accuracyM !== null &&
-        t('timesheet.punch.accuracy', { distance: formatDistance(accuracyM) }),
-    );
+    if (distanceM === null) {
+      return '';
+    }
+    const distance = t('timesheet.punch.distance', { distance: formatDistance(distanceM) });
+    return isFlagged && accuracyM !== null
+      ? `${distance} (±${formatDistance(accuracyM)})`
+      : distance;
+  }
+
+  /** Gives the delay in its largest whole unit. */
+  function formatSyncDelay(): string {
+    const hours = Math.floor(syncDelayMin / 60);
+    return hours >= 48
+      ? t('timesheet.punch.delayDays', { count: Math.floor(hours / 24) })
+      : formatDuration(hours > 0 ? hours * 60 : syncDelayMin);
   }
 
   const notes = [
     punch.siteId !== shift.siteId && t('timesheet.punch.otherSite', { name: punch.siteName }),
     ...(isFlagged ? [] : punch.reasons),
     syncDelayMin >= MIN_SHOWN_SYNC_DELAY_MIN &&
-      t('timesheet.punch.syncDelay', { duration: formatDuration(syncDelayMin) }),
+      t('timesheet.punch.syncDelay', { duration: formatSyncDelay() }),
   ].filter((note) => note !== false);
 
   return (
@@ -60,7 +68,7 @@ export function StoredPunchStep({
       evidence={describeEvidence()}
     >
       {notes.map((note) => (
-        <Text key={note} variant="caption" color="info">
+        <Text key={note} variant="caption" color="secondary">
           {note}
         </Text>
       ))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DayTotals } from '@/api/generated';
 import { DayBars } from '@/components/timesheet/day-bars';
+import { Button } from '@/components/ui/button';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Text } from '@/components/ui/text';
 import type { Week } from '@/hooks/timesheet/use-week';
@@ -37,6 +38,18 @@ export function WeekCard({ week, days }: { week: Week; days: DayTotals[] }): Rea
           : t('timesheet.week.noBreaks')}
       </Text>
       <DayBars days={days} />
+      {week.offset < -1 && (
+        <Button
+          label={t('timesheet.week.backToCurrent')}
+          icon="calendar"
+          variant="plain"
+          size="pill"
+          className="-mb-3 mt-1"
+          onPress={() => {
+            week.setOffset(0);
+          }}
+        />
+      )}
     </HeroCard>
   );
 }

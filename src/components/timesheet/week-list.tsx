@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { DayTotals } from '@/api/generated';
 import { CorrectionLinks } from '@/components/timesheet/correction-links';
 import { EmptyWeek } from '@/components/timesheet/empty-week';
 import { ShiftRow } from '@/components/timesheet/shift-row';
 import { WeekCard } from '@/components/timesheet/week-card';
-import { Button } from '@/components/ui/button';
 import { GroupLabel } from '@/components/ui/group-label';
 import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
@@ -27,19 +25,9 @@ function WeekHeader({ week, days }: { week: Week; days: DayTotals[] }): ReactEle
   return (
     <>
       <WeekCard week={week} days={days} />
-      <View className="flex-row flex-wrap items-end justify-between">
+      {shiftCount > 0 && (
         <GroupLabel>{t('timesheet.week.shiftCount', { count: shiftCount })}</GroupLabel>
-        {week.offset < -1 && (
-          <Button
-            label={t('timesheet.week.backToCurrent')}
-            variant="secondary"
-            size="pill"
-            onPress={() => {
-              week.setOffset(0);
-            }}
-          />
-        )}
-      </View>
+      )}
     </>
   );
 }

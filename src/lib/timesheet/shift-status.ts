@@ -26,7 +26,7 @@ export function listShiftStatuses(shift: LocalShift, hasPendingCorrection: boole
     ['onBreak', shift.state === 'on_break'],
     ['correctionPending', hasPendingCorrection],
     ['autoClosed', stored?.autoClosed && !stored.corrected],
-    ['flagged', stored?.flagged],
+    ['flagged', stored?.flagged && !stored.autoClosed],
     ['rejected', stored?.reviewStatus === 'rejected'],
     ['corrected', stored?.corrected],
     ['locked', stored?.locked],

@@ -59,16 +59,15 @@ function RefusedPunchForm({
 function MissingShiftForm({ owner, date }: { owner: ShiftOwner; date?: string }): ReactElement {
   const { member } = useMembership();
   const { getToday } = useFormat();
-  const [firstSite, ...otherSites] = useClockQuery().data?.sites ?? [];
-  const isOnlyChoice = firstSite && otherSites.length === 0 && owner.memberId === member.id;
-  const site = isOnlyChoice ? { id: firstSite.id, name: firstSite.name } : null;
   return (
-    <CorrectionForm
-      owner={owner}
-      key={site?.id}
-      prefill={{ site, date: date ?? getToday() }}
-      draftName={owner.memberId}
-    />
+    <FormLoader query={useClockQuery()}>
+      {({ sites }) => {
+        const onlySite = sites.length === 1 && owner.memberId === member.id ? sites[0] : undefined;
+        const site = onlySite ? { id: onlySite.id, name: onlySite.name } : null;
+        const prefill = { site, date: date ?? getToday() };
+        return <CorrectionForm owner={owner} prefill={prefill} draftName={owner.memberId} />;
+      }}
+    </FormLoader>
   );
 }
 

@@ -57,7 +57,7 @@ test('times are shown in the time zone of the organisation', async () => {
 test('a shift that ends after midnight is marked overnight', async () => {
   await renderTimesheet([buildClosedShift({ endAt: '2027-01-06T23:30:00Z' })]);
 
-  expect(await screen.findByText('Riverside Depot · overnight')).toBeOnTheScreen();
+  expect(await screen.findByText('Overnight')).toBeOnTheScreen();
 });
 
 test.each<[string, Partial<ShiftRead>]>([
