@@ -4,8 +4,11 @@ import { defineConfig } from '@playwright/test';
 
 import { API_URL, PREVIEW_PORT, PREVIEW_URL, SERVER_ENVIRONMENT } from './e2e/support/environment';
 
+// The headless shell comes first: it does not render a browser's own interface for each page.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = CHROMIUM_NAMES.map((name) => `command -v ${name}`).join(' || ');
   try {
     return execSync(command, { encoding: 'utf8' }).trim();
   } catch {

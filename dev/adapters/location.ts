@@ -1,5 +1,6 @@
 import type { BackgroundLocationAdapter, DeviceFix, LocationAdapter } from '@/adapters/location';
 
+import { answerPrompt } from '../simulation/permissions';
 import { computeFix } from '../simulation/position';
 import { useActivity, useSettings } from '../simulation/stores';
 
@@ -36,9 +37,7 @@ export const fakeLocation: LocationAdapter = {
   getAccess: async () => useSettings.getState().locationAccess,
 
   async requestAccess() {
-    if (useSettings.getState().locationAccess === 'undetermined') {
-      useSettings.setState({ locationAccess: 'granted' });
-    }
+    answerPrompt('locationAccess');
     return useSettings.getState().locationAccess;
   },
 

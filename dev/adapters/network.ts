@@ -2,7 +2,7 @@ import { AxiosError, getAdapter } from 'axios';
 
 import type { NetworkAdapter } from '@/adapters/network';
 
-import { useSettings } from '../simulation/stores';
+import { useActivity, useSettings } from '../simulation/stores';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8000';
 
@@ -21,7 +21,11 @@ export const fakeNetwork: NetworkAdapter = {
     if (useSettings.getState().isOffline) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    return getAdapter('xhr')(config);
+    const response = await getAdapter('xhr')(config);
+    if (config.url?.endsWith('/auth/code/request')) {
+      useActivity.setState(({ codeRequestCount }) => ({ codeRequestCount: codeRequestCount + 1 }));
+    }
+    return response;
   },
 
   openSocket(url) {

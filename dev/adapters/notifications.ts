@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { DeviceNotification, NotificationsAdapter } from '@/adapters/notifications';
 
+import { answerPrompt } from '../simulation/permissions';
 import { useActivity, useSettings } from '../simulation/stores';
 
 /** The notification that is displayed over the app. */
@@ -46,9 +47,7 @@ export const fakeNotifications: NotificationsAdapter = {
   cancelNotification: async (id) => removeNotification(id),
 
   async requestAccess() {
-    if (useSettings.getState().notificationAccess === 'undetermined') {
-      useSettings.setState({ notificationAccess: 'granted' });
-    }
+    answerPrompt('notificationAccess');
     return useSettings.getState().notificationAccess;
   },
 

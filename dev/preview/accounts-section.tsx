@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 
 import { fakeNetwork } from '../adapters/network';
 import { createDevApi } from '../dev-api';
+import { useActivity } from '../simulation/stores';
 import styles from './simulation-panel.module.css';
 
 const devApi = createDevApi(fakeNetwork.apiUrl);
 
 const panelQueryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', refetchInterval: 2000, retry: false },
+    queries: { networkMode: 'always', retry: true, retryDelay: 2000 },
     mutations: { networkMode: 'always' },
   },
 });
@@ -19,12 +20,13 @@ interface AccountsSectionProps {
 }
 
 export function AccountsSection({ switchSession }: AccountsSectionProps): ReactElement {
+  const codeRequestCount = useActivity((activity) => activity.codeRequestCount);
   const logins = useQuery(
     { queryKey: ['logins'], queryFn: devApi.listTestLogins },
     panelQueryClient,
   );
   const latestCode = useQuery(
-    { queryKey: ['code'], queryFn: () => devApi.getLatestCode() },
+    { queryKey: ['code', codeRequestCount], queryFn: () => devApi.getLatestCode() },
     panelQueryClient,
   );
   const signIn = useMutation(
@@ -36,7 +38,7 @@ export function AccountsSection({ switchSession }: AccountsSectionProps): ReactE
     <>
       <section>
         <h2>Test logins</h2>
-        {logins.isError && <p role="alert">Waiting for the API at {fakeNetwork.apiUrl}</p>}
+        {logins.failureCount > 0 && <p role="alert">Waiting for the API at {fakeNetwork.apiUrl}</p>}
         {signIn.isError && <p role="alert">{signIn.error.message}</p>}
         {logins.data?.map(({ email, name, role }) => (
           <button key={email} className={styles.login} onClick={() => signIn.mutate(email)}>

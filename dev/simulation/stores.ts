@@ -29,6 +29,7 @@ export const useSettings = createSharedStore<SimulationSettings>(SETTINGS_STORAG
 
 export const useActivity = createSharedStore<DeviceActivity>(ACTIVITY_STORAGE_KEY, {
   zone: { centre: { lat: 52.52, lon: 13.405 }, radiusM: 100 },
+  codeRequestCount: 0,
   locationReadCount: 0,
   locationWatchCount: 0,
   hasBackgroundUpdates: false,

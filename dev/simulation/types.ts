@@ -27,6 +27,8 @@ export interface SimulationSettings {
 export interface DeviceActivity {
   /** The zone that a map last displayed. Position presets are relative to it. */
   zone: Zone;
+  /** Tells the panel when to fetch the latest sign-in code. */
+  codeRequestCount: number;
   locationReadCount: number;
   locationWatchCount: number;
   hasBackgroundUpdates: boolean;

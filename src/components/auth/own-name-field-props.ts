@@ -1,4 +1,4 @@
-import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 
 export const OWN_NAME_FIELD_PROPS = {
   icon: 'person',

@@ -13,7 +13,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { SelectField } from '@/components/ui/select-field';
-import { MAX_SHORT_TEXT_LENGTH } from '@/constants/limits';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useCreateOrganisation } from '@/hooks/auth/use-create-organisation';
 import { useFormat } from '@/hooks/use-format';
 import { getRegionalDefaults } from '@/lib/auth/regional-defaults';
