@@ -1,4 +1,4 @@
-"""Extensions: pg_trgm for text search, btree_gist for the constraints against overlap."""
+"""The pg_trgm extension, for text search."""
 
 from alembic import op
 
@@ -8,9 +8,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
 
 
 def downgrade() -> None:
-    op.execute("DROP EXTENSION btree_gist")
     op.execute("DROP EXTENSION pg_trgm")
