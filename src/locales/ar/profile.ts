@@ -43,16 +43,6 @@ export const profile: Translation<typeof source> = {
     off: 'متوقفة',
     group: 'أرسل لي إشعارات عن',
     footnote: 'كل ما توقفه هنا يظل يظهر في صندوق الوارد.',
-    denied: {
-      title: 'إشعارات Shiftmark متوقفة',
-      message: 'اسمح بها من إعدادات هاتفك لتصلك القرارات وتنبيهات الورديات الطويلة.',
-      action: 'فتح الإعدادات',
-    },
-    undetermined: {
-      title: 'لم تُفعَّل الإشعارات بعد',
-      message: 'اسمح بها لتصلك القرارات وتنبيهات الورديات الطويلة.',
-      action: 'السماح بالإشعارات',
-    },
     notifyDecisions: { title: 'القرارات', body: 'عند البت في طلب أو تصحيح وردية' },
     notifyReminders: {
       title: 'تذكيرات الوردية',

@@ -40,16 +40,6 @@ export const profile = {
     off: 'Off',
     group: 'Notify me about',
     footnote: 'Anything you switch off still appears in your inbox.',
-    denied: {
-      title: 'Notifications are off for Shiftmark',
-      message: 'Allow them in your phone’s settings to hear about decisions and long shifts.',
-      action: 'Open Settings',
-    },
-    undetermined: {
-      title: 'Notifications aren’t set up yet',
-      message: 'Allow them to hear about decisions and long shifts.',
-      action: 'Allow notifications',
-    },
     notifyDecisions: { title: 'Decisions', body: 'A request is decided or a shift is corrected' },
     notifyReminders: {
       title: 'Shift reminders',

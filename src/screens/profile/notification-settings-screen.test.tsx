@@ -54,8 +54,8 @@ test('a denied permission leads to the system settings', async () => {
 test('granting the permission removes its notice', async () => {
   await renderScreen('NotificationSettings', undefined, { notificationAccess: 'undetermined' });
 
-  await pressButton('Allow notifications');
+  await pressButton('Turn on notifications');
   await advanceTime(100);
 
-  expect(screen.queryByText('Notifications aren’t set up yet')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
 });
