@@ -10,7 +10,7 @@ from datetime import UTC, datetime
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.errors import NotFoundError
@@ -21,7 +21,11 @@ from shiftmark.events.service import publish_event
 from shiftmark.members.models import Member
 from shiftmark.members.queries import lock_member
 from shiftmark.notifications.models import NotificationKind, Subject, SubjectType
-from shiftmark.notifications.service import create_notification, notify_managers
+from shiftmark.notifications.service import (
+    create_notification,
+    dismiss_request_notifications,
+    notify_managers,
+)
 from shiftmark.requests.errors import (
     NotPendingError,
     NotRequestOwnerError,
@@ -109,20 +113,14 @@ async def edit_request(
 
 async def withdraw_request(session: AsyncSession, *, member: Member, request_id: UUID) -> None:
     request = await _lock_own_request(session, Request, member=member, request_id=request_id)
-    request.status = ApprovalStatus.WITHDRAWN
-    await _save_request(session, request)
+    await _close_request(session, request, ApprovalStatus.WITHDRAWN)
 
 
 async def withdraw_pending_requests(session: AsyncSession, *, member: Member) -> None:
     """Withdraw the requests of a member who is leaving. The caller holds `member`'s lock."""
-    await session.execute(
-        update(Request)
-        .where(Request.member_id == member.id, IS_PENDING)
-        .values(status=ApprovalStatus.WITHDRAWN)
-    )
-    publish_event(
-        session, topic=Topic.REQUESTS, organisation_id=member.organisation_id, member_id=member.id
-    )
+    statement = select(Request).where(Request.member_id == member.id, IS_PENDING)
+    for request in await session.scalars(statement):
+        await _close_request(session, request, ApprovalStatus.WITHDRAWN)
 
 
 async def decide_request(
@@ -140,11 +138,11 @@ async def decide_request(
     if request.version != decision.version:
         raise StaleVersionError
 
-    request.status, notification_kind = OUTCOMES_BY_DECISION[decision.decision]
+    status, notification_kind = OUTCOMES_BY_DECISION[decision.decision]
     request.reviewer_id = reviewer.id
     request.review_comment = decision.comment
     request.decided_at = datetime.now(UTC)
-    await _save_request(session, request)
+    await _close_request(session, request, status)
     await create_notification(
         session,
         member_id=request.member_id,
@@ -172,6 +170,12 @@ async def _lock_pending_request(session: AsyncSession, request: Request) -> None
     await session.refresh(request)
     if request.status is not ApprovalStatus.PENDING:
         raise NotPendingError
+
+
+async def _close_request(session: AsyncSession, request: Request, status: ApprovalStatus) -> None:
+    request.status = status
+    await _save_request(session, request)
+    await dismiss_request_notifications(session, member_id=request.member_id, request_id=request.id)
 
 
 async def _save_request(session: AsyncSession, request: Request) -> None:
