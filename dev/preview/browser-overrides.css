@@ -14,6 +14,11 @@ div {
   scrollbar-width: none;
 }
 
+/* On a phone, a Text in a row wraps a long word instead of growing to fit it. */
+:where(div[dir]) {
+  min-width: 0;
+}
+
 /* With `hidden`, focusing a control in a sheet that is still off screen would scroll the app. */
 #root {
   overflow: clip;

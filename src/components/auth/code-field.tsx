@@ -42,7 +42,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps): ReactE
             <View
               key={index}
               className={clsx(
-                'min-h-16 flex-1 items-center justify-center rounded-field bg-card',
+                'min-h-16 flex-1 items-center justify-center rounded-tile bg-card',
                 getBorderClass(index),
               )}
             >

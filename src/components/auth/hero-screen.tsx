@@ -45,7 +45,7 @@ export function HeroScreen({ headline, title, message, children }: HeroScreenPro
           {headline}
         </ColorScope>
         <View
-          className="gap-3 rounded-t-panel bg-card px-6 pt-7"
+          className="-mx-px gap-3 rounded-t-panel border-x border-t border-border bg-card px-6 pt-7"
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="gap-1.5">

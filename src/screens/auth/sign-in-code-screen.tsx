@@ -5,10 +5,8 @@ import { View } from 'react-native';
 
 import { CodeField } from '@/components/auth/code-field';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FormScreen } from '@/components/ui/form-screen';
-import { IconTile } from '@/components/ui/icon-tile';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
@@ -55,20 +53,15 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
         onPress: () => entry.submitCode(entry.code),
       }}
     >
-      <View className="gap-2 pb-1 pt-3">
+      <View className="gap-2 py-3">
         <Text role="heading" variant="title">
           {t('auth.code.title')}
         </Text>
         <Text variant="paragraph" color="secondary">
           {t('auth.code.message')}
         </Text>
+        <Text variant="strong">{email}</Text>
       </View>
-      <Card className="mb-2 flex-row items-center gap-3">
-        <IconTile icon="mail" tone="info" />
-        <Text variant="strong" className="flex-1">
-          {email}
-        </Text>
-      </Card>
       <CodeField code={entry.code} error={entry.codeError} onChangeText={entry.changeCode} />
       <Button
         label={
