@@ -38,6 +38,8 @@ export function LeaveDateFields({ control }: LeaveDateFieldsProps): ReactElement
           label={t('requests.leave.startDate')}
           mode="date"
           dateStyle="weekdayShort"
+          // A chosen Arabic date needs the icon's room.
+          icon={startDate ? undefined : 'calendar'}
           value={startDate}
           error={start.fieldState.error?.message}
           onChange={changeStartDate}
@@ -47,6 +49,7 @@ export function LeaveDateFields({ control }: LeaveDateFieldsProps): ReactElement
           label={t('requests.leave.endDate')}
           mode="date"
           dateStyle="weekdayShort"
+          icon={endDate ? undefined : 'calendar'}
           value={endDate}
           minimumDate={startDate || undefined}
           error={end.fieldState.error?.message}

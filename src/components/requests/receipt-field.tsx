@@ -69,11 +69,7 @@ export function ReceiptField({ receipt, onOpenCamera }: ReceiptFieldProps): Reac
             <AttachmentThumbnail file={attachment} title={title} className={PHOTO_SIZE_CLASS} />
           ) : (
             <View className={`overflow-hidden rounded-tile bg-control ${PHOTO_SIZE_CLASS}`}>
-              <Image
-                accessibilityLabel={title}
-                source={{ uri: attachment.uri }}
-                style={StyleSheet.absoluteFill}
-              />
+              <Image alt={title} source={{ uri: attachment.uri }} style={StyleSheet.absoluteFill} />
             </View>
           )}
           <View className="-mb-2.5 flex-1">

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { PendingActions } from '@/components/requests/pending-actions';
@@ -11,7 +12,6 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
 import { useFormat } from '@/hooks/use-format';
-import { joinDetails } from '@/lib/details';
 import type { OwnRequest } from '@/lib/requests/own-request';
 
 interface RequestListItemProps {
@@ -20,6 +20,7 @@ interface RequestListItemProps {
 }
 
 export function RequestListItem({ request, onWithdraw }: RequestListItemProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, getDate } = useFormat();
   const { icon, tone, title, subtitle } = useRequestSummary(request);
@@ -59,7 +60,10 @@ export function RequestListItem({ request, onWithdraw }: RequestListItemProps): 
         {reviewComment !== null && decidedAt !== null && (
           <ReviewComment
             comment={reviewComment}
-            attribution={joinDetails(reviewerName, formatDate(getDate(decidedAt)))}
+            attribution={t('requests.progress.attribution', {
+              name: reviewerName ?? '',
+              date: formatDate(getDate(decidedAt)),
+            })}
           />
         )}
       </Pressable>
