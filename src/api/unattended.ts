@@ -8,7 +8,7 @@ import type { CrashReportsAdapter } from '@/adapters/crash-reports';
  */
 export function runUnattended(work: Promise<unknown>, crashReports: CrashReportsAdapter): void {
   work.catch((error: unknown) => {
-    if (!isAxiosError(error)) {
+    if (error instanceof Error && !isAxiosError(error)) {
       crashReports.recordError(error);
     }
   });

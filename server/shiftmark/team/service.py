@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import TypeVarTuple
 from uuid import UUID
 
-from sqlalchemy import Select, and_, case, func, select
+from sqlalchemy import Select, and_, case, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.pagination import Page, PageParams, fetch_row_page
@@ -81,7 +81,15 @@ def _select_from_team(
 ) -> Select[*ColumnTs]:
     """Give `statement` one row per member, with the open shift and today's approved leave."""
     today = datetime.now(organisation.zone_info).date()
+    # With a bound organisation id or `status <> $1`, the generic plan of a prepared statement
+    # expects few members and looks up the leave of each separately.
+    organisation_id = literal(organisation.id, literal_execute=True)
+    is_on_team = Member.status.in_([MemberStatus.ACTIVE, MemberStatus.INVITED])
+    is_open_shift = and_(
+        Shift.organisation_id == organisation_id, Shift.member_id == Member.id, IS_SHIFT_OPEN
+    )
     is_current_leave = and_(
+        LeaveRequest.organisation_id == organisation_id,
         LeaveRequest.member_id == Member.id,
         LeaveRequest.status == ApprovalStatus.APPROVED,
         LeaveRequest.start_date <= today,
@@ -89,9 +97,9 @@ def _select_from_team(
     )
     statement = (
         statement.select_from(Member)
-        .outerjoin(Shift, and_(Shift.member_id == Member.id, IS_SHIFT_OPEN))
+        .outerjoin(Shift, is_open_shift)
         .outerjoin(LeaveRequest, is_current_leave)
-        .where(Member.organisation_id == organisation.id, Member.status != MemberStatus.REMOVED)
+        .where(Member.organisation_id == organisation_id, is_on_team)
     )
     if site_id is None:
         return statement

@@ -27,7 +27,8 @@ function invalidateInbox(): Promise<void> {
 export function useNotifications(): UseInfiniteQueryResult<
   InfiniteData<ListNotificationsResponse>
 > {
-  return useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGING });
+  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGING });
+  return query;
 }
 
 export function useUnreadCount(): number {

@@ -23,12 +23,13 @@ interface TeamFilter {
 export function useTeamMembers(
   filter: TeamFilter,
 ): UseInfiniteQueryResult<InfiniteData<ListTeamMembersResponse>> {
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     ...listTeamMembersInfiniteOptions({ query: filter }),
     ...CURSOR_PAGING,
     placeholderData: keepPreviousData,
     meta: { isTransient: filter.query !== undefined },
   });
+  return query;
 }
 
 export function useTeamCounts(siteId?: string): UseQueryResult<TeamCounts> {
