@@ -1,4 +1,4 @@
-"""Shift look-ups for a caller that holds the member's lock. Each refreshes loaded rows."""
+"""Shift look-ups. They refresh loaded rows, which may predate the member's lock."""
 
 from datetime import datetime, timedelta
 from uuid import UUID

@@ -3,7 +3,6 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
 
 from shiftmark.core.pagination import PageParams, fetch_page
 from shiftmark.corrections.models import Correction
@@ -11,7 +10,7 @@ from shiftmark.members.models import Member
 from shiftmark.punches.models import Punch
 from shiftmark.requests.models import IS_PENDING
 from shiftmark.shifts.models import Shift
-from shiftmark.shifts.queries import find_open_shift
+from shiftmark.shifts.queries import SHIFT_STATEMENT, find_open_shift
 from shiftmark.shifts.schemas import ClockRead, DayTotals, ShiftDetail, ShiftRead, Timesheet
 from shiftmark.shifts.visibility import get_visible_shift
 from shiftmark.shifts.weeks import list_week_dates
@@ -50,12 +49,16 @@ async def get_timesheet(
     days = await _sum_days(session, member.id, dates)
     page = await fetch_page(
         session,
-        select(Shift)
-        .where(_build_timesheet_filter(member.id, dates))
-        .options(joinedload(Shift.site), selectinload(Shift.punches)),
+        select(Shift.id).where(_build_timesheet_filter(member.id, dates)),
         page_params,
         order_by=[Shift.start_at, Shift.id],
         descending=True,
+    )
+    # One statement reads shifts with their punches, so a concurrent punch cannot set them apart.
+    shifts = await session.scalars(
+        SHIFT_STATEMENT.where(Shift.id.in_(page.items)).order_by(
+            Shift.start_at.desc(), Shift.id.desc()
+        )
     )
     pending_shift_ids = (
         await session.scalars(
@@ -63,7 +66,7 @@ async def get_timesheet(
         )
     ).all()
     return Timesheet(
-        items=page.items,
+        items=shifts.unique().all(),
         next_cursor=page.next_cursor,
         week_start_date=dates[0],
         net_min=sum(day.net_min for day in days),

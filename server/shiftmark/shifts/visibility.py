@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from shiftmark.core.errors import NotFoundError
 from shiftmark.members.models import Member
@@ -25,15 +25,16 @@ async def get_visible_member(
 
 
 async def get_visible_shift(session: AsyncSession, *, viewer: Member, shift_id: UUID) -> Shift:
-    shift = await session.scalar(
+    shifts = await session.scalars(
         select(Shift)
         .where(Shift.organisation_id == viewer.organisation_id, Shift.id == shift_id)
         .options(
             joinedload(Shift.site),
             joinedload(Shift.member),
-            selectinload(Shift.punches).options(joinedload(Punch.site), joinedload(Punch.reviewer)),
+            joinedload(Shift.punches).options(joinedload(Punch.site), joinedload(Punch.reviewer)),
         )
     )
+    shift = shifts.unique().one_or_none()
     if shift is None or not (viewer.is_manager or shift.member_id == viewer.id):
         raise NotFoundError
     return shift

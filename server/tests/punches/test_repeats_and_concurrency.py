@@ -80,3 +80,23 @@ async def test_database_refuses_two_punches_with_one_local_id(phone, session):
 
     with pytest.raises(IntegrityError, match="uq_punches_member_id_local_id"):
         await session.execute(update(Punch).values(local_id=uuid4()))
+
+
+async def test_shift_read_during_punches_agrees_with_its_punches(phone):
+    shift_id = (await phone.record_punch("in", "Mon 09:00"))["shiftId"]
+
+    async def toggle_breaks():
+        for kind in ["break_start", "break_end"] * 15:
+            await phone.record_punch(kind, "Mon 10:00")
+
+    shifts = []
+    async with asyncio.TaskGroup() as task_group:
+        punching = task_group.create_task(toggle_breaks())
+        while not punching.done():
+            shifts += [*(await phone.get_timesheet())["items"], await phone.get_shift(shift_id)]
+
+    # An even number of punches ends with the start of a break.
+    assert {(shift["state"], len(shift["punchLocalIds"]) % 2) for shift in shifts} <= {
+        ("open", 1),
+        ("on_break", 0),
+    }
