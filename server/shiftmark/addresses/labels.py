@@ -1,5 +1,7 @@
 """Formatting of street addresses."""
 
+from functools import cache
+
 from babel import Locale
 
 NUMBER_FIRST_COUNTRIES = {
@@ -19,6 +21,7 @@ def format_address(
     return ", ".join(" ".join(filter(None, line)) for line in lines)
 
 
+@cache
 def get_country_name(country: str) -> str:
     """Return the English name of `country`, the language of the gazetteer's town names."""
     return str(Locale("en").territories.get(country, country))

@@ -4,7 +4,9 @@ Each batch has its own short transaction, so a slow download holds no database c
 rows of one member come from the same moment.
 """
 
+import asyncio
 from codecs import BOM_UTF8
+from collections import deque
 from collections.abc import AsyncIterator
 from uuid import UUID
 
@@ -25,7 +27,9 @@ from shiftmark.exports.schemas import ReportName
 from shiftmark.members.models import Member
 
 # Formatting a batch blocks the event loop, so a larger batch delays other requests.
-BATCH_ROW_COUNT = 500
+BATCH_ROW_COUNT = 1000
+# PostgreSQL reads one batch while Python formats another.
+CONCURRENT_BATCH_COUNT = 2
 
 REPORTS = {
     ReportName.SHIFTS: SHIFTS_REPORT,
@@ -70,8 +74,20 @@ async def _plan_batches(
 async def _stream_batches(
     services: Services, report: Report, scope: ExportScope, batches: list[list[UUID]]
 ) -> AsyncIterator[bytes]:
-    yield BOM_UTF8 + encode_rows([report.header])
-    for member_ids in batches:
+    async def encode_batch(member_ids: list[UUID]) -> bytes:
         async with open_transaction(services) as session:
             rows = await report.fetch_rows(session, scope, member_ids)
-        yield encode_rows(rows)
+        return encode_rows(report.header, rows)
+
+    yield BOM_UTF8 + encode_rows(report.header, [report.header])
+    tasks: deque[asyncio.Task[bytes]] = deque()
+    try:
+        for member_ids in batches:
+            tasks.append(asyncio.create_task(encode_batch(member_ids)))
+            if len(tasks) == CONCURRENT_BATCH_COUNT:
+                yield await tasks.popleft()
+        while tasks:
+            yield await tasks.popleft()
+    finally:
+        for task in tasks:
+            task.cancel()

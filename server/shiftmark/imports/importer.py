@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.core.field_messages import FieldError, render_field_message
 from shiftmark.core.translation import translate
 from shiftmark.imports.schemas import RowChange, RowError
-from shiftmark.imports.table import TableLayout, TableRow
+from shiftmark.imports.table import TableLayout, TableRow, build_match_key
 from shiftmark.members.models import Member
 
 LIST_SEPARATOR = "|"
@@ -72,7 +72,7 @@ def _check_cell_count(row: TableRow) -> None:
 
 def _register_key(row: TableRow, key_column: str, row_numbers_by_key: dict[str, int]) -> None:
     if key := row.cells.get(key_column):
-        first_row_number = row_numbers_by_key.setdefault(key.casefold(), row.number)
+        first_row_number = row_numbers_by_key.setdefault(build_match_key(key), row.number)
         if first_row_number != row.number:
             raise FieldError(
                 translate(

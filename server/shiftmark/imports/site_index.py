@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.field_messages import FieldError
 from shiftmark.core.translation import translate
-from shiftmark.imports.table import clean_cell
+from shiftmark.imports.table import build_match_key
 from shiftmark.sites.models import Site
 
 
@@ -17,11 +17,11 @@ class SiteIndex:
     def __init__(self, sites: Iterable[Site]) -> None:
         self._sites_by_name: defaultdict[str, list[Site]] = defaultdict(list)
         for site in sites:
-            self._sites_by_name[clean_cell(site.name).casefold()].append(site)
+            self._sites_by_name[build_match_key(site.name)].append(site)
 
     def find_site(self, name: str) -> Site | None:
         """Prefer an active site to an archived one. Raises FieldError if `name` is ambiguous."""
-        sites = self._sites_by_name[name.casefold()]
+        sites = self._sites_by_name[build_match_key(name)]
         sites = [site for site in sites if not site.archived] or sites
         if len(sites) > 1:
             raise FieldError(

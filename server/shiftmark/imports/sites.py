@@ -5,6 +5,7 @@ import re
 from dataclasses import dataclass
 from functools import partial
 
+from anyascii import anyascii
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.events.schemas import Topic
@@ -33,7 +34,7 @@ LAYOUT = TableLayout(
 )
 DEFAULT_RADIUS_M = 100
 # No radius is below 25, so "1,500" and "1.500" can only be fifteen hundred.
-THOUSANDS_SEPARATOR_PATTERN = re.compile(r"(?<=^\d)[.,' ](?=\d{3}(?:[.,]\d+)?$)")
+THOUSANDS_SEPARATOR_PATTERN = re.compile(r"(?<=^\d)[.' ](?=\d{3}(?:\.\d+)?$)")
 
 
 @dataclass(frozen=True)
@@ -68,9 +69,9 @@ def _plan_row(site_index: SiteIndex, row: TableRow) -> tuple[SiteEntry, RowChang
 def _parse_cell(column: str, cell: str) -> object:
     match column:
         case "lat" | "lon":
-            return _normalise_number(cell)
+            return _normalise_number(cell.removesuffix("°"))
         case "radius_m":
-            return _normalise_number(THOUSANDS_SEPARATOR_PATTERN.sub("", cell))
+            return THOUSANDS_SEPARATOR_PATTERN.sub("", _normalise_number(cell.removesuffix("m")))
         case "wifi_names":
             return split_list_cell(cell)
         case _:
@@ -78,7 +79,8 @@ def _parse_cell(column: str, cell: str) -> object:
 
 
 def _normalise_number(cell: str) -> str:
-    return cell.replace(",", ".").replace("\N{MINUS SIGN}", "-")
+    """Convert Arabic-Indic digits, a typographic minus and a decimal comma."""
+    return anyascii(cell).strip().replace(",", ".")
 
 
 async def _apply_entries(session: AsyncSession, manager: Member, entries: list[SiteEntry]) -> None:

@@ -124,7 +124,7 @@ def _build_row(
     return TableRow(
         number,
         cells={
-            column: cell if column in layout.verbatim_columns else clean_cell(cell)
+            column: cell if column in layout.verbatim_columns else _clean_cell(cell)
             for column, cell in zip_longest(columns, cells)
             if column and cell
         },
@@ -132,7 +132,12 @@ def _build_row(
     )
 
 
-def clean_cell(cell: str) -> str:
+def build_match_key(text: str) -> str:
+    """Return a key that ignores case, spacing and the curly apostrophe that phones type."""
+    return _clean_cell(text).casefold().replace("’", "'")
+
+
+def _clean_cell(cell: str) -> str:
     return " ".join(unicodedata.normalize("NFC", cell).split())
 
 

@@ -27,7 +27,7 @@ async def test_decimal_commas_are_read(manager_client):
 
 @pytest.mark.parametrize(
     ("cell", "expected_radius_m"),
-    [("", 100), ("150,00", 150), ("1.500", 1500), ("1,500", 1500), ("1 500", 1500)],
+    [("", 100), ("150,00", 150), ("1.500", 1500), ("1,500", 1500), ("1 500 m", 1500), ("١٥٠", 150)],
 )
 async def test_radius_is_read_as_spreadsheets_format_it(manager_client, cell, expected_radius_m):
     await import_sites(manager_client, f"{CLINIC_LINE};{cell}")
@@ -52,6 +52,12 @@ async def test_row_updates_the_filled_cells_of_the_site_with_its_name(
     assert (site["lat"], site["radiusM"]) == (40.4166, 300)
 
 
+async def test_name_matches_whatever_its_apostrophe(session, organisation, manager_client):
+    await create_site(session, organisation, name="St John’s")
+
+    assert get_counts(await import_sites(manager_client, "St John's;High Street;51;0")) == (0, 1)
+
+
 async def test_second_import_changes_nothing(manager_client):
     await import_sites(manager_client, CLINIC_LINE)
 
@@ -67,7 +73,7 @@ async def test_file_sent_twice_at_once_creates_its_sites_once(manager_client):
 async def test_invalid_cells_are_named_by_column(manager_client):
     result = await import_sites(manager_client, "Depot;Wharf Road;91;0;10")
 
-    message = "lat: Must be at most 90.0. radius_m: Must be at least 25."
+    message = "lat: Must be at most 90. radius_m: Must be at least 25."
     assert result["errors"] == [{"row": 2, "message": message}]
 
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showFieldErrors } from '@/api/field-errors';
@@ -26,11 +26,17 @@ export function SiteForm({ site }: { site?: SiteRead }): ReactElement {
   const { form, isDirty, baseSite } = useSiteForm(site);
   const saving = useSaveSite(baseSite);
 
+  // An effect, because `DiscardGuard` must have seen the success before the screen closes.
+  useEffect(() => {
+    if (saving.isSuccess) {
+      navigation.goBack();
+    }
+  }, [saving.isSuccess, navigation]);
+
   function saveSite(fields: SiteCreate): void {
     saving.mutate(fields, {
       onSuccess: () => {
         showToast(t('sites.form.saved'));
-        navigation.goBack();
       },
       onError: (error) => {
         showFieldErrors(error, form.setError);

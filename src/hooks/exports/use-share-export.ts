@@ -1,28 +1,22 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { createRequestHeaders } from '@/api/client';
 import type { ReportName } from '@/api/generated';
-import { useAdapters } from '@/hooks/use-adapters';
+import { useShareDownload } from '@/hooks/use-share-download';
 import type { DateRange } from '@/lib/exports/date-ranges';
-import { loadSessionToken } from '@/stores/session';
 
 interface ExportChoice {
   report: ReportName;
   range: DateRange;
 }
 
-/** Downloads a report straight to a file, and opens the system's share sheet for it. */
 export function useShareExport(): UseMutationResult<void, Error, ExportChoice> {
-  const { files, network, tokenStorage } = useAdapters();
+  const shareDownload = useShareDownload();
   return useMutation({
-    mutationFn: async ({ report, range }) => {
-      const file = await files.downloadFile({
-        url: `${network.apiUrl}/exports/${report}?from=${range.from}&to=${range.to}`,
-        headers: createRequestHeaders(await loadSessionToken(tokenStorage)),
+    mutationFn: ({ report, range }) =>
+      shareDownload({
+        path: `/exports/${report}?from=${range.from}&to=${range.to}`,
         name: `shiftmark-${report}-${range.from}-to-${range.to}.csv`,
         mimeType: 'text/csv',
-      });
-      await files.shareFile(file);
-    },
+      }),
   });
 }

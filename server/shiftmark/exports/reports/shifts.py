@@ -54,19 +54,21 @@ def _select_member_ids(scope: ExportScope) -> Select[UUID]:
 async def _fetch_rows(
     session: AsyncSession, scope: ExportScope, member_ids: list[UUID]
 ) -> list[Row]:
-    result = await session.execute(
+    # The connection skips the ORM's per-row work.
+    connection = await session.connection()
+    result = await connection.execute(
         select(
-            # PostgreSQL formats a UUID much faster than Python does.
+            # PostgreSQL converts a value to text much faster than Python does.
             cast(Shift.id, Text),
             *MEMBER_COLUMNS,
             Site.name,
-            Shift.date,
+            func.to_char(Shift.date, "YYYY-MM-DD"),
             Shift.start_at,
             Shift.end_at,
             Shift.paid_break_min,
             Shift.unpaid_break_min,
             Shift.net_min,
-            Shift.review_status,
+            cast(Shift.review_status, Text),
             _select_punch_outcomes(),
             cast(Shift.corrected, Text),
         )
