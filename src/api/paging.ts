@@ -17,6 +17,8 @@ export interface PagedQuery extends QueryState {
 /** The `useInfiniteQuery` options that follow the API's `nextCursor`. */
 export const CURSOR_PAGING = {
   initialPageParam: {},
+  // The `select` type of the generated options would prevent inference of the data type.
+  select: undefined,
   getNextPageParam: (page: { nextCursor: string | null }): string | null => page.nextCursor,
 };
 
