@@ -113,7 +113,9 @@ test('the site picker', async ({ team, openApp, t, captureScreen }) => {
     await createSite({ client: team.manager.client, body });
   }
   const page = await openApp(team.worker);
-  await page.getByRole('button', { name: t('clock.site.change', { name: '' }) }).click();
+  await page
+    .getByRole('button', { name: t('clock.site.change', { name: 'Airport Cargo' }) })
+    .click();
   await captureScreen(page, 'site-picker');
 });
 

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/details';
 import { deleteQueuedPunch, isUnsent, type QueuedPunch, usePunchQueue } from '@/stores/punch-queue';
 
 function RefusedPunchNotice({ punch }: { punch: QueuedPunch }): ReactElement {
@@ -36,10 +37,9 @@ function RefusedPunchNotice({ punch }: { punch: QueuedPunch }): ReactElement {
           },
         ]}
       >
-        <Text
-          variant="label"
-          color="danger"
-        >{`${formatDateTime(punch.deviceAt)} · ${punch.siteName}`}</Text>
+        <Text variant="label" color="danger">
+          {joinDetails(formatDateTime(punch.deviceAt), punch.siteName)}
+        </Text>
       </Notice>
       <ConfirmSheet
         isOpen={isConfirming}

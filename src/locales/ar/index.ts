@@ -13,8 +13,9 @@ import { requests } from '@/locales/ar/requests';
 import { sites } from '@/locales/ar/sites';
 import { team } from '@/locales/ar/team';
 import { timesheet } from '@/locales/ar/timesheet';
+import { isolatePlaceholders } from '@/locales/isolate-placeholders';
 
-export const ar = {
+export const ar = isolatePlaceholders({
   approvals,
   auth,
   clock,
@@ -30,4 +31,4 @@ export const ar = {
   sites,
   team,
   timesheet,
-};
+});
