@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { createLeaveRequest, updateLeaveRequest, withdrawRequest } from '@/api/generated';
 import { APPROVAL_TYPES } from '@/constants/approval-styles';
+import { DAY_MS, HOUR_MS } from '@/lib/durations';
 
 import { API_URL, expect, getDemoUser, recordPunch, test, updateSimulation } from '../support';
 
@@ -60,12 +61,24 @@ test('multi-select', async ({ openApp, t, captureScreen }) => {
 });
 
 test('rejecting a punch', async ({ team, openApp, t, captureScreen }) => {
-  await recordPunch(team.worker, team.site, 'in', { position: 'outside' });
+  for (const dayCount of [5, 4, 3, 2, 1]) {
+    const startMs = Date.now() - dayCount * DAY_MS;
+    const position = dayCount === 1 ? 'outside' : 'in_zone';
+    await recordPunch(team.worker, team.site, 'in', { at: new Date(startMs) });
+    await recordPunch(team.worker, team.site, 'out', {
+      at: new Date(startMs + 8 * HOUR_MS),
+      position,
+    });
+  }
   await createLeaveRequest({ client: team.manager.client, body: LEAVE });
   const page = await openApp(team.manager);
   await openApprovals(page, t);
+  await expect(page.getByText(t('approvals.chart.thisOne'))).toBeVisible();
+  await captureScreen(page, 'outside-zone');
+
   await pressButton(page, t('approvals.reject'));
   await pressSheetButton(page, t('approvals.reject'));
+  await expect(page.getByText(t('approvals.rejection.commentRequired'))).toBeVisible();
   await captureScreen(page, 'reject');
 
   await page.getByLabel(t('approvals.rejection.comment')).fill('You were not at the depot.');

@@ -2,18 +2,18 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from datetime import date
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import RowMapping, Select, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from shiftmark.approvals.queue import ENTRIES
 from shiftmark.leave.models import LeaveRequest
 from shiftmark.members.models import Member, MemberStatus
 from shiftmark.punches.models import Punch
-from shiftmark.requests.models import ApprovalStatus
+from shiftmark.requests.models import IS_PENDING, ApprovalStatus
 from shiftmark.shifts.models import Shift
 
 RECENT_SHIFT_COUNT = 3
@@ -68,38 +68,48 @@ async def load_recent_punches(session: AsyncSession, entry_ids: Collection[UUID]
     )
 
 
-async def load_concurrent_leaves(session: AsyncSession, leave_ids: Collection[UUID]) -> RowsById:
+async def load_concurrent_leaves(
+    session: AsyncSession, leaves: Collection[LeaveRequest], *, organisation_id: UUID
+) -> RowsById:
     """Return colleagues' leaves that share a day with each leave. Rows carry `total_count`."""
-    other = aliased(LeaveRequest, flat=True)
-    is_pending = (other.status == ApprovalStatus.PENDING).label("is_pending")
-    leaves = (
+    # Materialised, or PostgreSQL repeats the joins for each of `leaves`.
+    candidates = (
         select(
-            other.id,
-            other.start_date,
-            other.end_date,
-            is_pending,
+            LeaveRequest.id,
+            LeaveRequest.member_id,
+            LeaveRequest.start_date,
+            LeaveRequest.end_date,
+            IS_PENDING.label("is_pending"),
             Member.name.label("member_name"),
-            func.count().over().label("total_count"),
         )
-        .join(Member, Member.id == other.member_id)
+        .join(LeaveRequest.member)
         .where(
-            other.organisation_id == LeaveRequest.organisation_id,
-            other.member_id != LeaveRequest.member_id,
-            other.status.in_((ApprovalStatus.APPROVED, ApprovalStatus.PENDING)),
-            other.start_date <= LeaveRequest.end_date,
-            other.end_date >= LeaveRequest.start_date,
+            LeaveRequest.organisation_id == organisation_id,
+            LeaveRequest.status.in_((ApprovalStatus.APPROVED, ApprovalStatus.PENDING)),
+            LeaveRequest.start_date <= max((each.end_date for each in leaves), default=date.min),
+            LeaveRequest.end_date >= min((each.start_date for each in leaves), default=date.max),
             Member.status == MemberStatus.ACTIVE,
         )
-        .order_by(is_pending, other.start_date, other.id)
+        .cte("candidates")
+        .prefix_with("MATERIALIZED")
+    )
+    others = (
+        select(candidates, func.count().over().label("total_count"))
+        .where(
+            candidates.c.member_id != LeaveRequest.member_id,
+            candidates.c.start_date <= LeaveRequest.end_date,
+            candidates.c.end_date >= LeaveRequest.start_date,
+        )
+        .order_by(candidates.c.is_pending, candidates.c.start_date, candidates.c.id)
         .limit(CONCURRENT_LEAVE_COUNT)
         .lateral()
     )
     return await _group_rows(
         session,
-        select(LeaveRequest.id.label("group_id"), leaves)
-        .join_from(LeaveRequest, leaves, true())
-        .where(LeaveRequest.id.in_(leave_ids))
-        .order_by(leaves.c.is_pending, leaves.c.start_date),
+        select(LeaveRequest.id.label("group_id"), others)
+        .join_from(LeaveRequest, others, true())
+        .where(LeaveRequest.id.in_([each.id for each in leaves]))
+        .order_by(others.c.is_pending, others.c.start_date),
     )
 
 

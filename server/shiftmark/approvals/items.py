@@ -15,6 +15,7 @@ from shiftmark.approvals.context import (
 )
 from shiftmark.approvals.queue import Entry
 from shiftmark.approvals.schemas import ApprovalRead
+from shiftmark.leave.models import LeaveRequest
 from shiftmark.members.models import Member
 from shiftmark.punches.models import Punch
 from shiftmark.requests.models import Request
@@ -34,7 +35,11 @@ async def load_items(
     member_names = await _load_member_names(session, member_ids)
     recent_shifts = await load_recent_shifts(session, member_ids)
     recent_punches = await load_recent_punches(session, entry_ids)
-    concurrent_leaves = await load_concurrent_leaves(session, entry_ids)
+    concurrent_leaves = await load_concurrent_leaves(
+        session,
+        [request for request in requests.values() if isinstance(request, LeaveRequest)],
+        organisation_id=manager.organisation_id,
+    )
 
     def build_item(entry: Entry) -> ApprovalRead:
         leaves = concurrent_leaves[entry.id]

@@ -6,7 +6,7 @@ import type { ApprovalRead } from '@/api/generated';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useApproveItems } from '@/hooks/approvals/use-approve-items';
-import { useDecisionState } from '@/hooks/approvals/use-decide-approval';
+import { isRightAfterDecision, useDecisionState } from '@/hooks/approvals/use-decide-approval';
 
 export interface DecisionProps {
   item: ApprovalRead;
@@ -40,7 +40,9 @@ export function DecisionButtons({ item, onReject }: DecisionProps): ReactElement
           isBusy={isSending}
           className="min-w-[45%] grow"
           onPress={() => {
-            approval.mutate([item]);
+            if (!isRightAfterDecision()) {
+              approval.mutate([item]);
+            }
           }}
         />
       </View>

@@ -6,7 +6,7 @@ import type { RecentPunch } from '@/api/generated';
 import { DistanceDot } from '@/components/approvals/distance-dot';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
-import { computeDotHeights, ZONE_HEIGHT } from '@/lib/approvals/distance-chart';
+import { computeDotHeights, findLabelledPunch, ZONE_HEIGHT } from '@/lib/approvals/distance-chart';
 import { joinDetails } from '@/lib/details';
 
 interface DistanceChartProps {
@@ -20,6 +20,7 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
   const { formatDistance } = useFormat();
   const heights = computeDotHeights(punches);
   const currentPunch = punches.find(({ id }) => id === itemId);
+  const labelledPunch = findLabelledPunch(punches, itemId);
   const flaggedCount = punches.filter(({ verdict }) => verdict === 'flagged').length;
   const [radiusM, otherRadiusM] = new Set(punches.map((punch) => punch.radiusM));
 
@@ -43,11 +44,6 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
       aria-label={t('approvals.chart.description', { title, distances, zone, flaggedSummary })}
       className="gap-1"
     >
-      {currentPunch && (
-        <Text variant="chip" color="warning" className="self-end">
-          {describeDistance(currentPunch)}
-        </Text>
-      )}
       <View className="flex-row items-end justify-end px-1" style={{ minHeight: ZONE_HEIGHT }}>
         <View
           className="absolute bottom-0 end-0 start-0 rounded-lg bg-accent/30"
@@ -55,6 +51,17 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
         />
         {punches.map((punch, index) => (
           <View key={punch.id} className="w-[10%] items-center">
+            {punch === labelledPunch && (
+              <View className="w-24 items-center">
+                <Text
+                  variant="chip"
+                  color={punch.verdict === 'flagged' ? 'warning' : 'success'}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {describeDistance(punch)}
+                </Text>
+              </View>
+            )}
             <DistanceDot
               punch={punch}
               height={heights[index] ?? 0}

@@ -2,26 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ExpenseRead } from '@/api/generated';
-import { SubjectHeading } from '@/components/approvals/subject-heading';
+import type { ExpenseApproval } from '@/api/generated';
+import { ItemHeading } from '@/components/approvals/item-heading';
 import { AttachmentThumbnail } from '@/components/files/attachment-thumbnail';
-import { useRequestSummary } from '@/hooks/requests/use-request-summary';
-import { joinDetails } from '@/lib/details';
+import { useFormat } from '@/hooks/use-format';
 
-export function ExpenseSubject({ expense }: { expense: ExpenseRead }): ReactElement {
+export function ExpenseSubject({ item }: { item: ExpenseApproval }): ReactElement {
   const { t } = useTranslation();
-  const { title, subtitle } = useRequestSummary(expense);
-  const category = t(`requests.expense.categories.${expense.category}`);
+  const { formatMoney } = useFormat();
+  const { receipt, merchant, total, currency } = item.request;
   return (
     <View className="flex-row items-center gap-3">
-      <SubjectHeading
-        title={title}
-        titleVariant="title"
-        subtitle={joinDetails(category, subtitle)}
-      />
+      <ItemHeading item={item} />
       <AttachmentThumbnail
-        file={expense.receipt}
-        title={t('approvals.receiptTitle', { merchant: expense.merchant, total: title })}
+        file={receipt}
+        title={t('approvals.receiptTitle', { merchant, total: formatMoney(total, currency) })}
       />
     </View>
   );

@@ -1,24 +1,44 @@
 import type { ReactElement } from 'react';
 
 import type { ApprovalRead } from '@/api/generated';
-import { CorrectionSubject } from '@/components/approvals/correction-subject';
+import { ConcurrentLeaves } from '@/components/approvals/concurrent-leaves';
 import { ExpenseSubject } from '@/components/approvals/expense-subject';
-import { LeaveSubject } from '@/components/approvals/leave-subject';
-import { OffsiteSubject } from '@/components/approvals/offsite-subject';
+import { ItemHeading } from '@/components/approvals/item-heading';
 import { PunchSubject } from '@/components/approvals/punch-subject';
+import { CorrectionComparison } from '@/components/corrections/correction-comparison';
+import { AttachmentRow } from '@/components/files/attachment-row';
+import { ReviewComment } from '@/components/requests/review-comment';
 
 /** The part of a card that differs by type: what the manager is asked to decide. */
 export function ItemSubject({ item }: { item: ApprovalRead }): ReactElement {
   switch (item.type) {
     case 'punch':
-      return <PunchSubject punch={item.punch} />;
-    case 'offsite':
-      return <OffsiteSubject offsite={item.request} />;
-    case 'leave':
-      return <LeaveSubject item={item} />;
+      return <PunchSubject item={item} />;
     case 'expense':
-      return <ExpenseSubject expense={item.request} />;
+      return <ExpenseSubject item={item} />;
+    case 'offsite':
+      return (
+        <>
+          <ItemHeading item={item} />
+          <ReviewComment comment={item.request.reason} />
+        </>
+      );
+    case 'leave':
+      return (
+        <>
+          <ItemHeading item={item} />
+          {item.request.note !== null && <ReviewComment comment={item.request.note} />}
+          {item.request.document && <AttachmentRow file={item.request.document} />}
+          <ConcurrentLeaves leaves={item.concurrentLeaves} totalCount={item.concurrentLeaveCount} />
+        </>
+      );
     case 'correction':
-      return <CorrectionSubject correction={item.request} />;
+      return (
+        <>
+          <ItemHeading item={item} />
+          <CorrectionComparison correction={item.request} />
+          {item.request.reason !== '' && <ReviewComment comment={item.request.reason} />}
+        </>
+      );
   }
 }

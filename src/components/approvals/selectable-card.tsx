@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ApprovalRead } from '@/api/generated';
 import { ItemHeader } from '@/components/approvals/item-header';
-import { ItemSubject } from '@/components/approvals/item-subject';
+import { ItemHeading } from '@/components/approvals/item-heading';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 
@@ -14,7 +14,6 @@ interface SelectableCardProps {
   onToggle: (item: ApprovalRead) => void;
 }
 
-/** The short form of a card, whose header is a checkbox. */
 export function SelectableCard({ item, isSelected, onToggle }: SelectableCardProps): ReactElement {
   const checkmark = (
     <View
@@ -27,18 +26,18 @@ export function SelectableCard({ item, isSelected, onToggle }: SelectableCardPro
     </View>
   );
   return (
-    <Card className={clsx('gap-3 border-2', isSelected ? 'border-foreground' : 'border-card')}>
-      <Pressable
-        role="checkbox"
-        aria-checked={isSelected}
-        onPress={() => {
-          onToggle(item);
-        }}
-        className="-mx-4 -mt-4 px-4 pt-4 active:opacity-60"
-      >
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => {
+        onToggle(item);
+      }}
+      className="active:opacity-70"
+    >
+      <Card className={clsx('gap-3 border-2', isSelected ? 'border-foreground' : 'border-card')}>
         <ItemHeader item={item} leading={checkmark} />
-      </Pressable>
-      <ItemSubject item={item} />
-    </Card>
+        <ItemHeading item={item} />
+      </Card>
+    </Pressable>
   );
 }

@@ -45,7 +45,12 @@ export function AttachmentThumbnail({
           <Icon name={isImage ? 'gallery' : 'document'} size={24} color="secondary" />
         )}
         {isImage && (
-          <Image alt="" source={source} transition={200} style={StyleSheet.absoluteFill} />
+          <Image
+            accessibilityLabel=""
+            source={source}
+            transition={200}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       </Pressable>
       {isViewerOpen && <ImageViewer source={source} title={title} onClose={closeViewer} />}

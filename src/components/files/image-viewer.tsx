@@ -60,7 +60,7 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
               <Image
                 accessible
                 testID="viewer-image"
-                alt={title}
+                accessibilityLabel={title}
                 source={source}
                 contentFit="contain"
                 allowDownscaling={false}

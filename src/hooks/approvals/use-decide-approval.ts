@@ -11,6 +11,7 @@ import { invalidateOperations, isOperationQuery, queryClient } from '@/api/query
 import { invalidateRequests } from '@/hooks/requests/invalidate-requests';
 
 const MUTATION_KEY = ['decideApproval'];
+const DOUBLE_TAP_MS = 500;
 
 interface ItemDecision extends DecisionInput {
   id: string;
@@ -19,6 +20,12 @@ interface ItemDecision extends DecisionInput {
 /** Returns whether `error` says that the item was decided or withdrawn in the meantime. */
 export function isAlreadyResolved(error: unknown): boolean {
   return getRefusal(error)?.code === 'not_pending';
+}
+
+/** A decided card gives way to the next one, whose Approve button a double tap would then hit. */
+export function isRightAfterDecision(): boolean {
+  const decisions = queryClient.getMutationCache().findAll({ mutationKey: MUTATION_KEY });
+  return decisions.some(({ state }) => Math.abs(Date.now() - state.submittedAt) < DOUBLE_TAP_MS);
 }
 
 function removeFromQueue(itemId: string): void {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { FileRead } from '@/api/generated';
 import { showToast } from '@/components/ui/toast';
 import { type FileSource, useFileSource } from '@/hooks/files/use-file-source';
-import { useAdapters } from '@/hooks/use-adapters';
+import { useShareDownload } from '@/hooks/use-share-download';
 
 interface Attachment {
   source: FileSource;
@@ -19,17 +19,14 @@ interface Attachment {
 /** Opens an image in the app's viewer, and hands a PDF to the system, which can display it. */
 export function useAttachment(file: FileRead): Attachment {
   const { t } = useTranslation();
-  const { files } = useAdapters();
+  const shareDownload = useShareDownload();
   const source = useFileSource(file.key);
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const isImage = file.contentType.startsWith('image/');
 
   const download = useMutation({
-    mutationFn: async () => {
-      const { uri: url, headers } = source;
-      const { name, contentType: mimeType } = file;
-      await files.shareFile(await files.downloadFile({ url, headers, name, mimeType }));
-    },
+    mutationFn: () =>
+      shareDownload({ path: `/files/${file.key}`, name: file.name, mimeType: file.contentType }),
     onError: () => {
       showToast(t('files.openFailed'), 'danger');
     },

@@ -1,6 +1,6 @@
 import { buildRecentPunch } from '@test/builders/approval';
 
-import { computeDotHeights, ZONE_HEIGHT } from '@/lib/approvals/distance-chart';
+import { computeDotHeights, findLabelledPunch, ZONE_HEIGHT } from '@/lib/approvals/distance-chart';
 
 test('a punch at the edge of its zone lies in the band', () => {
   expect(computeDotHeights([buildRecentPunch(100)])[0]).toBeLessThan(ZONE_HEIGHT);
@@ -19,4 +19,16 @@ test('punches in zones of different sizes are scaled by their own radius', () =>
   ]);
 
   expect(smallZoneHeight).toBe(largeZoneHeight);
+});
+
+test('the punch under review is labelled', () => {
+  const punches = [buildRecentPunch(900), buildRecentPunch(400, { id: 'punch-1' })];
+
+  expect(findLabelledPunch(punches, 'punch-1')?.distanceM).toBe(400);
+});
+
+test('beside a request, the farthest punch outside its zone is labelled', () => {
+  const punches = [buildRecentPunch(400), buildRecentPunch(900), buildRecentPunch(40)];
+
+  expect(findLabelledPunch(punches, 'leave-1')?.distanceM).toBe(900);
 });

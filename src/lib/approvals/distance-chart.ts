@@ -23,3 +23,15 @@ export function computeDotHeights(punches: readonly RecentPunch[]): number[] {
       : OUTSIDE_START + (OUTSIDE_HEIGHT * Math.log(radiusCount)) / Math.log(maxRadiusCount),
   );
 }
+
+/** Returns the punch to label: the one under review, or else the farthest outside its zone. */
+export function findLabelledPunch(
+  punches: readonly RecentPunch[],
+  itemId: string,
+): RecentPunch | undefined {
+  const outsidePunches = punches.filter((punch) => getRadiusCount(punch) > 1);
+  return (
+    punches.find(({ id, distanceM }) => id === itemId && distanceM !== null) ??
+    outsidePunches.sort((first, second) => getRadiusCount(second) - getRadiusCount(first))[0]
+  );
+}

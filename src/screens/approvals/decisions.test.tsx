@@ -33,6 +33,15 @@ test('an approved item leaves the queue even if the refresh fails', async () => 
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
+test('a double tap does not approve the card that moves up', async () => {
+  const { api } = await renderQueue([buildLeaveItem(), buildPunchItem()]);
+
+  await pressButton(/^Approve:.*Leave/);
+  await pressButton(/^Approve:.*Punch/);
+
+  expect(api.getRequests(DECISION_ROUTE)).toHaveLength(1);
+});
+
 test('a refused approval shows the reason on its card', async () => {
   const refusal = buildApiError(409, 'leave_overlap', 'This overlaps approved leave.');
   await renderQueue([buildLeaveItem()], { [DECISION_ROUTE]: refusal });
