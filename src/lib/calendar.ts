@@ -1,5 +1,8 @@
 // Arithmetic on `YYYY-MM-DD` dates. The results do not depend on the phone's time zone.
-import { addDays, formatISO, getISODay, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 
 export function addCalendarDays(date: string, dayCount: number): string {
   return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });

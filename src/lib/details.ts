@@ -1,4 +1,8 @@
+import { hasArabicLetters, isolateText } from '@/lib/bidi';
+
 /** Joins the parts that are present into one line, such as "Riverside Depot · 30 min break". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.filter((part): part is string => Boolean(part));
+  // Unless isolated, a Latin name pulls the number after it out of an Arabic date.
+  return (texts.some(hasArabicLetters) ? texts.map(isolateText) : texts).join(' · ');
 }

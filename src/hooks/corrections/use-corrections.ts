@@ -11,9 +11,8 @@ import { CURSOR_PAGING } from '@/api/paging';
 export function useCorrections(
   memberId: string,
 ): UseInfiniteQueryResult<InfiniteData<ListCorrectionsResponse>> {
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listCorrectionsInfiniteOptions({ query: { memberId } }),
     ...CURSOR_PAGING,
   });
-  return query;
 }

@@ -11,6 +11,5 @@ import { CURSOR_PAGING } from '@/api/paging';
 export function usePeriodLockChanges(): UseInfiniteQueryResult<
   InfiniteData<ListPeriodLockChangesResponse>
 > {
-  const query = useInfiniteQuery({ ...listPeriodLockChangesInfiniteOptions(), ...CURSOR_PAGING });
-  return query;
+  return useInfiniteQuery({ ...listPeriodLockChangesInfiniteOptions(), ...CURSOR_PAGING });
 }

@@ -11,10 +11,9 @@ import { CURSOR_PAGING } from '@/api/paging';
 export function useUnresolvedItems(
   through: string,
 ): UseInfiniteQueryResult<InfiniteData<UnresolvedPage>> {
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listUnresolvedItemsInfiniteOptions({ query: { through } }),
     ...CURSOR_PAGING,
     initialPageParam: { query: { through } },
   });
-  return query;
 }

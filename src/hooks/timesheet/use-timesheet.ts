@@ -12,9 +12,8 @@ export type TimesheetQuery = UseInfiniteQueryResult<InfiniteData<Timesheet>>;
 
 /** `memberId` is omitted for the signed-in member. */
 export function useTimesheet(weekStartDate: string, memberId?: string): TimesheetQuery {
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listShiftsInfiniteOptions({ query: { week: weekStartDate, memberId } }),
     ...CURSOR_PAGING,
   });
-  return query;
 }

@@ -71,18 +71,16 @@ function MissingShiftForm({ owner, date }: { owner: ShiftOwner; date?: string })
   );
 }
 
-interface CorrectionFormParams {
+export function CorrectionFormScreen({
+  route: { params },
+}: StaticScreenProps<{
   shiftId?: string;
   /** The `localId` of a refused punch in this phone's queue. */
   refusedPunchId?: string;
   /** With neither of the above, the form adds a shift: by default the member's own, today. */
   owner?: ShiftOwner;
   date?: string;
-}
-
-export function CorrectionFormScreen({
-  route: { params },
-}: StaticScreenProps<CorrectionFormParams>): ReactElement {
+}>): ReactElement {
   const { member } = useMembership();
   const refusedPunch = usePunchQueue((queue) =>
     queue.punches.find((punch) => punch.localId === params.refusedPunchId),
