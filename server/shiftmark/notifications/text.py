@@ -109,7 +109,7 @@ def render_notification(notification: Notification) -> NotificationRead:
         date=format_date(notification.subject_date, "d MMMM", locale=get_language().value),
     )
     if notification.comment:
-        body = translate("{sentence} “{comment}”", sentence=body, comment=notification.comment)
+        body += "\n" + translate("“{comment}”", comment=notification.comment)
     return NotificationRead(
         **dict(PushData.model_validate(notification)),
         title=translate(template.title),

@@ -12,7 +12,7 @@ from tests.live_positions.builders import (
     send_position,
     set_sharing,
 )
-from tests.punches.builders import read_refusal
+from tests.support.responses import get_refusal
 
 
 async def list_positions(client):
@@ -47,14 +47,14 @@ async def test_worker_cannot_list_positions(colleague_client):
 async def test_position_is_refused_while_sharing_is_off(worker_client, site):
     await punch_now(worker_client, site, "in")
 
-    assert read_refusal(await send_position(worker_client)) == (409, "not_sharing")
+    assert get_refusal(await send_position(worker_client)) == (409, "not_sharing")
 
 
 @pytest.mark.parametrize("kind", ["break_start", "out"])
 async def test_position_is_refused_once_work_stops(sharing_client, site, kind):
     await punch_now(sharing_client, site, kind)
 
-    assert read_refusal(await send_position(sharing_client)) == (409, "not_working")
+    assert get_refusal(await send_position(sharing_client)) == (409, "not_working")
 
 
 async def test_position_is_accepted_again_after_a_break(sharing_client, site):
@@ -68,7 +68,7 @@ async def test_position_is_refused_24_hours_after_clock_in(sharing_client):
     with time_machine.travel(datetime.now(UTC) + timedelta(hours=24)):
         response = await send_position(sharing_client)
 
-    assert read_refusal(response) == (409, "not_working")
+    assert get_refusal(response) == (409, "not_working")
 
 
 @pytest.mark.parametrize("kind", ["break_start", "out"])
@@ -105,7 +105,7 @@ async def test_upload_that_waits_for_a_closing_shift_is_refused(session, worker,
 
     await session.commit()
 
-    assert read_refusal(await upload) == (409, "not_working")
+    assert get_refusal(await upload) == (409, "not_working")
 
 
 async def test_uploads_during_a_clock_out_leave_no_position(sharing_client, manager_client, site):

@@ -20,7 +20,7 @@ async def test_text_names_the_actor_the_day_and_the_comment(
 
     assert (notification["title"], notification["body"]) == (
         "Leave rejected",
-        "Daniel Okafor rejected your leave from 8 March. “Try {next} week.”",
+        "Daniel Okafor rejected your leave from 8 March.\n“Try {next} week.”",
     )
 
 

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
 import { isPositionStale } from '@/lib/team/position-age';
+import { ColorScope } from '@/providers/color-scope';
 
 interface PositionMarkerProps {
   position: LivePositionRead;
@@ -15,15 +16,16 @@ interface PositionMarkerProps {
   isSelected: boolean;
 }
 
+/** Light in both themes, to stand out from a dark map. */
 export function PositionMarker({ position, nowMs, isSelected }: PositionMarkerProps): ReactElement {
   const { formatAge } = useFormat();
   const isStale = isPositionStale(position.at, nowMs);
 
   return (
-    <View className="items-center p-1">
+    <ColorScope scheme="light" className="items-center p-1">
       <View
         style={SHADOWS.raised}
-        className={clsx('rounded-full p-[3px]', isSelected ? 'bg-foreground' : 'bg-card')}
+        className={clsx('rounded-full p-[3px]', isSelected ? 'bg-position' : 'bg-card')}
       >
         <Initials name={position.memberName} />
       </View>
@@ -35,6 +37,6 @@ export function PositionMarker({ position, nowMs, isSelected }: PositionMarkerPr
           {formatAge(position.at, nowMs)}
         </Text>
       </View>
-    </View>
+    </ColorScope>
   );
 }

@@ -9,6 +9,7 @@ import { Initials } from '@/components/ui/initials';
 import { ListRow } from '@/components/ui/list-row';
 import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/details';
 
 const PRESENCE_TONES: Record<Presence, Tone> = {
   on_clock: 'success',
@@ -35,16 +36,18 @@ export function TeamMemberRow({ member, nowMs }: TeamMemberRowProps): ReactEleme
     if (isInvited) {
       return t('team.board.invitedAge', { age: format.formatAge(member.invitedAt, nowMs) });
     }
-    if (shiftStartAt && shiftSiteName) {
+    if (shiftStartAt) {
       const isToday = format.getDate(shiftStartAt) === format.getDate(nowMs);
-      return t(isToday ? 'team.board.workingSince' : 'team.board.workingSinceYesterday', {
-        site: shiftSiteName,
-        time: format.formatTime(shiftStartAt),
-      });
+      const time = format.formatTime(shiftStartAt);
+      return joinDetails(
+        shiftSiteName,
+        t(isToday ? 'team.board.workingSince' : 'team.board.workingSinceYesterday', { time }),
+      );
     }
-    return leaveEndDate
-      ? t('team.board.awayUntil', { role, date: format.formatDate(leaveEndDate) })
-      : role;
+    return joinDetails(
+      role,
+      leaveEndDate && t('team.board.awayUntil', { date: format.formatDate(leaveEndDate) }),
+    );
   }
 
   return (

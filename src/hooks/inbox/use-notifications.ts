@@ -27,8 +27,7 @@ function invalidateInbox(): Promise<void> {
 export function useNotifications(): UseInfiniteQueryResult<
   InfiniteData<ListNotificationsResponse>
 > {
-  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGING });
-  return query;
+  return useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGING });
 }
 
 export function useUnreadCount(): number {

@@ -15,14 +15,13 @@ type LivePositionPages = InfiniteData<ListLivePositionsResponse>;
 
 /** Colleagues' coordinates are never saved on the phone, and leave memory with the screen. */
 export function useLivePositions(): UseInfiniteQueryResult<LivePositionPages> {
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listLivePositionsInfiniteOptions({ query: { limit: PAGE_SIZE } }),
     ...CURSOR_PAGING,
     gcTime: 0,
     refetchOnWindowFocus: 'always',
     meta: { isTransient: true },
   });
-  return query;
 }
 
 /** Never adds a position: an event that arrives late must not bring back a deleted one. */

@@ -23,13 +23,12 @@ interface TeamFilter {
 export function useTeamMembers(
   filter: TeamFilter,
 ): UseInfiniteQueryResult<InfiniteData<ListTeamMembersResponse>> {
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listTeamMembersInfiniteOptions({ query: filter }),
     ...CURSOR_PAGING,
     placeholderData: keepPreviousData,
     meta: { isTransient: filter.query !== undefined },
   });
-  return query;
 }
 
 export function useTeamCounts(siteId?: string): UseQueryResult<TeamCounts> {

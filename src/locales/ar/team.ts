@@ -20,9 +20,9 @@ export const team: Translation<typeof source> = {
     search: 'ابحث عن شخص',
     filterBySite: 'تصفية حسب الموقع',
     clearSiteFilter: 'إزالة تصفية {{site}}',
-    workingSince: '{{site}} · منذ {{time}}',
-    workingSinceYesterday: '{{site}} · منذ {{time}} أمس',
-    awayUntil: '{{role}} · حتى {{date}}',
+    workingSince: 'منذ {{time}}',
+    workingSinceYesterday: 'منذ {{time}} أمس',
+    awayUntil: 'حتى {{date}}',
     invitedAge: 'دُعي {{age}}',
     noMatch: {
       title: 'لا أحد يطابق البحث',

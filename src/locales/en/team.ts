@@ -17,9 +17,9 @@ export const team = {
     search: 'Search people',
     filterBySite: 'Filter by site',
     clearSiteFilter: 'Remove the filter {{site}}',
-    workingSince: '{{site}} · since {{time}}',
-    workingSinceYesterday: '{{site}} · since {{time}} yesterday',
-    awayUntil: '{{role}} · until {{date}}',
+    workingSince: 'since {{time}}',
+    workingSinceYesterday: 'since {{time}} yesterday',
+    awayUntil: 'until {{date}}',
     invitedAge: 'Invited {{age}}',
     noMatch: {
       title: 'Nobody matches',

@@ -125,6 +125,12 @@ test('an invitation can be sent again', async () => {
   expect(api.getRequests('POST /invitations/member-2/resend')).toHaveLength(1);
 });
 
+test('a member who deleted their account shows the day of erasure', async () => {
+  await renderMember('manager', { purgeAt: '2027-02-03T23:30:00Z' });
+
+  expect(screen.getByText(/erased on 4 Feb/)).toBeOnTheScreen();
+});
+
 test('Timesheet opens this member’s timesheet', async () => {
   const { navigation } = await renderMember('manager');
 
