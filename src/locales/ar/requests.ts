@@ -31,9 +31,8 @@ export const requests: Translation<typeof source> = {
     approved: 'تمت الموافقة من {{name}}',
     rejected: 'تم الرفض من {{name}}',
     withdrawn: 'سُحب قبل اتخاذ قرار',
-    // U+2068 and U+2069 isolate a value that may be in a left-to-right script.
-    comment: '«\u2068{{comment}}\u2069»',
-    attribution: '\u2068{{name}}\u2069 · {{date}}',
+    comment: '«{{comment}}»',
+    attribution: '{{name}} · {{date}}',
   },
   form: {
     send: 'إرسال للموافقة',
