@@ -13,7 +13,7 @@ export interface MapProjection {
   unproject: (point: ViewPoint) => Coordinates;
 }
 
-const MIN_VISIBLE_HEIGHT = 80;
+export const MIN_VISIBLE_HEIGHT = 80;
 
 /** Scales `region` to fill the part of a view of `size` that `insets` leave uncovered. */
 export function createProjection(

@@ -13,6 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MapInsets } from '@/adapters/map';
 import { useColors } from '@/hooks/use-colors';
 import type { Coordinates } from '@/lib/geo';
+import { MIN_VISIBLE_HEIGHT } from '@/lib/map-projection';
 import { getDegreeLengthsM, type MapRegion } from '@/lib/map-region';
 
 interface BaseMapProps {
@@ -52,9 +53,14 @@ function FittedMap({
 }: BaseMapProps & { scheme: 'light' | 'dark' }): ReactElement {
   const mapRef = useRef<MapView>(null);
   const pannedSubjectKeyRef = useRef<string | null>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [isCreated, setIsCreated] = useState(false);
+  const [height, setHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
-  const { top = 0, bottom = 0 } = insets ?? {};
+
+  // Google Maps cannot fit a region before its layout, or when the padding leaves no room.
+  const isReady = isCreated && height > 0;
+  const top = insets?.top ?? 0;
+  const bottom = Math.max(0, Math.min(insets?.bottom ?? 0, height - top - MIN_VISIBLE_HEIGHT));
 
   const showRegion = useEffectEvent(() => {
     if (!region || pannedSubjectKeyRef.current === subjectKey) return;
@@ -81,7 +87,8 @@ function FittedMap({
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onMapReady={() => setIsCreated(true)}
       onPanDrag={() => {
         pannedSubjectKeyRef.current = subjectKey;
       }}

@@ -29,6 +29,7 @@ function getMapProps() {
 async function renderReadyMap(map: ReactElement) {
   await render(map);
   getMapProps().ref.current = { animateToRegion };
+  await act(() => getMapProps().onLayout({ nativeEvent: { layout: { height: 600 } } }));
   await act(() => getMapProps().onMapReady());
   animateToRegion.mockClear();
 }
@@ -95,6 +96,12 @@ test('dragging the pin moves the centre', async () => {
   await act(() => Marker.mock.lastCall[0].onDragEnd(MOVE_EVENT));
 
   expect(onCentreChange).toHaveBeenCalledWith({ lat: 52.521, lon: 13.406 });
+});
+
+test('insets that cover the whole map are reduced', async () => {
+  await renderReadyMap(<ZoneMap {...ZONE} insets={{ top: 120, bottom: 500 }} />);
+
+  expect(getMapProps().mapPadding).toMatchObject({ top: 120, bottom: 400 });
 });
 
 test('a pressed marker reports its id', async () => {
