@@ -9,6 +9,5 @@ import { listAuthSessionsInfiniteOptions } from '@/api/generated/@tanstack/react
 import { CURSOR_PAGING } from '@/api/paging';
 
 export function useAuthSessions(): UseInfiniteQueryResult<InfiniteData<ListAuthSessionsResponse>> {
-  const query = useInfiniteQuery({ ...listAuthSessionsInfiniteOptions(), ...CURSOR_PAGING });
-  return query;
+  return useInfiniteQuery({ ...listAuthSessionsInfiniteOptions(), ...CURSOR_PAGING });
 }

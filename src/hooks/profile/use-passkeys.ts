@@ -9,6 +9,5 @@ import { listPasskeysInfiniteOptions } from '@/api/generated/@tanstack/react-que
 import { CURSOR_PAGING } from '@/api/paging';
 
 export function usePasskeys(): UseInfiniteQueryResult<InfiniteData<ListPasskeysResponse>> {
-  const query = useInfiniteQuery({ ...listPasskeysInfiniteOptions(), ...CURSOR_PAGING });
-  return query;
+  return useInfiniteQuery({ ...listPasskeysInfiniteOptions(), ...CURSOR_PAGING });
 }
