@@ -14,6 +14,11 @@ const DEVELOPMENT_CODE = {
   message: 'Production code must not import dev/, test/ or e2e/.',
 };
 
+const DATE_FNS_INDEX = {
+  regex: '^date-fns$',
+  message: 'Import by subpath, as in date-fns/addDays: Metro would bundle the whole library.',
+};
+
 const DEVICE_LIBRARIES = {
   group: [
     '@/adapters/native',
@@ -57,7 +62,7 @@ function restrictImports(files, patterns) {
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [DEVELOPMENT_CODE, ...patterns] },
+        { patterns: [DEVELOPMENT_CODE, DATE_FNS_INDEX, ...patterns] },
       ],
     },
   };

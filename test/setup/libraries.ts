@@ -19,4 +19,14 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
 
+// Testing Library recognises only the iOS host component as a switch.
+jest.mock('react-native/Libraries/Components/Switch/Switch', () => ({
+  __esModule: true,
+  default: (props: object) =>
+    require('react/jsx-runtime').jsx('RCTSwitch', { role: 'switch', ...props }),
+}));
+
+// On Android an icon is a hidden glyph, which Testing Library would count in accessible names.
+jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
+
 setUpTests();
