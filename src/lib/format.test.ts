@@ -30,17 +30,17 @@ test.each([
 });
 
 test.each([
-  [0, '0 min'],
-  [480, '8 h'],
-  [450, '7 h 30 min'],
+  [0, '0\u00a0min'],
+  [480, '8\u00a0h'],
+  [450, '7\u00a0h 30\u00a0min'],
 ])('%i minutes read %s', (totalMin, expected) => {
   expect(createEnglishFormat().formatDuration(totalMin)).toBe(expected);
 });
 
 test.each([
-  [999.4, '999 m'],
-  [999.5, '1 km'],
-  [1540, '1.5 km'],
+  [999.4, '999\u00a0m'],
+  [999.5, '1\u00a0km'],
+  [1540, '1.5\u00a0km'],
 ])('%d metres read %s', (distanceM, expected) => {
   expect(createEnglishFormat().formatDistance(distanceM)).toBe(expected);
 });

@@ -43,11 +43,11 @@ export const common = {
     sites: 'Sites',
   },
   duration: {
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h',
+    hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
   },
-  distance: { metres: '{{metres}} m', kilometres: '{{kilometres}} km' },
+  distance: { metres: '{{metres}}\u00a0m', kilometres: '{{kilometres}}\u00a0km' },
   age: {
     now: 'just now',
     minutes_one: '{{count}} min ago',
