@@ -21,8 +21,8 @@ test('list and form of the demo company', async ({ openApp, t, captureScreen }) 
   await captureScreen(page, 'form-pin-moved');
 
   await pressButton(t('sites.wifi.title'));
-  await pressButton(t('sites.wifi.addCurrent'));
   await captureScreen(page, 'wifi');
+  await pressButton(t('sites.wifi.addCurrent'));
   await pressButton(t('sites.wifi.addIp'));
   await expect(page.getByText(t('sites.wifi.problems.noPublicIp'))).toBeVisible();
   await captureScreen(page, 'wifi-no-public-address');

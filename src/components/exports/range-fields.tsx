@@ -59,6 +59,8 @@ export function RangeFields({ range, presetRanges, onChange }: RangeFieldsProps)
             key={end}
             mode="date"
             dateStyle="medium"
+            // Beside an icon, an Arabic date does not fit on one line.
+            icon={undefined}
             label={t(`exports.${end}`)}
             value={range[end]}
             minimumDate={MIN_DATE}

@@ -27,7 +27,7 @@ export function ImportPreview({
     <>
       <HeroCard className="flex-row flex-wrap gap-3">
         {COUNT_NAMES.map((countName) => (
-          <View key={countName} accessible className="min-w-20 grow">
+          <View key={countName} accessible className="min-w-16 grow">
             <Text variant="title" isTabular>
               {result[countName]}
             </Text>

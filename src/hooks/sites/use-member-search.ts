@@ -15,12 +15,11 @@ export function useMemberSearch(
   isEnabled: boolean,
 ): UseInfiniteQueryResult<InfiniteData<ListMembersResponse>, unknown> {
   const query = useDebouncedValue(searchText.trim());
-  const result = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listMembersInfiniteOptions({ query: { query } }),
     ...CURSOR_PAGING,
     enabled: isEnabled,
     placeholderData: keepPreviousData,
     meta: { isTransient: true },
   });
-  return result;
 }

@@ -22,12 +22,11 @@ export function useSites({
   isEnabled = true,
 }: SiteFilter): UseInfiniteQueryResult<InfiniteData<SitePage>, unknown> {
   const query = useDebouncedValue(searchText.trim());
-  const result = useInfiniteQuery({
+  return useInfiniteQuery({
     ...listSitesInfiniteOptions({ query: { query, archived: isArchived } }),
     ...CURSOR_PAGING,
     enabled: isEnabled,
     placeholderData: keepPreviousData,
     meta: { isTransient: query !== '' },
   });
-  return result;
 }
