@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CorrectionRead } from '@/api/generated';
 import { WithdrawSheet } from '@/components/requests/withdraw-sheet';
@@ -18,32 +19,37 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
   const isOwn = correction.memberId === member.id;
   return (
     <ScreenFooter>
-      {isPending && !isOwn && (
-        <Button
-          label={t('timesheet.punch.review')}
-          onPress={() => {
-            navigation.navigate('ApprovalDetail', { itemId: id });
-          }}
-        />
-      )}
-      {shiftId !== null && (
-        <Button
-          label={t('corrections.openShift')}
-          variant="secondary"
-          onPress={() => {
-            navigation.navigate('ShiftDetail', { shiftId }, { pop: true });
-          }}
-        />
-      )}
-      {isPending && isOwn && (
-        <Button
-          label={t('corrections.withdraw')}
-          variant="danger"
-          onPress={() => {
-            setIsWithdrawing(true);
-          }}
-        />
-      )}
+      <View className="flex-row gap-3">
+        {isPending && !isOwn && (
+          <Button
+            label={t('timesheet.punch.review')}
+            className="flex-1"
+            onPress={() => {
+              navigation.navigate('ApprovalDetail', { itemId: id });
+            }}
+          />
+        )}
+        {shiftId !== null && (
+          <Button
+            label={t('corrections.openShift')}
+            variant="secondary"
+            className="flex-1"
+            onPress={() => {
+              navigation.navigate('ShiftDetail', { shiftId }, { pop: true });
+            }}
+          />
+        )}
+        {isPending && isOwn && (
+          <Button
+            label={t('corrections.withdraw')}
+            variant="danger"
+            className="flex-1"
+            onPress={() => {
+              setIsWithdrawing(true);
+            }}
+          />
+        )}
+      </View>
       <WithdrawSheet
         requestId={isWithdrawing ? id : null}
         onClose={() => {

@@ -25,7 +25,7 @@ export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null
     <>
       <HeroCard className="gap-1">
         <Text variant="overline">{t('periodLock.lockedThrough')}</Text>
-        <Text variant="title">{formatDate(lockedThrough, 'long')}</Text>
+        <Text variant="title">{formatDate(lockedThrough, 'medium')}</Text>
         {explanation}
         <Button
           label={t('periodLock.unlock.open')}

@@ -11,7 +11,7 @@ export const corrections: Translation<typeof source> = {
   pendingCount_many: '{{count}} تصحيحًا بانتظار القرار',
   pendingCount_other: '{{count}} تصحيح بانتظار القرار',
   emptyTitle: 'لا تصحيحات',
-  emptyMessage: 'لتصحيح وقت، افتح ورديته في سجل الدوام.',
+  emptyMessage: 'لتصحيح وقت، افتح ورديته في سجل الساعات.',
   selfCorrected: 'تصحيح ذاتي',
   applied: 'مطبَّق',
   openShift: 'فتح الوردية',
@@ -55,7 +55,7 @@ export const corrections: Translation<typeof source> = {
       'يوافق على هذا مدير آخر. إن كنت المدير الوحيد فسيُطبَّق فورًا ويوسَم بأنه تصحيح ذاتي.',
     managerHint: 'يُطبَّق هذا فورًا ويصل إشعار إلى {{name}}.',
     apply: 'تطبيق التصحيح',
-    appliedToast: 'تم تصحيح سجل الدوام',
+    appliedToast: 'تم تصحيح سجل الساعات',
   },
   void: {
     open: 'حذف هذه الوردية',

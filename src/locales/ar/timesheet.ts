@@ -81,8 +81,8 @@ export const timesheet: Translation<typeof source> = {
     inReviewOwn: 'قيد المراجعة. وقتك ما زال محسوبًا.',
     inReviewOther: 'بانتظار القرار. الوقت ما زال محسوبًا.',
     review: 'مراجعة',
-    accepted: 'قَبِله {{name}} · {{time}}',
-    rejected: 'رفضه {{name}} · {{time}}',
+    accepted: 'قَبِله {{name}}\n{{time}}',
+    rejected: 'رفضه {{name}}\n{{time}}',
     rejectedHint: 'تبقى الدقائق كما هي إلى أن تُصحَّح الوردية.',
   },
 };

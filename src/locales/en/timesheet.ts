@@ -70,8 +70,8 @@ export const timesheet = {
     inReviewOwn: 'In review. Your time still counts.',
     inReviewOther: 'Waiting for a decision. The time still counts.',
     review: 'Review',
-    accepted: 'Accepted by {{name}} · {{time}}',
-    rejected: 'Rejected by {{name}} · {{time}}',
+    accepted: 'Accepted by {{name}}\n{{time}}',
+    rejected: 'Rejected by {{name}}\n{{time}}',
     rejectedHint: 'The minutes stay as they are until the shift is corrected.',
   },
 } as const;
