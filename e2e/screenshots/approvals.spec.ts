@@ -77,9 +77,11 @@ test('rejecting a punch', async ({ team, openApp, t, captureScreen }) => {
   await captureScreen(page, 'outside-zone');
 
   await pressButton(page, t('approvals.reject'));
+  await captureScreen(page, 'reject');
+
   await pressSheetButton(page, t('approvals.reject'));
   await expect(page.getByText(t('approvals.rejection.commentRequired'))).toBeVisible();
-  await captureScreen(page, 'reject');
+  await captureScreen(page, 'reject-without-comment');
 
   await page.getByLabel(t('approvals.rejection.comment')).fill('You were not at the depot.');
   await pressSheetButton(page, t('approvals.reject'));
