@@ -81,7 +81,7 @@ test('passkeys', async ({ captureScreen, openApp, t, team }) => {
   await expect(page.getByText(t('profile.passkeys.outcomes.added'))).toBeVisible();
   await captureScreen(page, 'passkeys');
   await expect(page.getByText(t('profile.passkeys.outcomes.added'))).not.toBeInViewport();
-  await pressButton(page, t('profile.passkeys.removeNamed', { name: 'Browser preview' }));
+  await pressButton(page, 'Browser preview');
   await captureScreen(page, 'passkey-removal');
 });
 
