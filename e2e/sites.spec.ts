@@ -36,7 +36,7 @@ test('pasted coordinates and a tap on the map move a site', async ({ team, openA
   await page.getByLabel('Address').fill('https://maps.google.com/?q=53.7965,-1.5478');
   await page.getByRole('button', { name: '53.79650, -1.54780' }).click();
   await tapBesidePin(page, t);
-  await expect(page.getByText(/Pin moved \d+ m/)).toBeVisible();
+  await expect(page.getByText(/Pin moved \d+\sm/)).toBeVisible();
   await page.getByRole('button', { name: 'Save site' }).click();
   await expect(page.getByText('Site saved')).toBeVisible();
 
