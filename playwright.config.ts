@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 import { API_URL, PREVIEW_PORT, PREVIEW_URL, SERVER_ENVIRONMENT } from './e2e/support/environment';
+import type { ProjectOptions } from './e2e/support/fixtures';
 
 // The headless shell comes first: it does not render a browser's own interface for each page.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
@@ -24,7 +25,7 @@ const serverProcess = {
 
 const SCREENSHOT_DIRECTORY = 'e2e/screenshots';
 
-export default defineConfig({
+export default defineConfig<ProjectOptions>({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
@@ -50,6 +51,11 @@ export default defineConfig({
       name: 'narrow',
       testDir: SCREENSHOT_DIRECTORY,
       use: { viewport: { width: 320, height: 680 } },
+    },
+    {
+      name: 'large-text',
+      testDir: SCREENSHOT_DIRECTORY,
+      use: { viewport: { width: 430, height: 932 }, fontScale: 2 },
     },
   ],
   webServer: [

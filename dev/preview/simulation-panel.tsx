@@ -104,6 +104,11 @@ export function SimulationPanel({ getAppWindow }: SimulationPanelProps): ReactEl
           settingKey="clockOffsetMin"
           options={{ Correct: 0, '−10 min': -10, '−2 h': -120, '+17 h': 17 * 60 }}
         />
+        <SettingChoice
+          label="Text size"
+          settingKey="fontScale"
+          options={{ '100%': 1, '150%': 1.5, '200%': 2 }}
+        />
         <fieldset>
           <legend>Actions</legend>
           <button onClick={() => getAppWindow()?.location.reload()}>Restart the app</button>

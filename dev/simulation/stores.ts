@@ -25,6 +25,7 @@ export const useSettings = createSharedStore<SimulationSettings>(SETTINGS_STORAG
   wifiName: null,
   isOffline: false,
   clockOffsetMin: 0,
+  fontScale: 1,
 });
 
 export const useActivity = createSharedStore<DeviceActivity>(ACTIVITY_STORAGE_KEY, {

@@ -21,6 +21,8 @@ export interface SimulationSettings {
   wifiName: string | null;
   isOffline: boolean;
   clockOffsetMin: number;
+  /** The system text size, where 1 is 100%. A change restarts the app. */
+  fontScale: number;
 }
 
 /** What the app has done through the adapters. */

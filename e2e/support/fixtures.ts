@@ -19,7 +19,9 @@ interface OpenAppOptions extends Partial<SimulationSettings> {
   preparePage?: (page: Page) => Promise<unknown>;
 }
 
-interface Fixtures {
+export type ProjectOptions = Pick<SimulationSettings, 'fontScale'>;
+
+interface Fixtures extends ProjectOptions {
   team: Team;
   /** Opens the app on a new phone, signed in as `user`, or signed out for null. */
   openApp: (user: User | null, options?: OpenAppOptions) => Promise<Page>;
@@ -50,14 +52,17 @@ function buildStorageState(user: User | null, settings: Partial<SimulationSettin
 }
 
 export const test = base.extend<Fixtures>({
+  fontScale: [1, { option: true }],
+
   team: async ({}, provide) => provide(await createTeam()),
 
-  async openApp({ browser }, provide, testInfo) {
+  async openApp({ browser, fontScale }, provide, testInfo) {
     const pages: Page[] = [];
     const uncaughtErrors: Error[] = [];
 
     await provide(async (user, { preparePage, ...settings } = {}) => {
-      const context = await browser.newContext({ storageState: buildStorageState(user, settings) });
+      const storageState = buildStorageState(user, { fontScale, ...settings });
+      const context = await browser.newContext({ storageState });
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => uncaughtErrors.push(error));
