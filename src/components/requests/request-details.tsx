@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
+import { isolateText } from '@/lib/bidi';
 import type { OwnRequest } from '@/lib/requests/own-request';
 
 /** Everything that the worker sent, with the attachment. */
@@ -35,7 +36,7 @@ export function RequestDetails({ request }: { request: OwnRequest }): ReactEleme
           <Text variant="caption" color="secondary">
             {label}
           </Text>
-          <Text>{value}</Text>
+          <Text>{isolateText(value)}</Text>
         </View>
       ))}
       {request.kind === 'leave' && request.document && <AttachmentRow file={request.document} />}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { PendingActions } from '@/components/requests/pending-actions';
@@ -12,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
 import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/details';
 import type { OwnRequest } from '@/lib/requests/own-request';
 
 interface RequestListItemProps {
@@ -20,7 +20,6 @@ interface RequestListItemProps {
 }
 
 export function RequestListItem({ request, onWithdraw }: RequestListItemProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate, getDate } = useFormat();
   const { icon, tone, title, subtitle } = useRequestSummary(request);
@@ -60,10 +59,7 @@ export function RequestListItem({ request, onWithdraw }: RequestListItemProps): 
         {reviewComment !== null && decidedAt !== null && (
           <ReviewComment
             comment={reviewComment}
-            attribution={t('requests.progress.attribution', {
-              name: reviewerName ?? '',
-              date: formatDate(getDate(decidedAt)),
-            })}
+            attribution={joinDetails(reviewerName, formatDate(getDate(decidedAt)))}
           />
         )}
       </Pressable>

@@ -32,7 +32,6 @@ export const requests: Translation<typeof source> = {
     rejected: 'تم الرفض من {{name}}',
     withdrawn: 'سُحب قبل اتخاذ قرار',
     comment: '«{{comment}}»',
-    attribution: '{{name}} · {{date}}',
   },
   form: {
     send: 'إرسال للموافقة',

@@ -29,7 +29,6 @@ export const requests = {
     rejected: 'Rejected by {{name}}',
     withdrawn: 'Withdrawn before a decision',
     comment: '“{{comment}}”',
-    attribution: '{{name}} · {{date}}',
   },
   form: {
     send: 'Send for approval',
