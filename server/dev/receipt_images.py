@@ -11,11 +11,12 @@ from PIL import Image, ImageDraw, ImageOps
 PAPER_WIDTH_PX = 640
 MARGIN_PX = 48
 LINE_HEIGHT_PX = 48
-HEADER_HEIGHT_PX = 170
+HEADER_HEIGHT_PX = 200
 TILT_DEGREES = 2.5
 PAPER_COLOUR = "#fbfaf6"
 INK_COLOUR = "#26262b"
 TABLE_COLOUR = "#57534e"
+ADDRESS = "Calle Mayor 14, Madrid"
 VAT_RATE = Decimal("0.10")
 
 
@@ -55,6 +56,7 @@ def _draw_paper(title: str, sections: Sequence[Sequence[tuple[str, str]]]) -> Im
         canvas.text((x, y), anyascii(text), INK_COLOUR, anchor=anchor, font_size=font_size)
 
     draw_text(title, PAPER_WIDTH_PX // 2, HEADER_HEIGHT_PX // 2, "mm", font_size=46)
+    draw_text(ADDRESS, PAPER_WIDTH_PX // 2, HEADER_HEIGHT_PX - LINE_HEIGHT_PX, "mm", font_size=26)
     y = HEADER_HEIGHT_PX
     for section in sections:
         canvas.line((MARGIN_PX, y, right_px, y), INK_COLOUR)
