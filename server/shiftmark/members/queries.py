@@ -42,10 +42,15 @@ def build_member_search_filter(query: str) -> ColumnElement[bool]:
 
 
 async def lock_member_and_admins(session: AsyncSession, member: Member) -> None:
-    """Lock before a change of role or status, so that two admins cannot both step down."""
+    """Lock before a change of role or status, so that two admins cannot both step down.
+
+    The rows are locked in id order, in which a flush also updates the members of an import.
+    """
+    is_active_admin = (Member.role == Role.ADMIN) & (Member.status == MemberStatus.ACTIVE)
     await session.execute(
         select(Member.id)
-        .where(Member.organisation_id == member.organisation_id, Member.role == Role.ADMIN)
+        .where(Member.organisation_id == member.organisation_id)
+        .where(is_active_admin | (Member.id == member.id))
         .order_by(Member.id)
         .with_for_update(key_share=True)
     )
