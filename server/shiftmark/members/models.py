@@ -73,6 +73,9 @@ class Member(Entity):
         return self.role in MANAGER_ROLES
 
 
+IS_ACTIVE_ADMIN = (Member.role == Role.ADMIN) & (Member.status == MemberStatus.ACTIVE)
+
+
 class InvitationMail(Base):
     """An invitation e-mail that has not been sent yet."""
 

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.events.service import close_revoked_sockets
 from shiftmark.live_positions.deletion import delete_live_position
 from shiftmark.members.errors import LastAdminError
-from shiftmark.members.models import Member, MemberStatus, Role
+from shiftmark.members.models import IS_ACTIVE_ADMIN, Member, MemberStatus, Role
 from shiftmark.members.queries import find_colleague_roles
 from shiftmark.punches.erasure import erase_punch_coordinates
 from shiftmark.requests.service import withdraw_pending_requests
@@ -34,11 +34,10 @@ async def _release_admin(session: AsyncSession, *, admin: Member) -> None:
         return
     if colleague_roles:
         raise LastAdminError
-    # Nobody may join an organisation that has no admin, so its invitations are revoked.
+    # Nobody may become a member without an admin, by accepting an invitation or by cancelling
+    # a deletion. An admin who cancels theirs takes over, and therefore stays.
     await session.execute(
         update(Member)
-        .where(
-            Member.organisation_id == admin.organisation_id, Member.status == MemberStatus.INVITED
-        )
+        .where(Member.organisation_id == admin.organisation_id, ~IS_ACTIVE_ADMIN)
         .values(status=MemberStatus.REMOVED)
     )

@@ -8,7 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from shiftmark.auth.models import User
 from shiftmark.core.errors import NotFoundError
-from shiftmark.members.models import HAS_EMAIL, Member, MemberStatus, Role
+from shiftmark.members.models import HAS_EMAIL, IS_ACTIVE_ADMIN, Member, MemberStatus, Role
 
 # Built once: every punch runs it.
 LOCK_MEMBER_STATEMENT = (
@@ -46,11 +46,10 @@ async def lock_member_and_admins(session: AsyncSession, member: Member) -> None:
 
     The rows are locked in id order, in which a flush also updates the members of an import.
     """
-    is_active_admin = (Member.role == Role.ADMIN) & (Member.status == MemberStatus.ACTIVE)
     await session.execute(
         select(Member.id)
         .where(Member.organisation_id == member.organisation_id)
-        .where(is_active_admin | (Member.id == member.id))
+        .where(IS_ACTIVE_ADMIN | (Member.id == member.id))
         .order_by(Member.id)
         .with_for_update(key_share=True)
     )

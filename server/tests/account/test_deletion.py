@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.members.builders import invite_member, post_acceptance
+from tests.members.builders import invite_member, patch_member, post_acceptance
 from tests.support.responses import get_refusal, read_json
 
 
@@ -78,3 +78,20 @@ async def test_deleting_the_only_member_revokes_invitations(
     await admin_client.delete("/me")
 
     assert (await post_acceptance(non_member_client, invitation)).status_code == 404
+
+
+async def test_cancelling_does_not_rejoin_an_organisation_without_an_admin(
+    returning_client, admin_client, admin
+):
+    await admin_client.delete(f"/members/{admin.id}")
+
+    assert read_json(await returning_client.delete("/me/deletion"))["member"] is None
+
+
+async def test_admin_who_cancels_keeps_an_organisation_that_the_other_admin_left(
+    returning_client, admin_client, worker
+):
+    await patch_member(admin_client, worker, role="admin")
+    await admin_client.delete("/me")
+
+    assert read_json(await returning_client.delete("/me/deletion"))["member"]["role"] == "admin"
