@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.errors import NotFoundError
@@ -16,7 +16,7 @@ from shiftmark.corrections.models import Correction, CorrectionAction
 from shiftmark.corrections.schemas import CorrectionCreate, CorrectionSpan
 from shiftmark.corrections.times import resolve_span
 from shiftmark.members.models import MANAGER_ROLES, Member, MemberStatus
-from shiftmark.members.queries import lock_member
+from shiftmark.members.queries import find_colleague_roles, lock_member
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.requests.models import ApprovalStatus
 from shiftmark.requests.service import submit_request
@@ -113,13 +113,10 @@ async def _get_site_id(session: AsyncSession, data: CorrectionCreate, *, member:
 
 
 async def _is_only_manager(session: AsyncSession, member: Member) -> bool:
-    other_manager = exists().where(
-        Member.organisation_id == member.organisation_id,
-        Member.role.in_(MANAGER_ROLES),
-        Member.status == MemberStatus.ACTIVE,
-        Member.id != member.id,
-    )
-    return member.is_manager and not await session.scalar(select(other_manager))
+    if not member.is_manager:
+        return False
+    colleague_roles = await find_colleague_roles(session, member)
+    return colleague_roles.isdisjoint(MANAGER_ROLES)
 
 
 async def _apply_directly(

@@ -185,3 +185,14 @@ async def test_one_of_two_managers_can_only_request(manager_client, manager, sit
     )
 
     assert (correction["status"], correction["selfCorrected"]) == ("pending", False)
+
+
+async def test_manager_with_a_pending_deletion_is_no_second_manager(
+    admin_client, manager_client, site
+):
+    await manager_client.delete("/me")
+
+    times = build_times("Mon 09:00", "Mon 17:00")
+    correction = await create_correction(admin_client, siteId=str(site.id), **times)
+
+    assert correction["selfCorrected"] is True
