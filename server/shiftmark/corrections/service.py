@@ -39,7 +39,7 @@ async def create_correction(
     """Apply the correction at once if `author` may, or else submit it for approval."""
     member = await get_visible_member(session, viewer=author, member_id=data.member_id)
     await lock_member(session, member.id)
-    if member.status == MemberStatus.INVITED:
+    if member.user_id is None and data.shift_id is None:
         raise MemberNotJoinedError
     # A repeat is recognised before validation, where it would overlap the shift that it added.
     if data.local_id is not None:

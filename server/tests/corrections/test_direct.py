@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from tests.corrections.builders import build_times, create_correction, send_correction
+from tests.members.builders import invite_member
 from tests.punches.builders import list_notification_kinds
 from tests.support.responses import get_refusal, read_json
 
@@ -196,3 +197,14 @@ async def test_manager_with_a_pending_deletion_is_no_second_manager(
     correction = await create_correction(admin_client, siteId=str(site.id), **times)
 
     assert correction["selfCorrected"] is True
+
+
+async def test_shift_of_a_member_who_is_invited_again_can_be_corrected(
+    manager_client, worker, shift, correct_as_manager
+):
+    await manager_client.delete(f"/members/{worker.id}")
+    await invite_member(manager_client, worker.email)
+
+    response = await correct_as_manager(shiftId=shift["id"], void=True)
+
+    assert read_json(response)["status"] == "approved"

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.corrections.builders import build_times, create_correction, send_correction
+from tests.members.builders import invite_member
 from tests.punches.builders import format_time, freeze_time
 from tests.support.builders import create_member, create_site
 from tests.support.responses import get_invalid_fields, get_refusal, read_json
@@ -66,6 +67,20 @@ async def test_invited_member_cannot_be_given_a_shift(manager_client, session, o
     response = await send_correction(
         manager_client,
         memberId=str(member.id),
+        siteId=str(site.id),
+        **build_times("Mon 09:00", "Mon 17:00"),
+    )
+
+    assert get_refusal(response) == (409, "member_not_joined")
+
+
+async def test_revoked_invitation_cannot_be_given_a_shift(manager_client, site):
+    invitation = await invite_member(manager_client)
+    await manager_client.delete(f"/members/{invitation['id']}")
+
+    response = await send_correction(
+        manager_client,
+        memberId=invitation["id"],
         siteId=str(site.id),
         **build_times("Mon 09:00", "Mon 17:00"),
     )
