@@ -1,6 +1,7 @@
 """The final part of account deletion, after the grace period."""
 
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -8,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.auth.models import User
 from shiftmark.core.jobs import enqueue_job
 from shiftmark.core.services import Services
-from shiftmark.core.translation import translate, use_language
+from shiftmark.core.translation import Language, translate, use_language
 from shiftmark.corrections.erasure import erase_correction_text
 from shiftmark.files.service import delete_member_files
-from shiftmark.members.models import Member
+from shiftmark.members.models import IS_ACTIVE_ADMIN, Member
 from shiftmark.members.queries import build_own_members_filter
 from shiftmark.members.service import mark_member_removed
 from shiftmark.notifications.service import purge_notifications
@@ -37,7 +38,7 @@ async def purge_next_account(session: AsyncSession, services: Services) -> None:
     for member in members:
         await _delete_personal_rows(session, services, member)
         await _erase_free_text(session, member)
-        with use_language(user.language):
+        with use_language(await _find_admin_language(session, member.organisation_id)):
             _anonymise_member(member)
         await mark_member_removed(session, member=member)
     await session.delete(user)
@@ -63,6 +64,18 @@ async def _erase_free_text(session: AsyncSession, member: Member) -> None:
     await erase_punch_text(session, member_id=member.id)
     await erase_correction_text(session, member_id=member.id)
     await erase_period_lock_text(session, member_id=member.id)
+
+
+async def _find_admin_language(session: AsyncSession, organisation_id: UUID) -> Language:
+    """A placeholder name in the purged user's own language could identify them."""
+    language = await session.scalar(
+        select(User.language)
+        .join(Member)
+        .where(Member.organisation_id == organisation_id, IS_ACTIVE_ADMIN)
+        .order_by(Member.created_at)
+        .limit(1)
+    )
+    return language or Language.ENGLISH
 
 
 def _anonymise_member(member: Member) -> None:

@@ -76,3 +76,13 @@ async def test_two_members_of_one_organisation_can_be_purged(
         await run_purge(services, await request_deletion(client))
 
     assert await find_tables_containing(session, "@example.com") == []
+
+
+async def test_placeholder_name_does_not_reveal_their_language(
+    services, worker, worker_client, admin_client
+):
+    await worker_client.patch("/me", json={"language": "ar"})
+
+    await run_purge(services, await request_deletion(worker_client))
+
+    assert read_json(await admin_client.get(f"/members/{worker.id}"))["name"] == "Former member"
