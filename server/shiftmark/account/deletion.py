@@ -1,5 +1,6 @@
 """The immediate part of account deletion. `purge.py` does the rest after the grace period."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -7,13 +8,15 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from shiftmark.auth.models import AuthSession
+from shiftmark.auth.models import AuthSession, User
 from shiftmark.auth.tokens import Caller
+from shiftmark.events.schemas import Topic
+from shiftmark.events.service import publish_event
 from shiftmark.members.models import Member
 from shiftmark.members.offboarding import offboard_member
 from shiftmark.members.queries import lock_member_and_admins
 from shiftmark.notifications.models import NotificationKind, Subject, SubjectType
-from shiftmark.notifications.service import notify_managers
+from shiftmark.notifications.service import notify_managers, retract_notifications
 from shiftmark.passkeys.models import Passkey
 
 GRACE_PERIOD = timedelta(days=28)
@@ -34,18 +37,30 @@ async def request_deletion(session: AsyncSession, *, caller: Caller) -> datetime
     return user.purge_at
 
 
-def cancel_deletion(*, caller: Caller) -> None:
-    caller.user.purge_at = None
+async def cancel_deletion(session: AsyncSession, *, user: User) -> None:
+    user.purge_at = None
+    for member in await _list_memberships(session, user.id):
+        await retract_notifications(
+            session,
+            member_id=member.id,
+            kind=NotificationKind.ACCOUNT_DELETED,
+            subject_id=member.id,
+        )
+        publish_event(session, topic=Topic.MEMBERS, organisation_id=member.organisation_id)
+
+
+async def _list_memberships(session: AsyncSession, user_id: UUID) -> Sequence[Member]:
+    """Past organisations are included, because the purge anonymises their records too."""
+    members = await session.scalars(
+        select(Member).options(joinedload(Member.organisation)).where(Member.user_id == user_id)
+    )
+    return members.all()
 
 
 async def _notify_organisations(
     session: AsyncSession, *, user_id: UUID, purge_at: datetime
 ) -> None:
-    """Past organisations are included, because the purge anonymises their records too."""
-    members = await session.scalars(
-        select(Member).options(joinedload(Member.organisation)).where(Member.user_id == user_id)
-    )
-    for member in members:
+    for member in await _list_memberships(session, user_id):
         purge_date = purge_at.astimezone(member.organisation.zone_info).date()
         subject = Subject(SubjectType.MEMBER, member.id, purge_date)
         await notify_managers(

@@ -36,7 +36,7 @@ async def delete_me(session: SessionDep, caller: CurrentCaller) -> AccountDeleti
 
 @router.delete("/deletion")
 async def cancel_account_deletion(session: SessionDep, caller: CurrentCaller) -> MeRead:
-    deletion.cancel_deletion(caller=caller)
+    await deletion.cancel_deletion(session, user=caller.user)
     return await service.build_me(session, caller=caller)
 
 

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import Delete, delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.events.schemas import Topic
@@ -63,12 +63,27 @@ async def dismiss_request_notifications(
         publish_to_member(session, topic=Topic.NOTIFICATIONS, member_id=manager_id)
 
 
+async def retract_notifications(
+    session: AsyncSession, *, member_id: UUID, kind: NotificationKind, subject_id: UUID
+) -> None:
+    """Delete the notifications to or about `member_id` whose text is no longer true."""
+    recipient_ids = await session.scalars(
+        _build_member_deletion(member_id)
+        .where(Notification.kind == kind, Notification.subject_id == subject_id)
+        .returning(Notification.member_id)
+    )
+    for recipient_id in recipient_ids:
+        publish_to_member(session, topic=Topic.NOTIFICATIONS, member_id=recipient_id)
+
+
 async def purge_notifications(session: AsyncSession, *, member_id: UUID) -> None:
     """Delete the notifications that `member_id` received and those that name that member."""
-    await session.execute(
-        delete(Notification).where(
-            or_(Notification.member_id == member_id, Notification.actor_id == member_id)
-        )
+    await session.execute(_build_member_deletion(member_id))
+
+
+def _build_member_deletion(member_id: UUID) -> Delete:
+    return delete(Notification).where(
+        or_(Notification.member_id == member_id, Notification.actor_id == member_id)
     )
 
 

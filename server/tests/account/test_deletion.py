@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.members.builders import invite_member, patch_member, post_acceptance
+from tests.notifications.builders import list_notifications
 from tests.support.responses import get_refusal, read_json
 
 
@@ -62,6 +63,12 @@ async def test_cancelling_restores_access(returning_client):
     await returning_client.delete("/me/deletion")
 
     assert (await returning_client.get("/clock")).status_code == 200
+
+
+async def test_cancelling_retracts_the_notification_of_managers(manager_client, returning_client):
+    await returning_client.delete("/me/deletion")
+
+    assert await list_notifications(manager_client) == []
 
 
 async def test_cancelling_does_not_undo_a_removal(returning_client, manager_client, worker):
