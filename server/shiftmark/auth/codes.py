@@ -5,6 +5,7 @@ import secrets
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.auth.errors import InvalidCodeError, TooManyCodesError, TooManyWrongCodesError
@@ -38,6 +39,10 @@ async def send_code(
     """
     code = f"{secrets.randbelow(10**6):06}"
     email_hash = _compute_keyed_hash(settings, email)
+    code_columns = {
+        "code_hash": _compute_keyed_hash(settings, email, code),
+        "expires_at": datetime.now(UTC) + CODE_LIFETIME,
+    }
     address_limit = RateLimit(
         key=f"code-requests:{email_hash}",
         max_count=MAX_CODE_REQUEST_COUNT,
@@ -47,12 +52,10 @@ async def send_code(
     async with open_transaction(services) as session:
         await enforce_client_limit(session, settings, client_ip=client_ip)
         await enforce_rate_limit(session, address_limit)
-        await session.merge(
-            SignInCode(
-                email_hash=email_hash,
-                code_hash=_compute_keyed_hash(settings, email, code),
-                expires_at=datetime.now(UTC) + CODE_LIFETIME,
-            )
+        await session.execute(
+            insert(SignInCode)
+            .values(email_hash=email_hash, **code_columns)
+            .on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=code_columns)
         )
     try:
         await services.mail_sender.send(_render_code_mail(email, code))

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -93,3 +94,15 @@ async def test_job_keeps_a_session_in_use(anonymous_client, services):
     await run_job(services, delete_expired_auth_rows)
 
     assert (await anonymous_client.get("/me")).status_code == 200
+
+
+async def test_job_skips_a_row_that_a_sign_in_has_locked(
+    anonymous_client, services, session, frozen_clock
+):
+    await sign_in(anonymous_client, services)
+    frozen_clock.shift(timedelta(days=1))
+    locked_key = await session.scalar(select(RateLimitCounter.key).with_for_update())
+
+    await asyncio.wait_for(run_job(services, delete_expired_auth_rows), timeout=10)
+
+    assert await session.scalar(select(RateLimitCounter.key)) == locked_key
