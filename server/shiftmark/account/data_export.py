@@ -1,6 +1,7 @@
 """Download my data: a ZIP archive with data.json and the user's files."""
 
 import asyncio
+from contextlib import suppress
 from pathlib import Path
 from typing import Any
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -45,8 +46,10 @@ async def write_data_archive(
         await asyncio.to_thread(archive.writestr, "data.json", document, ZIP_DEFLATED)
         for member in data["members"]:
             for file in await list_member_files(session, member_id=member["id"]):
-                content = await read_file_content(services.file_store, file)
-                await asyncio.to_thread(archive.writestr, f"files/{file.key}", content)
+                # A restored database can name a file that the store no longer has.
+                with suppress(FileNotFoundError):
+                    content = await read_file_content(services.file_store, file)
+                    await asyncio.to_thread(archive.writestr, f"files/{file.key}", content)
 
 
 def _build_statements(user: User) -> dict[str, Select[*tuple[Any, ...]]]:

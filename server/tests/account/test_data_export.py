@@ -57,6 +57,13 @@ async def test_export_holds_their_files(worker_client):
     assert archive.read(f"files/{document['key']}") == PDF_CONTENT
 
 
+async def test_export_skips_a_file_that_the_store_has_lost(worker_client, worker, services):
+    document = await upload_pdf(worker_client)
+    services.file_store.delete(f"{worker.id}/{document['key']}")
+
+    assert (await download_archive(worker_client)).namelist() == ["data.json"]
+
+
 async def test_export_omits_token_hashes(non_member_client):
     [auth_session] = (await download_data(non_member_client))["auth_sessions"]
 
