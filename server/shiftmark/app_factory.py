@@ -11,6 +11,7 @@ from shiftmark.core.error_handlers import ERROR_RESPONSES, register_error_handle
 from shiftmark.core.middleware import (
     BodyLimitResponseMiddleware,
     LanguageMiddleware,
+    NoStoreMiddleware,
     RequestLogMiddleware,
 )
 from shiftmark.core.services import Services
@@ -94,6 +95,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     register_error_handlers(app)
     app.add_middleware(BodyLimitResponseMiddleware)
     app.add_middleware(LanguageMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router, max_body_size=MAX_BODY_BYTES)

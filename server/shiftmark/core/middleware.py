@@ -53,6 +53,21 @@ class RequestLogMiddleware:
         return await self.app(scope, receive, send_and_log)
 
 
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, which is on disk and outlives a sign-out."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_uncacheable(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).append("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_uncacheable)
+
+
 class BodyLimitResponseMiddleware:
     """Replaces the plain-text 413 of Starlette's body limit, which bypasses error handlers."""
 

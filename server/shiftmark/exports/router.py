@@ -33,7 +33,6 @@ async def export_report(
         await service.start_export(session, services, report_name=report, scope=scope),
         media_type="text/csv",
         headers={
-            "Cache-Control": "private, no-store",
             "Content-Disposition": f'attachment; filename="{file_name}"',
         },
     )

@@ -50,7 +50,6 @@ async def download_file(
         (memoryview(chunk) async for chunk in content.stream(min_chunk_size=BYTES_PER_MB)),
         media_type=file.content_type,
         headers={
-            "Cache-Control": "private, no-store",
             "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file.name, safe='')}",
             "Content-Length": str(file.size_bytes),
             "X-Content-Type-Options": "nosniff",
