@@ -22,9 +22,9 @@ class RecordingHandler:
 
 
 @contextmanager
-def run_smtp_server(port):
-    """Serve plaintext SMTP on loopback, and yield the handler that collects the messages."""
-    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=port)
+def run_smtp_server(port, **options):
+    """Serve SMTP on loopback, and yield the handler that collects the messages."""
+    controller = Controller(RecordingHandler(), hostname="127.0.0.1", port=port, **options)
     controller.start()
     try:
         yield controller.handler
