@@ -6,7 +6,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, func, select, true
+from sqlalchemy import RowMapping, Select, and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.approvals.queue import ENTRIES
@@ -93,21 +93,24 @@ async def load_concurrent_leaves(
         .cte("candidates")
         .prefix_with("MATERIALIZED")
     )
+    is_concurrent = and_(
+        candidates.c.member_id != LeaveRequest.member_id,
+        candidates.c.start_date <= LeaveRequest.end_date,
+        candidates.c.end_date >= LeaveRequest.start_date,
+    )
+    totals = select(func.count().label("total_count")).where(is_concurrent).lateral()
     others = (
-        select(candidates, func.count().over().label("total_count"))
-        .where(
-            candidates.c.member_id != LeaveRequest.member_id,
-            candidates.c.start_date <= LeaveRequest.end_date,
-            candidates.c.end_date >= LeaveRequest.start_date,
-        )
+        select(candidates)
+        .where(is_concurrent)
         .order_by(candidates.c.is_pending, candidates.c.start_date, candidates.c.id)
         .limit(CONCURRENT_LEAVE_COUNT)
         .lateral()
     )
     return await _group_rows(
         session,
-        select(LeaveRequest.id.label("group_id"), others)
-        .join_from(LeaveRequest, others, true())
+        select(LeaveRequest.id.label("group_id"), totals, others)
+        .join_from(LeaveRequest, totals, true())
+        .join(others, true())
         .where(LeaveRequest.id.in_([each.id for each in leaves]))
         .order_by(others.c.is_pending, others.c.start_date),
     )

@@ -9,6 +9,9 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from shiftmark.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_S = 5
+# The default `random_page_cost` is for spinning disks, and prefers reading a whole table to a few
+# hundred index look-ups.
+CONNECTION_OPTIONS = "-c timezone=UTC -c random_page_cost=1.1"
 
 
 def get_current_time() -> datetime:
@@ -56,7 +59,7 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": CONNECTION_OPTIONS},
     )
 
 

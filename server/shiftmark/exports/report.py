@@ -1,6 +1,6 @@
 """What a report consists of, and the row filters that reports share."""
 
-from collections.abc import Awaitable, Callable, Sequence
+from collections.abc import Awaitable, Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
@@ -35,7 +35,7 @@ class Report:
     # Selects the member id of each source row, from which the batches are sized.
     select_member_ids: Callable[[ExportScope], Select[UUID] | CompoundSelect[UUID]]
     # Returns the rows of one batch of members, in MEMBER_ORDER.
-    fetch_rows: Callable[[AsyncSession, ExportScope, list[UUID]], Awaitable[list[Row]]]
+    fetch_rows: Callable[[AsyncSession, ExportScope, list[UUID]], Awaitable[Iterable[Row]]]
 
 
 def build_member_filter(member_ids: list[UUID]) -> ColumnElement[bool]:

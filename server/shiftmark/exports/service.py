@@ -7,7 +7,8 @@ rows of one member come from the same moment.
 import asyncio
 from codecs import BOM_UTF8
 from collections import deque
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -15,7 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.services import Services
 from shiftmark.core.transactions import open_transaction
-from shiftmark.exports.csv_format import encode_rows
+from shiftmark.exports.csv_format import Row, encode_rows
 from shiftmark.exports.errors import ReversedRangeError
 from shiftmark.exports.report import MEMBER_ORDER, ExportScope, Report
 from shiftmark.exports.reports.days import DAYS_REPORT
@@ -26,8 +27,9 @@ from shiftmark.exports.reports.totals import TOTALS_REPORT
 from shiftmark.exports.schemas import ReportName
 from shiftmark.members.models import Member
 
-# Formatting a batch blocks the event loop, so a larger batch delays other requests.
 BATCH_ROW_COUNT = 1000
+# Formatting blocks the event loop, so other requests get a turn after each slice.
+SLICE_ROW_COUNT = 25
 # PostgreSQL reads one batch while Python formats another.
 CONCURRENT_BATCH_COUNT = 2
 
@@ -74,20 +76,27 @@ async def _plan_batches(
 async def _stream_batches(
     services: Services, report: Report, scope: ExportScope, batches: list[list[UUID]]
 ) -> AsyncIterator[bytes]:
-    async def encode_batch(member_ids: list[UUID]) -> bytes:
+    async def fetch_batch(member_ids: list[UUID]) -> Iterable[Row]:
         async with open_transaction(services) as session:
-            rows = await report.fetch_rows(session, scope, member_ids)
-        return encode_rows(report.header, rows)
+            return await report.fetch_rows(session, scope, member_ids)
 
     yield BOM_UTF8 + encode_rows(report.header, [report.header])
-    tasks: deque[asyncio.Task[bytes]] = deque()
+    tasks: deque[asyncio.Task[Iterable[Row]]] = deque()
     try:
         for member_ids in batches:
-            tasks.append(asyncio.create_task(encode_batch(member_ids)))
+            tasks.append(asyncio.create_task(fetch_batch(member_ids)))
             if len(tasks) == CONCURRENT_BATCH_COUNT:
-                yield await tasks.popleft()
+                yield await _encode_batch(report, await tasks.popleft())
         while tasks:
-            yield await tasks.popleft()
+            yield await _encode_batch(report, await tasks.popleft())
     finally:
         for task in tasks:
             task.cancel()
+
+
+async def _encode_batch(report: Report, rows: Iterable[Row]) -> bytes:
+    remaining_rows, chunks = iter(rows), []
+    while row_slice := list(islice(remaining_rows, SLICE_ROW_COUNT)):
+        chunks.append(encode_rows(report.header, row_slice))
+        await asyncio.sleep(0)
+    return b"".join(chunks)

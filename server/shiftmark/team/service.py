@@ -13,7 +13,7 @@ from shiftmark.live_positions.models import LivePosition
 from shiftmark.members.models import Member, MemberStatus
 from shiftmark.members.queries import build_member_search_filter
 from shiftmark.organisations.models import Organisation
-from shiftmark.requests.models import ApprovalStatus
+from shiftmark.requests.models import ApprovalStatus, RequestKind
 from shiftmark.shifts.enums import ShiftState
 from shiftmark.shifts.models import IS_SHIFT_OPEN, Shift
 from shiftmark.sites.models import Site, SiteAssignment
@@ -91,6 +91,8 @@ def _select_from_team(
     is_current_leave = and_(
         LeaveRequest.organisation_id == organisation_id,
         LeaveRequest.member_id == Member.id,
+        # Implied by the join, but the indexes of `requests` need it.
+        LeaveRequest.kind == RequestKind.LEAVE,
         LeaveRequest.status == ApprovalStatus.APPROVED,
         LeaveRequest.start_date <= today,
         LeaveRequest.end_date >= today,

@@ -53,7 +53,7 @@ def _select_member_ids(scope: ExportScope) -> Select[UUID]:
 
 async def _fetch_rows(
     session: AsyncSession, scope: ExportScope, member_ids: list[UUID]
-) -> list[Row]:
+) -> Iterable[Row]:
     # The connection skips the ORM's per-row work.
     connection = await session.connection()
     result = await connection.execute(
@@ -78,7 +78,7 @@ async def _fetch_rows(
         .order_by(*MEMBER_ORDER, Shift.start_at, Shift.end_at)
     )
     zone = scope.organisation.zone_info
-    return [
+    return (
         (
             *leading_cells,
             format_instant(start_at, zone),
@@ -102,7 +102,7 @@ async def _fetch_rows(
             outcomes,
             corrected,
         ) in result.all()
-    ]
+    )
 
 
 def _select_punch_outcomes() -> ColumnElement[Any]:
