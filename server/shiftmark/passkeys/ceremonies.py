@@ -22,7 +22,7 @@ from shiftmark.auth.models import User
 from shiftmark.core.settings import Settings
 from shiftmark.passkeys.errors import InvalidPasskeyError
 from shiftmark.passkeys.models import Passkey, PasskeyChallenge
-from shiftmark.passkeys.relying_party import get_relying_party_id, list_expected_origins
+from shiftmark.passkeys.relying_party import get_relying_party_id
 from shiftmark.passkeys.schemas import PasskeyCreate, WebAuthnJson
 
 CHALLENGE_LIFETIME = timedelta(minutes=5)
@@ -143,3 +143,14 @@ def _refuse_invalid_credential() -> Iterator[None]:
         yield
     except (WebAuthnException, ValueError, TypeError, LookupError):
         raise InvalidPasskeyError from None
+
+
+def list_expected_origins(settings: Settings) -> list[str]:
+    digests = [
+        bytes.fromhex(each.replace(":", "")) for each in settings.android_certificate_fingerprints
+    ]
+    android_origins = [
+        f"android:apk-key-hash:{helpers.bytes_to_base64url(digest)}" for digest in digests
+    ]
+    web_origin = settings.passkey_origin or f"https://{get_relying_party_id(settings)}"
+    return [web_origin, *android_origins]

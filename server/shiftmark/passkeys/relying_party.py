@@ -2,8 +2,6 @@
 
 from typing import Any
 
-from webauthn.helpers import bytes_to_base64url
-
 from shiftmark.core.settings import Settings
 from shiftmark.passkeys.errors import PasskeysNotConfiguredError
 
@@ -12,15 +10,6 @@ def get_relying_party_id(settings: Settings) -> str:
     if settings.passkey_domain is None:
         raise PasskeysNotConfiguredError
     return settings.passkey_domain
-
-
-def list_expected_origins(settings: Settings) -> list[str]:
-    android_origins = [
-        f"android:apk-key-hash:{bytes_to_base64url(bytes.fromhex(fingerprint.replace(':', '')))}"
-        for fingerprint in settings.android_certificate_fingerprints
-    ]
-    web_origin = settings.passkey_origin or f"https://{get_relying_party_id(settings)}"
-    return [web_origin, *android_origins]
 
 
 def build_apple_association(settings: Settings) -> dict[str, Any]:

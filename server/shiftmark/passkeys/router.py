@@ -1,3 +1,5 @@
+"""`ceremonies` is imported on first use: passkeys are optional, and WebAuthn takes much memory."""
+
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +11,7 @@ from shiftmark.auth.schemas import TokenRead
 from shiftmark.auth.tokens import issue_token
 from shiftmark.core.dependencies import ClientIpDep, SessionDep, SettingsDep
 from shiftmark.core.pagination import Page, PageParamsDep
-from shiftmark.passkeys import ceremonies, relying_party, service
+from shiftmark.passkeys import relying_party, service
 from shiftmark.passkeys.schemas import PasskeyCreate, PasskeyRead, PasskeySignIn, WebAuthnJson
 
 MAX_CREDENTIAL_BYTES = 64 * 1024
@@ -21,6 +23,8 @@ router = APIRouter(tags=["passkeys"], max_body_size=MAX_CREDENTIAL_BYTES)
 async def create_passkey_sign_in_options(
     session: SessionDep, settings: SettingsDep, client_ip: ClientIpDep
 ) -> WebAuthnJson:
+    from shiftmark.passkeys import ceremonies
+
     await enforce_client_limit(session, settings, client_ip=client_ip)
     return ceremonies.start_authentication(session, settings)
 
@@ -29,6 +33,8 @@ async def create_passkey_sign_in_options(
 async def verify_passkey(
     body: PasskeySignIn, session: SessionDep, settings: SettingsDep
 ) -> TokenRead:
+    from shiftmark.passkeys import ceremonies
+
     passkey = await ceremonies.finish_authentication(
         session, settings, credential_json=body.credential
     )
@@ -40,6 +46,8 @@ async def verify_passkey(
 async def create_passkey_registration_options(
     session: SessionDep, settings: SettingsDep, caller: CurrentCaller, client_ip: ClientIpDep
 ) -> WebAuthnJson:
+    from shiftmark.passkeys import ceremonies
+
     await enforce_client_limit(session, settings, client_ip=client_ip)
     return await ceremonies.start_registration(session, settings, user=caller.user)
 
@@ -48,6 +56,8 @@ async def create_passkey_registration_options(
 async def create_passkey(
     body: PasskeyCreate, session: SessionDep, settings: SettingsDep, caller: CurrentCaller
 ) -> PasskeyRead:
+    from shiftmark.passkeys import ceremonies
+
     passkey = await ceremonies.finish_registration(session, settings, user=caller.user, body=body)
     return PasskeyRead.model_validate(passkey)
 
