@@ -63,6 +63,8 @@ class Workday:
                 **fields,
             }
         )
+        # `record_punch` reads without autoflush.
+        await self.session.flush()
         return await record_punch(
             self.session, report, member_id=self.member.id, received_at=received_at, client_ip=None
         )

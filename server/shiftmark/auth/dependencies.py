@@ -1,12 +1,17 @@
 """A route declares who may call it by taking one of the `Current…` types."""
 
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from shiftmark.auth.errors import DeletionPendingError, NotAMemberError
-from shiftmark.auth.tokens import Caller, authenticate_token
+from shiftmark.auth.tokens import (
+    Caller,
+    authenticate_and_lock_member,
+    authenticate_token,
+    require_membership,
+)
 from shiftmark.core.dependencies import SessionDep
 from shiftmark.core.errors import ForbiddenError, NotSignedInError
 from shiftmark.members.models import Member, Role
@@ -14,24 +19,29 @@ from shiftmark.members.models import Member, Role
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def require_caller(session: SessionDep, credentials: Credentials) -> Caller:
+def _require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
     if credentials is None:
         raise NotSignedInError
-    return await authenticate_token(session, credentials.credentials)
+    return credentials.credentials
+
+
+async def require_caller(session: SessionDep, credentials: Credentials) -> Caller:
+    return await authenticate_token(session, _require_token(credentials))
 
 
 CurrentCaller = Annotated[Caller, Depends(require_caller)]
 
 
 async def require_member(caller: CurrentCaller) -> Member:
-    if caller.user.purge_at is not None:
-        raise DeletionPendingError
-    if caller.member is None:
-        raise NotAMemberError
-    return caller.member
+    return require_membership(caller.member, purge_at=caller.user.purge_at)
+
+
+async def require_locked_member_id(session: SessionDep, credentials: Credentials) -> UUID:
+    return await authenticate_and_lock_member(session, _require_token(credentials))
 
 
 CurrentMember = Annotated[Member, Depends(require_member)]
+CurrentLockedMemberId = Annotated[UUID, Depends(require_locked_member_id)]
 
 
 async def require_manager(member: CurrentMember) -> Member:

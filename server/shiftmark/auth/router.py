@@ -45,7 +45,7 @@ async def verify_code(
 @router.post("/sign-out", status_code=204)
 async def sign_out(session: SessionDep, caller: CurrentCaller) -> None:
     await service.revoke_auth_session(
-        session, caller=caller, auth_session_id=caller.auth_session.id
+        session, caller=caller, auth_session_id=caller.auth_session_id
     )
 
 

@@ -45,7 +45,7 @@ async def list_auth_sessions(
             device_name=auth_session.device_name,
             created_at=auth_session.created_at,
             last_seen_at=auth_session.last_seen_at,
-            is_current=auth_session is caller.auth_session,
+            is_current=auth_session.id == caller.auth_session_id,
         )
         for auth_session in page.items
     ]

@@ -1,4 +1,5 @@
 import logging
+import sys
 import traceback
 
 import structlog
@@ -14,8 +15,8 @@ def configure_logging() -> None:
         structlog.processors.ExceptionRenderer(format_exception),
     ]
     structlog.configure(
-        processors=[*processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
-        logger_factory=structlog.stdlib.LoggerFactory(),
+        processors=[*processors, structlog.processors.JSONRenderer()],
+        logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
     handler = logging.StreamHandler()

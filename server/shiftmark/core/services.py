@@ -1,7 +1,8 @@
 """The interfaces to external systems. Each entry point chooses the implementations."""
 
-from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+import asyncio
+from collections.abc import Awaitable, Mapping, Sequence
+from dataclasses import dataclass, field
 from typing import Protocol
 from uuid import UUID
 
@@ -32,7 +33,7 @@ class PushSender(Protocol):
 
 
 class EventPublisher(Protocol):
-    async def publish(self, channel: str, event: Mapping[str, JsonValue]) -> None: ...
+    def publish(self, channel: str, event: Mapping[str, JsonValue]) -> Awaitable[None]: ...
 
 
 class JobQueue(Protocol):
@@ -42,6 +43,8 @@ class JobQueue(Protocol):
 @dataclass(frozen=True, kw_only=True)
 class Services:
     engine: AsyncEngine
+    # Requests queue here for a connection of `engine`.
+    checkout_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
     mail_sender: MailSender
     push_sender: PushSender
     event_publisher: EventPublisher

@@ -22,13 +22,19 @@ def call_after_commit(session: AsyncSession, callback: Callback) -> None:
 
 
 async def run_after_commit_callbacks(session: AsyncSession, services: Services) -> None:
-    async def run_callback(callback: Callback) -> None:
-        try:
-            await asyncio.wait_for(callback(services), CALLBACK_TIMEOUT_S)
-        except Exception as error:
-            logger.warning("after_commit_callback_failed", error_type=type(error).__name__)
-
-    await asyncio.gather(*map(run_callback, session.info.pop(CALLBACKS_KEY, [])))
+    callbacks = session.info.pop(CALLBACKS_KEY, [])
+    if not callbacks:
+        return
+    try:
+        async with asyncio.timeout(CALLBACK_TIMEOUT_S):
+            results = await asyncio.gather(
+                *(callback(services) for callback in callbacks), return_exceptions=True
+            )
+    except TimeoutError as error:
+        results = [error]
+    for result in results:
+        if isinstance(result, Exception):
+            logger.warning("after_commit_callback_failed", error_type=type(result).__name__)
 
 
 @asynccontextmanager

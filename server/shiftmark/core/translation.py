@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
 from gettext import GNUTranslations, NullTranslations
 from io import BytesIO
 from pathlib import Path
@@ -37,6 +37,7 @@ def use_language(language: Language) -> Iterator[None]:
         _current_language.reset(token)
 
 
+@lru_cache
 def negotiate_language(accept_language: str) -> Language:
     """Return the supported language with the highest weight in an Accept-Language header."""
     best_language, best_weight = Language.ENGLISH, 0.0

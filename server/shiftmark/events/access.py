@@ -17,7 +17,7 @@ async def authenticate_subscriber(session: AsyncSession, token: str) -> Subscrib
     """Raises ApiError unless `token` belongs to an active member."""
     caller = await authenticate_token(session, token)
     member = await require_member(caller)
-    access = Access(caller.auth_session.id, member.id, member.role)
+    access = Access(caller.auth_session_id, member.id, member.role)
     return Subscriber(access, list_member_channels(member))
 
 

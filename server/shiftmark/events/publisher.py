@@ -27,13 +27,13 @@ class RedisEventPublisher:
         self._batch: list[ChannelMessage] = []
         self._batch_task: asyncio.Task[None] | None = None
 
-    async def publish(self, channel: str, event: Mapping[str, JsonValue]) -> None:
-        """Return once Redis has accepted the event. Raises RedisError if it has not."""
+    def publish(self, channel: str, event: Mapping[str, JsonValue]) -> asyncio.Future[None]:
+        """The future completes once Redis has accepted the event, or fails with RedisError."""
         self._batch.append((channel, to_json(event).decode()))
         if self._batch_task is None:
             self._batch_task = asyncio.create_task(self._send_batch())
         # The task is shared, so one caller's cancellation must not reach it.
-        await asyncio.shield(self._batch_task)
+        return asyncio.shield(self._batch_task)
 
     async def _send_batch(self) -> None:
         await asyncio.sleep(BATCH_INTERVAL_S)

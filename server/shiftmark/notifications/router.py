@@ -42,5 +42,5 @@ async def register_device_token(
 ) -> None:
     """Store the push token of the calling device until that device is signed out."""
     await device_tokens.register_device_token(
-        session, auth_session_id=caller.auth_session.id, device_token=body
+        session, auth_session_id=caller.auth_session_id, device_token=body
     )

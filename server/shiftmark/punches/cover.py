@@ -5,15 +5,15 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.members.queries import lock_member
-from shiftmark.punches.models import IS_AWAITING_REVIEW, Punch
+from shiftmark.punches.models import IS_AWAITING_REVIEW, Punch, PunchMixin
 from shiftmark.punches.reasons import ReasonCode, create_reason, derive_verdict
 from shiftmark.shifts.derivation import derive_review_status
-from shiftmark.shifts.models import Shift
+from shiftmark.shifts.models import ShiftMixin
 from shiftmark.shifts.notices import publish_shift_change
 from shiftmark.shifts.queries import load_shift
 
 
-def cover_punch(punch: Punch, shift: Shift, *, offsite_request_id: UUID) -> None:
+def cover_punch(punch: PunchMixin, shift: ShiftMixin, *, offsite_request_id: UUID) -> None:
     """Replace the `outside_zone` reason of `punch` with the `offsite_cover` note."""
     remaining = [reason for reason in punch.reasons if reason["code"] != ReasonCode.OUTSIDE_ZONE]
     punch.reasons = [*remaining, create_reason(ReasonCode.OFFSITE_COVER)]

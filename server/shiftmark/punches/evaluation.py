@@ -1,15 +1,15 @@
 """Turns what a device reports into a punch with a verdict, keeping only what may be stored."""
 
 from datetime import datetime, timedelta
+from uuid import uuid4
 
-from shiftmark.members.models import Member
+from shiftmark.punches.context import PunchContext
 from shiftmark.punches.enums import PunchKind, PunchMethod, PunchReviewStatus
-from shiftmark.punches.models import Punch
 from shiftmark.punches.reasons import derive_verdict
+from shiftmark.punches.records import PunchRecord, ShiftRecord
 from shiftmark.punches.schemas import PunchCreate, PunchFix
-from shiftmark.punches.verification import Fix, PreviousFix, Zone, verify_location, verify_time
+from shiftmark.punches.verification import Fix, Zone, verify_location, verify_time
 from shiftmark.punches.zone import Coordinates, round_accuracy_m
-from shiftmark.sites.models import Site
 from shiftmark.sites.networks import is_listed_network_ip, match_wifi_name
 
 # The sender's address says where the phone is now, which is evidence only for a recent tap.
@@ -18,15 +18,14 @@ MAX_NETWORK_MATCH_DELAY = timedelta(seconds=60)
 
 def evaluate_punch(
     report: PunchCreate,
+    context: PunchContext,
     *,
-    member: Member,
-    site: Site,
+    shift: ShiftRecord,
     at: datetime,
     received_at: datetime,
     client_ip: str | None,
-    shift_start_at: datetime,
-    previous_fix: PreviousFix | None,
-) -> Punch:
+) -> PunchRecord:
+    site = context.named_site or shift.site
     fix = _parse_fix(report.fix)
     wifi_name = match_wifi_name(report.wifi_name, site.wifi_names)
     is_network_match = (
@@ -41,18 +40,21 @@ def evaluate_punch(
         is_mocked=report.mocked,
         is_on_site_wifi=wifi_name is not None or is_network_match,
         zone=Zone(centre=Coordinates(site.lat, site.lon), radius_m=site.radius_m),
-        previous_fix=previous_fix,
+        previous_fix=context.previous_fix,
     )
     reasons = location.reasons + verify_time(
         at=at,
         device_at=report.device_at,
         has_clock_changed=report.clock_changed,
-        clock_in_at=shift_start_at if report.kind == PunchKind.OUT else None,
+        clock_in_at=shift.start_at if report.kind == PunchKind.OUT else None,
     )
-    shared_position = fix.position if fix and member.share_live_location else None
-    return Punch(
-        organisation_id=member.organisation_id,
-        member_id=member.id,
+    shared_position = fix.position if fix and context.is_sharing_location else None
+    return PunchRecord(
+        id=uuid4(),
+        created_at=received_at,
+        organisation_id=shift.organisation_id,
+        member_id=shift.member_id,
+        shift_id=shift.id,
         local_id=report.local_id,
         kind=report.kind,
         break_paid=report.break_paid,
@@ -60,6 +62,7 @@ def evaluate_punch(
         device_at=report.device_at,
         received_at=received_at,
         site=site,
+        site_id=site.id,
         site_lat=site.lat,
         site_lon=site.lon,
         site_radius_m=site.radius_m,
@@ -74,6 +77,9 @@ def evaluate_punch(
         verdict=derive_verdict(reasons),
         reasons=reasons,
         review_status=PunchReviewStatus.NONE,
+        reviewer_id=None,
+        review_comment=None,
+        reviewed_at=None,
     )
 
 

@@ -12,23 +12,8 @@ from shiftmark.punches.reasons import Reason, ReasonCode
 from shiftmark.sites.models import Site
 
 
-class Punch(Entity):
-    """Immutable apart from its review, off-site cover and the erasure of its coordinates."""
-
-    __tablename__ = "punches"
-    __table_args__ = (
-        UniqueConstraint("member_id", "local_id"),
-        UniqueConstraint("member_id", "sequence_number"),
-        CheckConstraint("(kind = 'break_start') = (break_paid IS NOT NULL)", name="break_paid"),
-        Index(
-            "ix_punches_awaiting_review",
-            "organisation_id",
-            "received_at",
-            "id",
-            postgresql_where=text("verdict = 'flagged' AND review_status = 'none'"),
-        ),
-        Index(None, "reviewer_id", postgresql_where=text("reviewer_id IS NOT NULL")),
-    )
+class PunchMixin:
+    """The columns and rules that `Punch` shares with `PunchRecord`."""
 
     organisation_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
@@ -68,9 +53,6 @@ class Punch(Entity):
     review_comment: Mapped[str | None]
     reviewed_at: Mapped[datetime | None]
 
-    site: Mapped[Site] = relationship(lazy="raise_on_sql")
-    reviewer: Mapped[Member | None] = relationship(foreign_keys=reviewer_id, lazy="raise_on_sql")
-
     @property
     def reason_codes(self) -> list[ReasonCode]:
         return [reason["code"] for reason in self.reasons]
@@ -84,6 +66,30 @@ class Punch(Entity):
     @property
     def is_awaiting_review(self) -> bool:
         return self.verdict == Verdict.FLAGGED and self.review_status == PunchReviewStatus.NONE
+
+
+class Punch(PunchMixin, Entity):
+    """Immutable apart from its review, off-site cover and the erasure of its coordinates."""
+
+    __tablename__ = "punches"
+    __table_args__ = (
+        UniqueConstraint("member_id", "local_id"),
+        UniqueConstraint("member_id", "sequence_number"),
+        CheckConstraint("(kind = 'break_start') = (break_paid IS NOT NULL)", name="break_paid"),
+        Index(
+            "ix_punches_awaiting_review",
+            "organisation_id",
+            "received_at",
+            "id",
+            postgresql_where=text("verdict = 'flagged' AND review_status = 'none'"),
+        ),
+        Index(None, "reviewer_id", postgresql_where=text("reviewer_id IS NOT NULL")),
+    )
+
+    site: Mapped[Site] = relationship(lazy="raise_on_sql")
+    reviewer: Mapped[Member | None] = relationship(
+        foreign_keys="Punch.reviewer_id", lazy="raise_on_sql"
+    )
 
 
 # Literals, because the generic plan of a prepared statement cannot match a partial index.

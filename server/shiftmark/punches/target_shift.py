@@ -1,13 +1,14 @@
 """Finds or creates the shift that a punch belongs to, or refuses the punch."""
 
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from shiftmark.members.models import Member
 from shiftmark.period_lock.guard import is_date_locked
 from shiftmark.punches.context import PunchContext
-from shiftmark.punches.enums import PunchKind
+from shiftmark.punches.enums import PunchKind, PunchMethod
 from shiftmark.punches.errors import (
     AlreadyOnBreakError,
     NoOpenShiftError,
@@ -17,30 +18,39 @@ from shiftmark.punches.errors import (
     ShiftAlreadyOpenError,
     SiteUnavailableError,
 )
+from shiftmark.punches.models import Punch
+from shiftmark.punches.records import ShiftRecord
 from shiftmark.shifts.auto_close import auto_close_shift
-from shiftmark.shifts.models import Shift
 from shiftmark.shifts.queries import has_overlapping_shift
 
 ONE_MINUTE = timedelta(minutes=1)
 
 
-async def start_shift(
-    session: AsyncSession, context: PunchContext, *, member: Member, at: datetime
-) -> Shift:
-    """Return a new shift for a clock-in at `at`. It is not in the session yet."""
+async def start_shift(session: AsyncSession, context: PunchContext, *, at: datetime) -> ShiftRecord:
+    """Return a new shift for a clock-in at `at`. It is not stored yet."""
     if context.shift is not None and context.shift.is_open:
         raise ShiftAlreadyOpenError
     if context.named_site is None:
         raise SiteUnavailableError
 
-    shift = Shift(
-        organisation_id=member.organisation_id,
-        member_id=member.id,
+    organisation = context.organisation
+    shift = ShiftRecord(
+        id=uuid4(),
+        created_at=datetime.now(UTC),
+        organisation=organisation,
+        organisation_id=organisation.id,
+        member_id=context.member_id,
         site=context.named_site,
-        date=at.astimezone(member.organisation.zone_info).date(),
+        site_id=context.named_site.id,
+        date=at.astimezone(organisation.zone_info).date(),
         start_at=at,
+        auto_closed=False,
+        corrected=False,
+        voided=False,
+        offsite_request_id=None,
+        punches=[],
     )
-    if await is_date_locked(session, organisation=member.organisation, day=shift.date):
+    if await is_date_locked(session, organisation=shift.organisation, day=shift.date):
         raise PunchInLockedPeriodError
     if await _overlaps_corrected_shift(session, context, shift, end_at=at + ONE_MINUTE):
         raise PunchOverlapError
@@ -48,8 +58,8 @@ async def start_shift(
 
 
 async def continue_shift(
-    session: AsyncSession, context: PunchContext, *, member: Member, kind: PunchKind, at: datetime
-) -> Shift:
+    session: AsyncSession, context: PunchContext, *, kind: PunchKind, at: datetime
+) -> ShiftRecord:
     """Return the shift for a break or clock-out at `at`, without its auto-close if it had one."""
     shift = context.shift
     if shift is None or not shift.can_continue_at(at):
@@ -65,18 +75,19 @@ async def continue_shift(
     if await _overlaps_corrected_shift(session, context, shift, end_at=at):
         # No later punch could close this shift, and while it is open the member cannot clock in.
         if shift.is_open:
-            await auto_close_shift(session, shift, member=member)
+            await auto_close_shift(session, shift.id)
         raise PunchOverlapError
 
     if shift.auto_closed:
-        if await is_date_locked(session, organisation=member.organisation, day=shift.date):
+        if await is_date_locked(session, organisation=shift.organisation, day=shift.date):
             raise PunchInLockedPeriodError
+        await session.execute(delete(Punch).filter_by(shift_id=shift.id, method=PunchMethod.SYSTEM))
         shift.punches = device_punches
     return shift
 
 
 async def _overlaps_corrected_shift(
-    session: AsyncSession, context: PunchContext, shift: Shift, *, end_at: datetime
+    session: AsyncSession, context: PunchContext, shift: ShiftRecord, *, end_at: datetime
 ) -> bool:
     if context.latest_corrected_end_at is None or context.latest_corrected_end_at <= shift.start_at:
         return False

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,26 +12,32 @@ from shiftmark.punches.reasons import ReasonCode, create_reason
 from shiftmark.shifts.derivation import derive_shift
 from shiftmark.shifts.models import Shift
 from shiftmark.shifts.notices import notify_shift_owner, publish_shift_change
-from shiftmark.shifts.queries import find_open_shift
+from shiftmark.shifts.queries import find_open_shift, load_shift
 
 
-async def auto_close_shift(session: AsyncSession, shift: Shift, *, member: Member) -> None:
-    """Close `shift` at its last punch and tell `member`, whose lock the caller holds."""
-    await _add_system_punch(session, shift, member=member)
-    await notify_shift_owner(session, shift, NotificationKind.AUTO_CLOSED)
+async def auto_close_shift(session: AsyncSession, shift_id: UUID) -> None:
+    """Close a shift at its last punch and tell its member, whose lock the caller holds."""
+    shift = await load_shift(session, shift_id)
+    await _close_and_notify(session, shift, member=await session.get_one(Member, shift.member_id))
+    await session.flush()
 
 
 async def auto_close_overdue_shift(session: AsyncSession, *, member: Member) -> None:
     """Apply the auto-close that is due for `member`, if any. The caller holds their lock."""
     shift = await find_open_shift(session, member.id)
     if shift is not None and shift.is_auto_close_due(datetime.now(UTC)):
-        await auto_close_shift(session, shift, member=member)
+        await _close_and_notify(session, shift, member=member)
 
 
 async def auto_close_open_shift(session: AsyncSession, *, member: Member) -> None:
     """Close the open shift of a `member` who is leaving. The caller holds their lock."""
     if shift := await find_open_shift(session, member.id):
         await _add_system_punch(session, shift, member=member)
+
+
+async def _close_and_notify(session: AsyncSession, shift: Shift, *, member: Member) -> None:
+    await _add_system_punch(session, shift, member=member)
+    await notify_shift_owner(session, shift, NotificationKind.AUTO_CLOSED)
 
 
 async def _add_system_punch(session: AsyncSession, shift: Shift, *, member: Member) -> None:

@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 
 from shiftmark.punches.enums import PunchMethod, PunchReviewStatus
-from shiftmark.punches.models import Punch
+from shiftmark.punches.models import PunchMixin
 from shiftmark.shifts.enums import ShiftReviewStatus
-from shiftmark.shifts.models import Shift
+from shiftmark.shifts.models import ShiftMixin
 from shiftmark.shifts.totals import compute_shift_totals
 
 
-def derive_shift(shift: Shift) -> None:
+def derive_shift(shift: ShiftMixin) -> None:
     """Update an uncorrected shift after its punches have changed."""
     totals = compute_shift_totals(shift.punches)
     shift.state = totals.state
@@ -18,7 +18,7 @@ def derive_shift(shift: Shift) -> None:
     shift.review_status = derive_review_status(shift.punches)
 
 
-def derive_review_status(punches: Sequence[Punch]) -> ShiftReviewStatus:
+def derive_review_status(punches: Sequence[PunchMixin]) -> ShiftReviewStatus:
     if any(punch.is_awaiting_review for punch in punches):
         return ShiftReviewStatus.UNREVIEWED
     statuses = {punch.review_status for punch in punches}

@@ -1,4 +1,6 @@
 import datetime as dt
+from collections.abc import Sequence
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, literal_column, text
@@ -7,32 +9,15 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from shiftmark.core.database import Entity
 from shiftmark.members.models import Member
 from shiftmark.organisations.models import Organisation
-from shiftmark.punches.models import Punch
+from shiftmark.punches.models import Punch, PunchMixin
 from shiftmark.shifts.enums import ShiftReviewStatus, ShiftState
 from shiftmark.shifts.limits import AUTO_CLOSE_DURATION
 from shiftmark.shifts.totals import ShiftTimes
 from shiftmark.sites.models import Site
 
 
-class Shift(Entity):
-    """Its state and minutes are derived from its punches, until a correction sets them."""
-
-    __tablename__ = "shifts"
-    __table_args__ = (
-        Index(
-            "uq_shifts_open_member",
-            "member_id",
-            unique=True,
-            postgresql_where=text("state <> 'closed'"),
-        ),
-        Index("ix_shifts_open_start_at", "start_at", postgresql_where=text("state <> 'closed'")),
-        Index(None, "member_id", "date", "start_at"),
-        Index(None, "member_id", "end_at", postgresql_where=text("corrected AND NOT voided")),
-        Index(None, "organisation_id", "date"),
-        CheckConstraint("(state = 'closed') = (end_at IS NOT NULL)", name="closed_has_end_at"),
-        CheckConstraint("end_at >= start_at", name="end_after_start"),
-        CheckConstraint("net_min >= 0", name="net_min"),
-    )
+class ShiftMixin:
+    """The columns and rules that `Shift` shares with `ShiftRecord`."""
 
     organisation_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
@@ -55,12 +40,12 @@ class Shift(Entity):
     offsite_request_id: Mapped[UUID | None]
     reminded_at: Mapped[dt.datetime | None]
 
-    organisation: Mapped[Organisation] = relationship(lazy="raise_on_sql")
-    member: Mapped[Member] = relationship(lazy="raise_on_sql")
-    site: Mapped[Site] = relationship(lazy="raise_on_sql")
-    punches: Mapped[list[Punch]] = relationship(
-        order_by=Punch.sequence_number, cascade="all, delete-orphan", lazy="raise_on_sql"
-    )
+    if TYPE_CHECKING:
+
+        @property
+        def organisation(self) -> Organisation: ...
+        @property
+        def punches(self) -> Sequence[PunchMixin]: ...
 
     @property
     def is_open(self) -> bool:
@@ -77,7 +62,7 @@ class Shift(Entity):
         return locked_through is not None and self.date <= locked_through
 
     @property
-    def running_break(self) -> Punch | None:
+    def running_break(self) -> PunchMixin | None:
         """The punch that started the break in progress."""
         return self.punches[-1] if self.state == ShiftState.ON_BREAK else None
 
@@ -108,6 +93,34 @@ class Shift(Entity):
         """True if a break or clock-out made at `at` belongs here, however late it arrives."""
         is_repairable = self.auto_closed and not self.corrected
         return (self.is_open or is_repairable) and at - self.start_at <= AUTO_CLOSE_DURATION
+
+
+class Shift(ShiftMixin, Entity):
+    """Its state and minutes are derived from its punches, until a correction sets them."""
+
+    __tablename__ = "shifts"
+    __table_args__ = (
+        Index(
+            "uq_shifts_open_member",
+            "member_id",
+            unique=True,
+            postgresql_where=text("state <> 'closed'"),
+        ),
+        Index("ix_shifts_open_start_at", "start_at", postgresql_where=text("state <> 'closed'")),
+        Index(None, "member_id", "date", "start_at"),
+        Index(None, "member_id", "end_at", postgresql_where=text("corrected AND NOT voided")),
+        Index(None, "organisation_id", "date"),
+        CheckConstraint("(state = 'closed') = (end_at IS NOT NULL)", name="closed_has_end_at"),
+        CheckConstraint("end_at >= start_at", name="end_after_start"),
+        CheckConstraint("net_min >= 0", name="net_min"),
+    )
+
+    organisation: Mapped[Organisation] = relationship(lazy="raise_on_sql")
+    member: Mapped[Member] = relationship(lazy="raise_on_sql")
+    site: Mapped[Site] = relationship(lazy="raise_on_sql")
+    punches: Mapped[list[Punch]] = relationship(
+        order_by=Punch.sequence_number, cascade="all, delete-orphan", lazy="raise_on_sql"
+    )
 
 
 # A literal, because the generic plan of a prepared statement cannot match a partial index.

@@ -69,3 +69,10 @@ async def test_unreachable_database_answers_503(app, anonymous_client, services,
     app.state.services = replace(services, engine=create_database_engine(settings))
 
     assert get_refusal(await anonymous_client.get("/health")) == (503, "unavailable")
+
+
+async def test_timeout_in_the_connection_queue_answers_503(anonymous_client, services, monkeypatch):
+    monkeypatch.setattr("shiftmark.core.dependencies.CHECKOUT_TIMEOUT_S", 0.01)
+
+    async with services.checkout_lock:
+        assert get_refusal(await anonymous_client.get("/health")) == (503, "unavailable")

@@ -1,11 +1,9 @@
 import pytest
 
-MAX_STATEMENT_COUNT = 6
 
-
-@pytest.mark.parametrize("is_sharing", [False, True])
-async def test_ordinary_punch_takes_at_most_six_statements(
-    phone, session, worker, record_statements, is_sharing
+@pytest.mark.parametrize(("is_sharing", "max_statement_count"), [(False, 3), (True, 5)])
+async def test_ordinary_punch_keeps_to_its_statement_budget(
+    phone, session, worker, record_statements, is_sharing, max_statement_count
 ):
     worker.share_live_location = is_sharing
     await session.commit()
@@ -20,4 +18,4 @@ async def test_ordinary_punch_takes_at_most_six_statements(
         with record_statements() as statements:
             await phone.record_punch(kind, at)
 
-        assert len(statements) <= MAX_STATEMENT_COUNT, statements
+        assert len(statements) <= max_statement_count, statements
