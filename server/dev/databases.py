@@ -21,12 +21,14 @@ def replace_database_name(database_url: str, name: str) -> str:
     return url.render_as_string(hide_password=False)
 
 
-def create_database_if_missing(database_url: str) -> None:
+def create_database_if_missing(database_url: str, *, template_name: str = "template0") -> None:
     name = _get_database_name(database_url)
     with _connect_to_server(database_url) as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(sql.Identifier(name)))
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+            connection.execute(
+                statement.format(sql.Identifier(name), sql.Identifier(template_name))
+            )
 
 
 def drop_database(database_url: str) -> None:
