@@ -1,7 +1,6 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.errors import NotFoundError
@@ -16,10 +15,10 @@ from shiftmark.corrections.models import Correction, CorrectionAction
 from shiftmark.corrections.schemas import CorrectionCreate, CorrectionSpan
 from shiftmark.corrections.times import resolve_span
 from shiftmark.members.models import MANAGER_ROLES, Member, MemberStatus
-from shiftmark.members.queries import find_colleague_roles, lock_member
+from shiftmark.members.queries import find_colleague_roles
 from shiftmark.notifications.models import NotificationKind
 from shiftmark.requests.models import ApprovalStatus
-from shiftmark.requests.service import submit_request
+from shiftmark.requests.service import find_repeated_request, submit_request
 from shiftmark.shifts.models import Shift
 from shiftmark.shifts.notices import notify_shift_owner
 from shiftmark.shifts.totals import count_minutes
@@ -38,14 +37,13 @@ async def create_correction(
 ) -> Correction:
     """Apply the correction at once if `author` may, or else submit it for approval."""
     member = await get_visible_member(session, viewer=author, member_id=data.member_id)
-    await lock_member(session, member.id)
+    stored_correction = await find_repeated_request(
+        session, Correction, member=member, local_id=data.local_id
+    )
+    if stored_correction is not None:
+        return stored_correction
     if member.user_id is None and data.shift_id is None:
         raise MemberNotJoinedError
-    # A repeat is recognised before validation, where it would overlap the shift that it added.
-    if data.local_id is not None:
-        statement = select(Correction).filter_by(member_id=member.id, local_id=data.local_id)
-        if stored_correction := await session.scalar(statement):
-            return stored_correction
 
     correction = await _build_correction(session, data, author=author, member=member)
     if member.id != author.id or await _is_only_manager(session, author):

@@ -16,14 +16,16 @@ from shiftmark.expenses.schemas import (
 from shiftmark.files.errors import ReceiptUnavailableError
 from shiftmark.files.service import lock_own_file
 from shiftmark.members.models import Member
-from shiftmark.members.queries import lock_member
 from shiftmark.requests.models import IS_PENDING, ApprovalStatus
-from shiftmark.requests.service import edit_request, submit_request
+from shiftmark.requests.service import edit_request, find_repeated_request, submit_request
 
 
 async def create_expense(session: AsyncSession, *, member: Member, body: ExpenseCreate) -> Expense:
-    # The member is locked before the file, in the same order as an edit.
-    await lock_member(session, member.id)
+    stored_expense = await find_repeated_request(
+        session, Expense, member=member, local_id=body.local_id
+    )
+    if stored_expense is not None:
+        return stored_expense
     expense = Expense(**body.model_dump())
     await _prepare_expense(session, expense, member=member)
     return await submit_request(session, expense, member=member)

@@ -17,10 +17,9 @@ from shiftmark.leave.models import LeaveRequest
 from shiftmark.leave.schemas import LeaveRequestCreate, LeaveRequestUpdate
 from shiftmark.leave.working_days import count_working_days
 from shiftmark.members.models import Member
-from shiftmark.members.queries import lock_member
 from shiftmark.organisations.models import Organisation
 from shiftmark.requests.models import ApprovalStatus
-from shiftmark.requests.service import edit_request, submit_request
+from shiftmark.requests.service import edit_request, find_repeated_request, submit_request
 
 MAX_CALENDAR_DAY_COUNT = 366
 
@@ -28,8 +27,11 @@ MAX_CALENDAR_DAY_COUNT = 366
 async def create_leave_request(
     session: AsyncSession, *, member: Member, body: LeaveRequestCreate
 ) -> LeaveRequest:
-    # The member is locked before the file, in the same order as an edit.
-    await lock_member(session, member.id)
+    stored_leave = await find_repeated_request(
+        session, LeaveRequest, member=member, local_id=body.local_id
+    )
+    if stored_leave is not None:
+        return stored_leave
     leave = LeaveRequest(**body.model_dump(), member_id=member.id)
     await _prepare_leave(session, leave, member=member)
     return await submit_request(session, leave, member=member)

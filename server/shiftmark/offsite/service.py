@@ -8,12 +8,17 @@ from shiftmark.offsite.errors import TimeOrderError
 from shiftmark.offsite.models import OffsiteRequest
 from shiftmark.offsite.schemas import OffsiteRequestCreate, OffsiteRequestUpdate
 from shiftmark.punches.cover import cover_punches
-from shiftmark.requests.service import edit_request, submit_request
+from shiftmark.requests.service import edit_request, find_repeated_request, submit_request
 
 
 async def create_offsite_request(
     session: AsyncSession, *, member: Member, body: OffsiteRequestCreate
 ) -> OffsiteRequest:
+    stored_offsite = await find_repeated_request(
+        session, OffsiteRequest, member=member, local_id=body.local_id
+    )
+    if stored_offsite is not None:
+        return stored_offsite
     offsite = OffsiteRequest(**body.model_dump())
     _check_time_order(offsite)
     return await submit_request(session, offsite, member=member)

@@ -68,17 +68,21 @@ async def get_request(
     return request
 
 
-async def submit_request(session: AsyncSession, request: RequestT, *, member: Member) -> RequestT:
-    """Store a new `request` as `member`'s and notify the managers.
+async def find_repeated_request(
+    session: AsyncSession, model: type[RequestT], *, member: Member, local_id: UUID | None
+) -> RequestT | None:
+    """Lock `member`, and return their stored request with `local_id`, if any.
 
-    Returns the earlier request instead if `request.local_id` has been submitted before.
+    Call it before validation: once approved, the stored request would overlap its own repeat.
     """
     await lock_member(session, member.id)
-    if request.local_id is not None:
-        statement = select(type(request)).filter_by(member_id=member.id, local_id=request.local_id)
-        if stored_request := await session.scalar(statement):
-            return stored_request
+    if local_id is None:
+        return None
+    return await session.scalar(select(model).filter_by(member_id=member.id, local_id=local_id))
 
+
+async def submit_request(session: AsyncSession, request: RequestT, *, member: Member) -> RequestT:
+    """Store a new `request` and notify the managers. The caller holds `member`'s lock."""
     request.organisation_id = member.organisation_id
     request.member_id = member.id
     session.add(request)

@@ -35,6 +35,15 @@ async def test_one_local_id_sent_twice_at_once_stores_one_request(kind, worker_c
     assert await list_ids(worker_client, kind.path) == [first["id"]]
 
 
+async def test_repeat_after_the_approval_returns_the_approved_request(
+    kind, worker_client, manager_client
+):
+    local_id = str(uuid4())
+    await approve_request(manager_client, await kind.create(worker_client, localId=local_id))
+
+    assert (await kind.create(worker_client, localId=local_id))["status"] == "approved"
+
+
 async def test_local_id_of_a_colleague_stores_a_new_request(worker_client, colleague_client):
     local_id = str(uuid4())
     colleague_leave = await create_leave_request(colleague_client, localId=local_id)
