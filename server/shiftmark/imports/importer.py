@@ -40,6 +40,7 @@ def plan_rows(
     plan_row: Callable[[TableRow], tuple[EntryT, RowChange] | None],
     *,
     key_column: str,
+    build_key: Callable[[str], str] = build_match_key,
 ) -> ImportPlan[EntryT]:
     """Plan each row. `plan_row` returns None for an unchanged row and raises for an invalid one."""
     plan: ImportPlan[EntryT] = ImportPlan()
@@ -47,7 +48,8 @@ def plan_rows(
     for row in rows:
         try:
             _check_cell_count(row)
-            _register_key(row, key_column, row_numbers_by_key)
+            if key_cell := row.cells.get(key_column):
+                _register_key(build_key(key_cell), row, key_column, row_numbers_by_key)
             if planned_row := plan_row(row):
                 entry, change = planned_row
                 plan.entries.append(entry)
@@ -70,15 +72,14 @@ def _check_cell_count(row: TableRow) -> None:
         )
 
 
-def _register_key(row: TableRow, key_column: str, row_numbers_by_key: dict[str, int]) -> None:
-    if key := row.cells.get(key_column):
-        first_row_number = row_numbers_by_key.setdefault(build_match_key(key), row.number)
-        if first_row_number != row.number:
-            raise FieldError(
-                translate(
-                    "Row {row} has the same {column}.", row=first_row_number, column=key_column
-                )
-            )
+def _register_key(
+    key: str, row: TableRow, key_column: str, row_numbers_by_key: dict[str, int]
+) -> None:
+    first_row_number = row_numbers_by_key.setdefault(key, row.number)
+    if first_row_number != row.number:
+        raise FieldError(
+            translate("Row {row} has the same {column}.", row=first_row_number, column=key_column)
+        )
 
 
 def _describe_invalid_cells(error: ValidationError) -> str:

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.field_messages import FieldError
+from shiftmark.core.schemas import normalise_email
 from shiftmark.core.translation import translate
 from shiftmark.events.schemas import Topic
 from shiftmark.events.service import publish_event
@@ -55,7 +56,9 @@ async def _plan_import(
     session: AsyncSession, manager: Member, rows: list[TableRow]
 ) -> ImportPlan[MemberEntry]:
     team = await _load_team(session, manager.organisation_id)
-    return await asyncio.to_thread(plan_rows, rows, partial(_plan_row, team), key_column="email")
+    return await asyncio.to_thread(
+        plan_rows, rows, partial(_plan_row, team), key_column="email", build_key=_build_email_key
+    )
 
 
 async def _load_team(session: AsyncSession, organisation_id: UUID) -> Team:
@@ -74,6 +77,14 @@ async def _load_team(session: AsyncSession, organisation_id: UUID) -> Team:
         site_index=await load_site_index(session, organisation_id=organisation_id),
         assignments={Assignment(*row) for row in assignments},
     )
+
+
+def _build_email_key(cell: str) -> str:
+    """An internationalised domain has two spellings, which are stored as one."""
+    try:
+        return normalise_email(cell)
+    except FieldError:
+        return cell
 
 
 def _plan_row(team: Team, row: TableRow) -> tuple[MemberEntry, RowChange] | None:

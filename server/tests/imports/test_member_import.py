@@ -108,6 +108,12 @@ async def test_each_invalid_row_is_reported(session, organisation, manager_clien
     ]
 
 
+async def test_two_spellings_of_one_domain_are_a_repeated_address(manager_client):
+    result = await import_members(manager_client, "ana@bücher.example", "ana@xn--bcher-kva.example")
+
+    assert result["errors"] == [{"row": 3, "message": "Row 2 has the same email."}]
+
+
 async def test_site_of_another_organisation_is_unknown(other_admin_client, site):
     result = await import_members(other_admin_client, f"{ANA_EMAIL},,,{site.name}")
 
