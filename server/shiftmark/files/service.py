@@ -45,10 +45,8 @@ async def store_file(
 
 
 async def get_readable_file(session: AsyncSession, *, reader: Member, key: str) -> StoredFile:
-    file = await session.scalar(
-        select(StoredFile).filter_by(key=key, organisation_id=reader.organisation_id)
-    )
-    if file is None or not (file.member_id == reader.id or reader.is_manager):
+    file = await session.get(StoredFile, key)
+    if file is None or not reader.can_view(file):
         raise NotFoundError
     return file
 

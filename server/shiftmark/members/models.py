@@ -1,5 +1,6 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
@@ -26,6 +27,16 @@ class MemberStatus(StrEnum):
 MANAGER_ROLES = (Role.MANAGER, Role.ADMIN)
 # The predicate of the partial index on `email`. A query must repeat it to use that index.
 HAS_EMAIL = text("members.email <> ''")
+
+
+class MemberRecord(Protocol):
+    """A row that belongs to one member, such as a shift, a request or a file."""
+
+    @property
+    def organisation_id(self) -> UUID: ...
+
+    @property
+    def member_id(self) -> UUID: ...
 
 
 class Member(Entity):
@@ -71,6 +82,12 @@ class Member(Entity):
     @property
     def is_manager(self) -> bool:
         return self.role in MANAGER_ROLES
+
+    def can_view(self, record: MemberRecord) -> bool:
+        """A member sees their own records, and a manager all those of the organisation."""
+        return record.organisation_id == self.organisation_id and (
+            record.member_id == self.id or self.is_manager
+        )
 
 
 IS_ACTIVE_ADMIN = (Member.role == Role.ADMIN) & (Member.status == MemberStatus.ACTIVE)

@@ -61,9 +61,7 @@ async def get_request(
 ) -> RequestT:
     """Return a request that is `viewer`'s own, or their organisation's if they are a manager."""
     request = await session.get(model, request_id)
-    if request is None or request.organisation_id != viewer.organisation_id:
-        raise NotFoundError
-    if request.member_id != viewer.id and not viewer.is_manager:
+    if request is None or not viewer.can_view(request):
         raise NotFoundError
     return request
 
