@@ -1,14 +1,9 @@
 """Parsing of pasted coordinates and map links."""
 
 import re
-from typing import NamedTuple
 from urllib.parse import unquote_plus
 
-
-class Coordinates(NamedTuple):
-    lat: float
-    lon: float
-
+from shiftmark.punches.zone import Coordinates
 
 DECIMAL = r"(-?\d{1,3}(?:\.\d+)?)"
 

@@ -11,7 +11,7 @@ from osmium.filter import KeyFilter, TagFilter
 from osmium.osm import NODE, Area, Node, NodeRef, Way
 from osmium.osm.types import OSMEntity
 
-from shiftmark.addresses.coordinates import Coordinates
+from shiftmark.punches.zone import Coordinates
 
 HOUSE_NUMBER_KEY = "addr:housenumber"
 SETTLEMENT_TYPES = ("city", "town", "village")

@@ -3,7 +3,7 @@ from collections.abc import Iterable, Sequence
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.addresses.candidates import Candidate
-from shiftmark.addresses.coordinates import Coordinates, parse_coordinates
+from shiftmark.addresses.coordinates import parse_coordinates
 from shiftmark.addresses.ranking import has_unmatched_word, score_match
 from shiftmark.addresses.schemas import AddressSuggestion, SuggestionKind
 from shiftmark.addresses.search_text import split_search_words
@@ -11,6 +11,7 @@ from shiftmark.addresses.site_search import find_sites
 from shiftmark.addresses.street_search import find_streets
 from shiftmark.addresses.town_search import find_mentioned_towns, find_towns
 from shiftmark.organisations.models import Organisation
+from shiftmark.punches.zone import Coordinates
 
 MIN_QUERY_LENGTH = 2
 MAX_WORD_COUNT = 16

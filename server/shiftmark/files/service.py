@@ -14,11 +14,11 @@ from shiftmark.files.models import StoredFile
 from shiftmark.files.sanitising import sanitise_upload
 from shiftmark.files.uploads import Upload
 from shiftmark.members.models import Member
+from shiftmark.rate_limits.service import RateLimit, enforce_rate_limit
 
 # Long enough for a draft that waits for a connection over a weekend.
 UNUSED_FILE_LIFETIME = timedelta(days=7)
-UPLOAD_WINDOW = timedelta(days=1)
-MAX_UPLOADS_PER_WINDOW = 200
+MAX_DAILY_UPLOAD_COUNT = 200
 
 # A decoded image takes up to 100 MB, so a process decodes one at a time.
 _image_executor = ThreadPoolExecutor(max_workers=1)
@@ -28,7 +28,7 @@ async def store_file(
     session: AsyncSession, file_store: ObjectStore, *, member: Member, upload: Upload
 ) -> StoredFile:
     sanitised = await asyncio.wrap_future(_image_executor.submit(sanitise_upload, upload))
-    await _check_upload_limit(session, member.id)
+    await _enforce_upload_limit(session, member.id)
     file = StoredFile(
         key=f"{secrets.token_hex(16)}.{sanitised.extension}",
         organisation_id=member.organisation_id,
@@ -83,15 +83,11 @@ async def delete_member_files(
         await file_store.delete_async([each["path"] for each in objects])
 
 
-async def _check_upload_limit(session: AsyncSession, member_id: UUID) -> None:
-    window_start = datetime.now(UTC) - UPLOAD_WINDOW
-    oldest_counted_at = await session.scalar(
-        select(StoredFile.created_at)
-        .where(StoredFile.member_id == member_id, StoredFile.created_at > window_start)
-        .order_by(StoredFile.created_at.desc())
-        .offset(MAX_UPLOADS_PER_WINDOW - 1)
-        .limit(1)
+async def _enforce_upload_limit(session: AsyncSession, member_id: UUID) -> None:
+    upload_limit = RateLimit(
+        key=f"uploads:{member_id}",
+        max_count=MAX_DAILY_UPLOAD_COUNT,
+        window=timedelta(days=1),
+        error_class=TooManyUploadsError,
     )
-    if oldest_counted_at is not None:
-        retry_after = oldest_counted_at - window_start
-        raise TooManyUploadsError(retry_after_s=int(retry_after.total_seconds()) + 1)
+    await enforce_rate_limit(session, upload_limit)

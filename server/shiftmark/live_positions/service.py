@@ -14,7 +14,6 @@ from shiftmark.live_positions.models import LivePosition
 from shiftmark.members.models import Member
 from shiftmark.members.queries import lock_member
 from shiftmark.shifts.enums import ShiftState
-from shiftmark.shifts.limits import AUTO_CLOSE_DURATION
 from shiftmark.shifts.models import IS_SHIFT_OPEN, Shift
 
 
@@ -54,4 +53,4 @@ async def list_live_positions(
 
 def _is_working(shift: Shift, now: datetime) -> bool:
     """A shift that is due for auto-close has ended, whether or not the job has run."""
-    return shift.state is ShiftState.OPEN and now - shift.start_at < AUTO_CLOSE_DURATION
+    return shift.state is ShiftState.OPEN and not shift.is_auto_close_due(now)

@@ -4,7 +4,6 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.events.schemas import Topic
@@ -12,6 +11,7 @@ from shiftmark.events.service import publish_event
 from shiftmark.members.errors import UnknownSiteError
 from shiftmark.members.models import Member
 from shiftmark.members.schemas import MemberSiteRead
+from shiftmark.sites.assignments import Assignment, insert_assignments
 from shiftmark.sites.models import Site, SiteAssignment
 
 
@@ -34,14 +34,13 @@ async def replace_member_sites(
     )
     if set(known_site_ids) != set(site_ids):
         raise UnknownSiteError
+    await insert_assignments(session, [Assignment(site_id, member.id) for site_id in site_ids])
     await session.execute(
         delete(SiteAssignment).where(
-            SiteAssignment.member_id == member.id, SiteAssignment.site_id == Site.id, ~Site.archived
+            SiteAssignment.member_id == member.id,
+            SiteAssignment.site_id == Site.id,
+            Site.id.not_in(site_ids),
+            ~Site.archived,
         )
     )
-    if site_ids:
-        await session.execute(
-            insert(SiteAssignment).on_conflict_do_nothing(),
-            [{"member_id": member.id, "site_id": site_id} for site_id in site_ids],
-        )
     publish_event(session, topic=Topic.SITES, organisation_id=member.organisation_id)

@@ -122,7 +122,7 @@ async def test_anonymous_upload_is_refused_before_its_body_is_read(anonymous_cli
 
 
 async def test_uploads_are_limited_per_day(worker_client, monkeypatch):
-    monkeypatch.setattr("shiftmark.files.service.MAX_UPLOADS_PER_WINDOW", 1)
+    monkeypatch.setattr("shiftmark.files.service.MAX_DAILY_UPLOAD_COUNT", 1)
     await upload_pdf(worker_client)
 
     assert (await post_file(worker_client, PDF_CONTENT)).status_code == 429
