@@ -1,4 +1,5 @@
 from tests.punches.builders import format_time, freeze_time
+from tests.requests.builders import post_decision
 from tests.support.responses import read_json
 
 # After every shift that the tests record.
@@ -19,9 +20,9 @@ async def create_correction(client, **fields):
 
 
 async def send_decision(client, item_id, decision="approve", *, now=NOW, comment=None):
-    body = {"decision": decision, "version": 1, "comment": comment}
+    item = {"id": item_id, "version": 1}
     with freeze_time(now):
-        return await client.post(f"/requests/{item_id}/decision", json=body)
+        return await post_decision(client, item, decision=decision, comment=comment)
 
 
 async def send_period_lock(client, locked_through, *, now=NOW, reason=None):

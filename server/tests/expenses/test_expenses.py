@@ -1,11 +1,7 @@
 import pytest
 
-from tests.requests.builders import (
-    create_expense,
-    create_file_key,
-    get_invalid_fields,
-    post_expense,
-)
+from tests.requests.builders import create_expense, create_file_key, post_expense
+from tests.support.responses import get_invalid_fields
 
 
 @pytest.mark.parametrize(

@@ -50,6 +50,7 @@ async def test_report_omits_another_organisation(
     await approve_request(manager_client, await create_leave_request(worker_client))
     await approve_request(manager_client, await create_expense(worker_client))
 
+    assert worker.email in await export_column(manager_client, report, "email")
     assert worker.email not in await export_column(other_admin_client, report, "email")
 
 

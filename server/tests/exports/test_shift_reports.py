@@ -1,7 +1,8 @@
 import pytest
 
+from tests.corrections.builders import create_correction
 from tests.exports.builders import export_column, export_member_row, export_rows, update_row
-from tests.punches.builders import build_fix, format_time, freeze_time
+from tests.punches.builders import build_fix, format_time
 from tests.requests.builders import approve_request, create_offsite_request, reject_request
 
 FIRST_WEEK = ("2027-03-01", "2027-03-07")
@@ -9,9 +10,7 @@ MARCH = ("2027-03-01", "2027-03-31")
 
 
 async def correct_shift(client, shift, **fields):
-    body = {"shiftId": shift["id"], "memberId": shift["memberId"], "reason": "Wrong clock-out"}
-    with freeze_time("Fri 09:00"):
-        (await client.post("/corrections", json=body | fields)).raise_for_status()
+    await create_correction(client, shiftId=shift["id"], memberId=shift["memberId"], **fields)
 
 
 async def test_night_shift_is_one_row(session, manager_client, worker, phone):

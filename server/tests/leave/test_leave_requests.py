@@ -1,13 +1,8 @@
 from datetime import date
 
 from tests.files.builders import upload_pdf
-from tests.requests.builders import (
-    create_file_key,
-    create_leave_request,
-    get_invalid_fields,
-    get_refusal,
-    post_leave_request,
-)
+from tests.requests.builders import create_file_key, create_leave_request, post_leave_request
+from tests.support.responses import get_invalid_fields, get_refusal
 
 
 async def test_weekend_is_not_counted(worker_client):

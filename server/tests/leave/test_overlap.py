@@ -5,10 +5,10 @@ import pytest
 from tests.requests.builders import (
     approve_request,
     create_leave_request,
-    get_refusal,
     post_leave_request,
     reject_request,
 )
+from tests.support.responses import get_refusal
 
 TUESDAY_TO_THURSDAY = {"startDate": "2027-03-09", "endDate": "2027-03-11"}
 

@@ -32,11 +32,15 @@ async def test_search_treats_wildcards_as_text(manager_client):
     assert await list_names(manager_client, query="%") == []
 
 
-async def test_removed_members_are_listed_only_on_request(session, organisation, manager_client):
+@pytest.mark.parametrize(
+    ("params", "expected_names"), [({}, ["Daniel Okafor"]), ({"status": "removed"}, ["Ana Ruiz"])]
+)
+async def test_removed_members_are_listed_only_on_request(
+    session, organisation, manager_client, params, expected_names
+):
     await create_member(session, organisation, name="Ana Ruiz", status=MemberStatus.REMOVED)
 
-    assert await list_names(manager_client) == ["Daniel Okafor"]
-    assert await list_names(manager_client, status="removed") == ["Ana Ruiz"]
+    assert await list_names(manager_client, **params) == expected_names
 
 
 async def test_null_clears_the_employee_number(manager_client, worker):

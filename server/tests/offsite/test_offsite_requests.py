@@ -1,6 +1,7 @@
 import pytest
 
-from tests.requests.builders import create_offsite_request, get_invalid_fields, post_offsite_request
+from tests.requests.builders import create_offsite_request, post_offsite_request
+from tests.support.responses import get_invalid_fields
 
 
 async def test_times_come_back_as_hours_and_minutes(worker_client):

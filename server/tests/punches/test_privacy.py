@@ -1,6 +1,5 @@
-from sqlalchemy import text
-
 from shiftmark.punches.erasure import erase_punch_coordinates
+from tests.support.database_search import find_tables_containing
 
 FIX = {"lat": 40.41712345, "lon": -3.70354321, "accuracyM": 10}
 
@@ -13,10 +12,8 @@ async def share_location(session, worker):
 async def test_no_coordinates_are_stored_by_default(phone, session):
     await phone.record_punch("in", "Mon 09:00", fix=FIX)
 
-    row_text = await session.scalar(text("SELECT punches::text FROM punches"))
-
-    assert "40.4171" not in row_text
-    assert "3.7035" not in row_text
+    assert await find_tables_containing(session, "40.4171") == []
+    assert await find_tables_containing(session, "-3.7035") == []
 
 
 async def test_coordinates_are_stored_while_sharing_is_on(phone, session, worker):

@@ -63,12 +63,3 @@ async def reject_request(client, request, comment="Stocktake that week."):
 
 async def withdraw_request(client, request):
     return await client.post(f"/requests/{request['id']}/withdrawal")
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
-def get_invalid_fields(response):
-    assert response.status_code == 422
-    return list(response.json()["fields"])

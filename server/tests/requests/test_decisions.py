@@ -6,11 +6,10 @@ import time_machine
 from tests.requests.builders import (
     approve_request,
     create_leave_request,
-    get_invalid_fields,
-    get_refusal,
     reject_request,
     withdraw_request,
 )
+from tests.support.responses import get_invalid_fields, get_refusal
 
 
 @pytest.fixture

@@ -3,9 +3,9 @@ from tests.requests.builders import (
     approve_request,
     create_leave_request,
     create_offsite_request,
-    get_refusal,
     withdraw_request,
 )
+from tests.support.responses import get_refusal
 
 
 async def test_edit_changes_the_named_field_and_the_version_only(
