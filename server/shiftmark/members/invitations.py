@@ -1,7 +1,7 @@
 """An invitation is a member whose status is `invited`."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -44,6 +44,7 @@ async def invite_members(
             where=Member.status == MemberStatus.REMOVED,
             set_={
                 "status": new_values.status,
+                "invited_at": new_values.invited_at,
                 "role": new_values.role,
                 "name": func.coalesce(func.nullif(new_values.name, new_values.email), Member.name),
                 "employee_number": func.coalesce(
@@ -57,6 +58,7 @@ async def invite_members(
             {
                 "organisation_id": manager.organisation_id,
                 "status": MemberStatus.INVITED,
+                "invited_at": datetime.now(UTC),
                 "email": invitee.email,
                 "name": invitee.name or invitee.email,
                 "role": invitee.role,
@@ -84,13 +86,14 @@ async def resend_invitation(session: AsyncSession, *, manager: Member, invitee: 
         error_class=TooManyResendsError,
     )
     await enforce_rate_limit(session, resend_limit)
+    invitee.invited_at = datetime.now(UTC)
     await queue_invitation_mails(session, [invitee])
 
 
 async def list_invitations(session: AsyncSession, *, user: User) -> list[InvitationRead]:
     invitees = await session.scalars(
         _select_invitations(user)
-        .order_by(Member.created_at.desc())
+        .order_by(Member.invited_at.desc())
         .limit(MAX_LISTED_INVITATION_COUNT)
     )
     return [

@@ -71,6 +71,8 @@ class Member(Entity):
     employee_number: Mapped[str | None]
     role: Mapped[Role] = mapped_column(default=Role.WORKER)
     status: Mapped[MemberStatus]
+    # The latest invitation or resend. None for the member who created the organisation.
+    invited_at: Mapped[datetime | None]
     share_live_location: Mapped[bool] = mapped_column(default=False)
     notify_decisions: Mapped[bool] = mapped_column(default=True)
     notify_reminders: Mapped[bool] = mapped_column(default=True)

@@ -73,6 +73,17 @@ async def test_returning_member_keeps_their_record_but_not_their_role(admin_clie
     )
 
 
+async def test_resent_invitation_is_listed_first(
+    manager_client, other_admin_client, non_member, non_member_client
+):
+    invitation = await invite_member(manager_client, non_member.email)
+    await invite_member(other_admin_client, non_member.email)
+
+    await manager_client.post(f"/invitations/{invitation['id']}/resend")
+
+    assert read_json(await non_member_client.get("/me"))["invitations"][0]["id"] == invitation["id"]
+
+
 async def test_invitation_can_assign_sites(manager_client, site):
     member = await invite_member(manager_client, siteIds=[str(site.id)])
 
