@@ -1,6 +1,7 @@
 """Reading of CSV files as spreadsheets save them."""
 
 import csv
+import re
 import unicodedata
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
@@ -93,7 +94,9 @@ def _choose_delimiter(text: str, layout: TableLayout) -> str:
 
 def _read_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
     """Yield the row number and the trimmed cells of each row that is not empty."""
-    # Without `strict`, an unclosed quote would turn all later rows into one cell.
+    # Without `strict`, an unclosed quote would turn all later rows into one cell. With it, a
+    # space after a closing quote is an error too.
+    text = re.sub(rf'" +(?={delimiter}|[\r\n]|$)', '"', text)
     reader = csv.reader(
         StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )

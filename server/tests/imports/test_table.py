@@ -24,6 +24,7 @@ def read_text(text):
         pytest.param("email,name\n,\n\nana@example.com,Ana Ruiz\n ,\n", id="empty rows"),
         pytest.param(";email;name;\n;ana@example.com;Ana Ruiz;", id="empty columns"),
         pytest.param(' email , name\nana@example.com\u00a0, "Ana  Ruiz"', id="stray spaces"),
+        pytest.param('email,name\n"ana@example.com" , "Ana Ruiz" ', id="spaces after quotes"),
         pytest.param("NAME,E-Mail\nAna Ruiz,ana@example.com", id="header order and spelling"),
         pytest.param("Email address,Full name\nana@example.com,Ana Ruiz", id="header aliases"),
     ],
