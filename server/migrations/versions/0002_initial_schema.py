@@ -181,6 +181,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("invited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("share_live_location", sa.Boolean(), nullable=False),
         sa.Column("notify_decisions", sa.Boolean(), nullable=False),
         sa.Column("notify_reminders", sa.Boolean(), nullable=False),
