@@ -1,8 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import { createLeaveRequest, getApprovalCount, getLeaveRequest } from '@/api/generated';
 
-import { expect, expectAccessible, getDemoUser, recordPunch, test, type User } from './support';
+import {
+  expect,
+  expectAccessible,
+  getDemoUser,
+  openManageSection,
+  pressButton,
+  recordPunch,
+  test,
+  type User,
+} from './support';
 
 async function requestLeave({ client }: User) {
   const body = { type: 'annual', startDate: '2027-03-08', endDate: '2027-03-12' } as const;
@@ -10,20 +17,17 @@ async function requestLeave({ client }: User) {
   return { fetchLeave: async () => (await getLeaveRequest({ client, path: { id } })).data };
 }
 
-function openApprovals(page: Page) {
-  return page.getByRole('tab', { name: /^Manage/ }).click();
-}
-
 test('acceptance check 3: a clock-in 400 m away is flagged and appears in the manager’s queue', async ({
   team,
   openApp,
+  t,
 }) => {
   const managerPage = await openApp(team.manager);
-  await openApprovals(managerPage);
+  await openManageSection(managerPage, t, 'approvals');
   await expect(managerPage.getByText('All caught up')).toBeVisible();
   const workerPage = await openApp(team.worker, { position: 'outside' });
 
-  await workerPage.getByRole('button', { name: 'Clock in' }).click();
+  await pressButton(workerPage, 'Clock in');
 
   await expect(workerPage.getByText('Flagged: 300 m outside site zone')).toBeVisible();
   await expect(managerPage.getByText('300 m outside site zone')).toBeVisible();
@@ -34,20 +38,21 @@ test('acceptance check 3: a clock-in 400 m away is flagged and appears in the ma
 test('acceptance check 11: a rejection is blocked until it has a comment', async ({
   team,
   openApp,
+  t,
 }) => {
   const { fetchLeave } = await requestLeave(team.worker);
   const page = await openApp(team.manager);
-  await openApprovals(page);
-  await page.getByRole('button', { name: /^Reject:/ }).click();
+  await openManageSection(page, t, 'approvals');
+  await pressButton(page, /^Reject:/);
   const sheet = page.getByRole('dialog', { name: 'Reject this leave?' });
 
-  await sheet.getByRole('button', { name: 'Reject' }).click();
+  await pressButton(sheet, 'Reject');
 
   await expect(sheet.getByText('Add a comment that says why.')).toBeVisible();
   expect(await fetchLeave()).toMatchObject({ status: 'pending' });
 
   await sheet.getByLabel('Comment').fill('Stocktake that week.');
-  await sheet.getByRole('button', { name: 'Reject' }).click();
+  await pressButton(sheet, 'Reject');
 
   await expect(page.getByText('All caught up')).toBeVisible();
   expect(await fetchLeave()).toMatchObject({
@@ -56,33 +61,30 @@ test('acceptance check 11: a rejection is blocked until it has a comment', async
   });
 });
 
-test('a manager approves a punch and a request together', async ({ team, openApp }) => {
+test('a manager approves a punch and a request together', async ({ team, openApp, t }) => {
   await recordPunch(team.worker, team.site, 'in', { position: 'outside' });
   await requestLeave(team.worker);
   const page = await openApp(team.manager);
-  await openApprovals(page);
-  await page.getByRole('button', { name: 'Select several' }).click();
-  await page.getByRole('button', { name: 'Select all' }).click();
+  await openManageSection(page, t, 'approvals');
+  await pressButton(page, 'Select several');
+  await pressButton(page, 'Select all');
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Approve', exact: true }).click();
-  await page.getByRole('button', { name: 'Approve selected' }).click();
+  await pressButton(page, 'Approve selected');
 
   await expect(page.getByText('2 items approved')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect((await getApprovalCount({ client: team.manager.client })).data.count).toBe(0);
 });
 
-test('a manager opens a receipt and zooms into it', async ({ openApp }) => {
+test('a manager opens a receipt and zooms into it', async ({ openApp, t }) => {
   const page = await openApp(await getDemoUser('manager'));
-  await openApprovals(page);
-  await page.getByRole('button', { name: 'Filter' }).click();
+  await openManageSection(page, t, 'approvals');
+  await pressButton(page, 'Filter');
   await page.getByRole('radio', { name: 'Expenses' }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page
-    .getByRole('button', { name: /^Open Receipt/ })
-    .first()
-    .click();
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Open Receipt/);
   const receipt = page.getByAltText(/^Receipt/);
   await expect(receipt).not.toHaveJSProperty('naturalWidth', 0);
   const measureWidth = async () => Math.round((await receipt.boundingBox())?.width ?? NaN);

@@ -1,7 +1,15 @@
 import { getSite, listSites } from '@/api/generated';
 
-import { createEmail, expect, expectAccessible, test } from './support';
-import { chooseCsvFile, openManageSection } from './support/sites';
+import {
+  chooseCsvFile,
+  createEmail,
+  expect,
+  expectAccessible,
+  openManageSection,
+  openTeamMenuItem,
+  pressButton,
+  test,
+} from './support';
 
 test('a manager corrects a file and imports a team', async ({ team, openApp, t }) => {
   const csv = [
@@ -11,9 +19,7 @@ test('a manager corrects a file and imports a team', async ({ team, openApp, t }
     `${createEmail('Bilal')};Bilal Chaudhry;008;Moon Base`,
   ].join('\r\n');
   const page = await openApp(team.manager);
-  await openManageSection(page, t, 'team');
-  await page.getByRole('button', { name: 'Export and import' }).click();
-  await page.getByRole('button', { name: 'Import people' }).click();
+  await openTeamMenuItem(page, t, 'import');
 
   await chooseCsvFile(page, t, 'team.csv', csv);
   await expect(page.getByText('There is no site called “Moon Base”.')).toBeVisible();
@@ -21,7 +27,7 @@ test('a manager corrects a file and imports a team', async ({ team, openApp, t }
   await chooseCsvFile(page, t, 'team.csv', csv.replace('Moon Base', 'Riverside Depot'));
   await expect(page.getByText('Bilal Chaudhry')).toBeVisible();
   await expectAccessible(page);
-  await page.getByRole('button', { name: 'Import 2 people' }).click();
+  await pressButton(page, 'Import 2 people');
 
   await expect(page.getByRole('button', { name: /Ana Ruiz.*Invited/ })).toBeVisible();
   const { data: site } = await getSite({ client: team.manager.client, path: { id: team.site.id } });
@@ -31,10 +37,10 @@ test('a manager corrects a file and imports a team', async ({ team, openApp, t }
 test('a manager imports sites', async ({ team, openApp, t }) => {
   const page = await openApp(team.manager);
   await openManageSection(page, t, 'sites');
-  await page.getByRole('button', { name: 'Import sites' }).click();
+  await pressButton(page, 'Import sites');
 
   await chooseCsvFile(page, t, 'sites.csv', 'name;address;lat;lon\nClinic;Gran Vía 1;40,42;-3,7');
-  await page.getByRole('button', { name: 'Import 1 site' }).click();
+  await pressButton(page, 'Import 1 site');
 
   await expect(page.getByRole('button', { name: /Clinic.*No workers/ })).toBeVisible();
   const { data } = await listSites({ client: team.manager.client, query: { query: 'clinic' } });

@@ -4,6 +4,7 @@ import type { ApprovalRead } from '@/api/generated';
 
 import { buildPage } from './builders/page';
 import type { ApiRoutes } from './fake-api';
+import { pressButton } from './interactions';
 import { renderScreen } from './render';
 
 export const DECISION_ROUTE = 'POST /requests/{id}/decision';
@@ -28,10 +29,6 @@ export function renderQueue(items: ApprovalRead[], routes: ApiRoutes = {}) {
       },
     },
   );
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function rejectWithComment(comment: string) {

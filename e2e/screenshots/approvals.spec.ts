@@ -1,29 +1,24 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
 import { createLeaveRequest, updateLeaveRequest, withdrawRequest } from '@/api/generated';
 import { APPROVAL_TYPES } from '@/constants/approval-styles';
 import { DAY_MS, HOUR_MS } from '@/lib/durations';
 
-import { API_URL, expect, getDemoUser, recordPunch, test, updateSimulation } from '../support';
+import {
+  API_URL,
+  expect,
+  getDemoUser,
+  openManageSection,
+  pressButton,
+  pressSheetButton,
+  recordPunch,
+  test,
+  updateSimulation,
+} from '../support';
 
 const LEAVE = { type: 'annual', startDate: '2027-03-08', endDate: '2027-03-12' } as const;
 
-function openApprovals(page: Page, t: TFunction) {
-  return page.getByRole('tab', { name: t('common.tabs.manage') }).click();
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function pressSheetButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
 test('the queue, its five types and the receipt', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'));
-  await openApprovals(page, t);
+  await openManageSection(page, t, 'approvals');
   await expect(page.getByRole('button', { name: t('approvals.selection.start') })).toBeVisible();
   await captureScreen(page, 'queue');
 
@@ -50,7 +45,7 @@ test('the queue, its five types and the receipt', async ({ openApp, t, captureSc
 
 test('multi-select', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'));
-  await openApprovals(page, t);
+  await openManageSection(page, t, 'approvals');
   await pressButton(page, t('approvals.selection.start'));
   await page.getByRole('checkbox').first().click();
   await captureScreen(page, 'multi-select');
@@ -72,7 +67,7 @@ test('rejecting a punch', async ({ team, openApp, t, captureScreen }) => {
   }
   await createLeaveRequest({ client: team.manager.client, body: LEAVE });
   const page = await openApp(team.manager);
-  await openApprovals(page, t);
+  await openManageSection(page, t, 'approvals');
   await expect(page.getByText(t('approvals.chart.thisOne'))).toBeVisible();
   await captureScreen(page, 'outside-zone');
 
@@ -99,7 +94,7 @@ test('changed and withdrawn meanwhile', async ({ team, openApp, t, captureScreen
   const page = await openApp(team.manager, {
     preparePage: (newPage) => newPage.routeWebSocket(/\/events/, () => {}),
   });
-  await openApprovals(page, t);
+  await openManageSection(page, t, 'approvals');
   await expect(page.getByText(t('approvals.leave.nobodyElse'))).toBeVisible();
 
   await updateLeaveRequest({ client, path, body: { endDate: '2027-03-19' } });
@@ -133,7 +128,7 @@ test('loading, failed and offline', async ({ openApp, t, captureScreen }) => {
     await captureScreen(page, 'loading');
     await route.abort();
   });
-  await openApprovals(page, t);
+  await openManageSection(page, t, 'approvals');
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'error');
 

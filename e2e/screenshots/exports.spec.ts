@@ -1,15 +1,12 @@
-import { expect, test, updateSimulation } from '../support';
-import { openManageSection } from '../support/sites';
+import { expect, openTeamMenuItem, pressButton, test, updateSimulation } from '../support';
 
 test('export', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.manager);
-  await openManageSection(page, t, 'team');
-  await page.getByRole('button', { name: t('team.menu.title') }).click();
-  await page.getByRole('button', { name: t('team.menu.exportHint') }).click();
+  await openTeamMenuItem(page, t, 'export');
   await captureScreen(page, 'form');
 
   await updateSimulation(page, { isOffline: true });
-  await page.getByRole('button', { name: t('exports.share') }).click();
+  await pressButton(page, t('exports.share'));
   await expect(page.getByText(t('exports.failed'))).toBeVisible();
   await captureScreen(page, 'failed');
 });

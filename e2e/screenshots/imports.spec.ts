@@ -1,5 +1,12 @@
-import { API_URL, expect, getDemoUser, test } from '../support';
-import { chooseCsvFile, openManageSection } from '../support/sites';
+import {
+  API_URL,
+  chooseCsvFile,
+  expect,
+  getDemoUser,
+  openManageSection,
+  pressButton,
+  test,
+} from '../support';
 
 const TEAM_CSV = `Email;Name;Employee number;Sites;Phone
 ana.ruiz@example.com;Ana Ruiz;0140;North Clinic;
@@ -16,7 +23,7 @@ Head Office,"Calle de Goya 15, Madrid",40.4254,-3.6874`;
 
 test('import', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'));
-  const removeFile = () => page.getByRole('button', { name: t('imports.removeFile') }).click();
+  const removeFile = () => pressButton(page, t('imports.removeFile'));
 
   async function captureResult(name: string, content: string | Buffer, expectedText: string) {
     await chooseCsvFile(page, t, 'March 2027.csv', content);
@@ -25,7 +32,7 @@ test('import', async ({ openApp, t, captureScreen }) => {
   }
 
   await openManageSection(page, t, 'sites');
-  await page.getByRole('button', { name: t('sites.import') }).click();
+  await pressButton(page, t('sites.import'));
   await captureScreen(page, 'sites-guide');
   await captureResult('sites-preview', SITES_CSV, 'South Clinic');
 

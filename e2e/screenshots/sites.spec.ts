@@ -1,9 +1,17 @@
-import { API_URL, createAdmin, expect, getDemoUser, test } from '../support';
-import { openManageSection, tapBesidePin } from '../support/sites';
+import {
+  API_URL,
+  createAdmin,
+  expect,
+  getDemoUser,
+  openManageSection,
+  pressButton,
+  tapBesidePin,
+  test,
+} from '../support';
+import { holdRequests } from '../support/held-requests';
 
 test('list and form of the demo company', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'), { wifiName: 'Depot-5G' });
-  const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   await openManageSection(page, t, 'sites');
   await expect(page.getByText('Airport Cargo Hub')).toBeVisible();
   await captureScreen(page, 'list');
@@ -13,22 +21,22 @@ test('list and form of the demo company', async ({ openApp, t, captureScreen }) 
   await captureScreen(page, 'list-no-match');
 
   await page.getByLabel(t('sites.search')).fill('river');
-  await pressButton(new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
+  await pressButton(page, new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
   await expect(page.getByText(t('sites.zone.hint'))).toBeVisible();
   await captureScreen(page, 'form');
 
   await tapBesidePin(page, t);
   await captureScreen(page, 'form-pin-moved');
 
-  await pressButton(t('sites.wifi.title'));
+  await pressButton(page, t('sites.wifi.title'));
   await captureScreen(page, 'wifi');
-  await pressButton(t('sites.wifi.addCurrent'));
-  await pressButton(t('sites.wifi.addIp'));
+  await pressButton(page, t('sites.wifi.addCurrent'));
+  await pressButton(page, t('sites.wifi.addIp'));
   await expect(page.getByText(t('sites.wifi.problems.noPublicIp'))).toBeVisible();
   await captureScreen(page, 'wifi-no-public-address');
-  await pressButton(t('common.done'));
+  await pressButton(page, t('common.done'));
 
-  await pressButton(new RegExp(`^${t('sites.members.title')}`));
+  await pressButton(page, new RegExp(`^${t('sites.members.title')}`));
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'workers');
 });
@@ -40,11 +48,8 @@ test('a first site', async ({ openApp, t, captureScreen }) => {
   await expect(page.getByText(t('sites.empty.message'))).toBeVisible();
   await captureScreen(page, 'list-empty');
 
-  await page
-    .getByRole('button', { name: t('sites.add') })
-    .last()
-    .click();
-  await page.getByRole('button', { name: t('sites.form.save') }).click();
+  await pressButton(page, t('sites.add'));
+  await pressButton(page, t('sites.form.save'));
   await captureScreen(page, 'form-errors');
 
   await page.getByRole('textbox', { name: t('sites.form.name') }).fill('North Clinic');
@@ -59,37 +64,39 @@ test('a first site', async ({ openApp, t, captureScreen }) => {
   await addressField.fill('40.4168, -3.7038');
   await expect(page.getByText(t('sites.address.kinds.coordinates'))).toBeVisible();
   await captureScreen(page, 'form-coordinates');
+
+  await pressButton(page, t('sites.address.kinds.coordinates'));
+  await pressButton(page, t('sites.form.save'));
+  await expect(page.getByText(t('team.board.alone.title'))).toBeVisible();
+  await captureScreen(page, 'list-first-site');
 });
 
 test('archiving', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.manager);
-  const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
   await openManageSection(page, t, 'sites');
-  await pressButton(new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
-  await pressButton(t('sites.archive.action'));
+  await pressButton(page, new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
+  await pressButton(page, t('sites.archive.action'));
   await captureScreen(page, 'archive-confirmation');
 
-  await pressButton(t('sites.archive.confirm'));
+  await pressButton(page, t('sites.archive.confirm'));
   await page.getByText(t('sites.archive.archived')).waitFor();
   await page.getByText(t('sites.archive.archived')).click();
   await captureScreen(page, 'archived-form');
 
-  await pressButton(t('common.back'));
+  await pressButton(page, t('common.back'));
   await captureScreen(page, 'list-none-active');
 
-  await pressButton(t('sites.archive.link', { count: 1 }));
+  await pressButton(page, t('sites.archive.link', { count: 1 }));
   await captureScreen(page, 'archived-list');
 });
 
 test('loading and failure', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.manager);
-  await page.route(`${API_URL}/sites*`, () => {});
+  const failRequests = await holdRequests(page, `${API_URL}/sites*`);
   await openManageSection(page, t, 'sites');
   await captureScreen(page, 'list-loading');
 
-  await page.route(`${API_URL}/sites*`, (route) => route.abort());
-  await page.reload();
-  await openManageSection(page, t, 'sites');
+  failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'list-error');
 });

@@ -1,7 +1,4 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
-import { deleteMe } from '@/api/generated';
+import { deleteMe, removeMember } from '@/api/generated';
 
 import {
   addMember,
@@ -9,29 +6,24 @@ import {
   createAdmin,
   expect,
   getDemoUser,
+  openManageSection,
+  openTeamMenuItem,
+  pressButton,
+  pressSheetButton,
   test,
   updateSimulation,
 } from '../support';
 import { holdRequests } from '../support/held-requests';
 
-async function openTeam(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('common.tabs.manage') }).click();
-  await page.getByRole('tab', { name: t('common.manage.team') }).click();
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 test('the board', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'));
-  await openTeam(page, t);
+  await openManageSection(page, t, 'team');
   await expect(page.getByText('Aisha Rahman')).toBeVisible();
   await captureScreen(page, 'board');
 
   await pressButton(page, t('team.menu.title'));
   await captureScreen(page, 'menu');
-  await pressButton(page, t('common.close'));
+  await pressSheetButton(page, t('common.close'));
 
   await pressButton(page, t('team.board.filterBySite'));
   await page.getByRole('radio', { name: 'Riverside Depot' }).click();
@@ -50,7 +42,7 @@ test('the board', async ({ openApp, captureScreen, t }) => {
 test('a new organisation’s board', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await createAdmin());
   const failRequests = await holdRequests(page, `${API_URL}/team{,/counts}`);
-  await openTeam(page, t);
+  await openManageSection(page, t, 'team');
   await captureScreen(page, 'board-loading');
 
   failRequests();
@@ -66,7 +58,7 @@ test('a new organisation’s board', async ({ openApp, captureScreen, t }) => {
 test('the invitation form', async ({ openApp, captureScreen, t }) => {
   const admin = await getDemoUser('admin');
   const page = await openApp(admin);
-  await openTeam(page, t);
+  await openManageSection(page, t, 'team');
   await pressButton(page, t('team.invite.title'));
   await captureScreen(page, 'invite');
 
@@ -78,7 +70,7 @@ test('the invitation form', async ({ openApp, captureScreen, t }) => {
 
 test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'));
-  await openTeam(page, t);
+  await openManageSection(page, t, 'team');
   await pressButton(page, 'Aisha Rahman');
   await expect(page.getByText(t('team.member.timesheetHint'))).toBeVisible();
   await captureScreen(page, 'member');
@@ -92,7 +84,7 @@ test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
   for (const [sheetName, buttonName] of Object.entries(sheetButtons)) {
     await pressButton(page, buttonName);
     await captureScreen(page, `member-${sheetName}`);
-    await pressButton(page, t('common.close'));
+    await pressSheetButton(page, t('common.close'));
     await expect(page.getByRole('dialog')).toBeHidden();
   }
 
@@ -120,9 +112,24 @@ test('a member with a long name who deleted their account', async ({
   await captureScreen(page, 'member-deleted');
 });
 
+test('former members', async ({ team, openApp, captureScreen, t }) => {
+  const page = await openApp(team.manager);
+  await openTeamMenuItem(page, t, 'formerMembers');
+  await expect(page.getByText(t('team.former.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'former-empty');
+
+  await removeMember({ client: team.manager.client, path: { id: team.worker.member.id } });
+  await expect(page.getByText(team.worker.email)).toBeVisible();
+  await captureScreen(page, 'former');
+
+  await pressButton(page, team.worker.email);
+  await expect(page.getByText(t('team.member.removed'))).toBeVisible();
+  await captureScreen(page, 'member-removed');
+});
+
 test('the live map', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('manager'));
-  await openTeam(page, t);
+  await openManageSection(page, t, 'team');
   await pressButton(page, t('team.liveMap.title'));
   await expect(page.getByLabel(t('team.liveMap.mapLabel'))).toBeVisible();
   await captureScreen(page, 'live-map');
@@ -134,7 +141,7 @@ test('the live map', async ({ openApp, captureScreen, t }) => {
 test('the live map with nobody sharing', async ({ team, openApp, captureScreen, t }) => {
   const page = await openApp(team.manager);
   const failRequests = await holdRequests(page, `${API_URL}/live-positions?*`);
-  await openTeam(page, t);
+  await openManageSection(page, t, 'team');
   await pressButton(page, t('team.liveMap.title'));
   await captureScreen(page, 'live-map-loading');
 

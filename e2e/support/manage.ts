@@ -15,7 +15,7 @@ export async function openManageSection(
 export async function openTeamMenuItem(
   page: Page,
   t: TFunction,
-  item: 'export' | 'periodLock' | 'import',
+  item: 'export' | 'periodLock' | 'import' | 'formerMembers',
 ) {
   await openManageSection(page, t, 'team');
   await pressButton(page, t('team.menu.title'));

@@ -1,5 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
+import { isOperationQuery, type OperationId, queryClient } from '@/api/query-client';
+
 /** The part of a TanStack Query result that the loading components read. */
 export interface QueryState<Data = unknown> {
   data: Data | undefined;
@@ -24,6 +26,21 @@ export const CURSOR_PAGING = {
 
 export function getPagedItems<Item>(data: InfiniteData<{ items: Item[] }> | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Applies `updateItems` to every cached page of an operation, whatever its parameters. */
+export function updatePagedItems<Item>(
+  operationId: OperationId,
+  updateItems: (items: Item[]) => Item[],
+): void {
+  queryClient.setQueriesData<InfiniteData<{ items: Item[] }>>(
+    { predicate: (query) => isOperationQuery(query, [operationId]) },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+      },
+  );
 }
 
 export function fetchNextPageIfIdle(query: PagedQuery): void {

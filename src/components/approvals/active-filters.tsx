@@ -3,33 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { FilterProps } from '@/components/approvals/filter-button';
-import { Button } from '@/components/ui/button';
+import { FilterPill } from '@/components/manage/filter-pill';
 
-/** One pill for each filter that is set. Pressing a pill removes its filter. */
-export function ActiveFilters({ filter, onChange }: FilterProps): ReactElement {
+export function ActiveFilters({ filter: { type, site }, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
-  const labels = {
-    type: filter.type && t(`approvals.filter.types.${filter.type}`),
-    site: filter.site?.name,
-  };
+
   return (
     <View className="flex-row flex-wrap gap-2">
-      {Object.entries(labels).map(
-        ([name, label]) =>
-          label !== undefined && (
-            <Button
-              key={name}
-              label={label}
-              accessibilityLabel={t('approvals.filter.remove', { label })}
-              icon="close"
-              variant="inverse"
-              size="pill"
-              className="max-w-full"
-              onPress={() => {
-                onChange({ ...filter, [name]: undefined });
-              }}
-            />
-          ),
+      {type && (
+        <FilterPill
+          label={t(`approvals.filter.types.${type}`)}
+          onRemove={() => {
+            onChange({ site });
+          }}
+        />
+      )}
+      {site && (
+        <FilterPill
+          label={site.name}
+          onRemove={() => {
+            onChange({ type });
+          }}
+        />
       )}
     </View>
   );

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DecisionButtons, type DecisionProps } from '@/components/approvals/decision-buttons';
 import { DistanceChart } from '@/components/approvals/distance-chart';
 import { ItemHeader } from '@/components/approvals/item-header';
 import { ItemSubject } from '@/components/approvals/item-subject';
+import { OwnItemNotice } from '@/components/approvals/own-item-notice';
 import { RecentShifts } from '@/components/approvals/recent-shifts';
 import { Card } from '@/components/ui/card';
 import { Initials } from '@/components/ui/initials';
-import { Notice } from '@/components/ui/notice';
 
 export function ApprovalCard({ item, onReject }: DecisionProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Card className="gap-3">
       <ItemHeader item={item} leading={<Initials name={item.memberName} />} />
@@ -20,14 +18,7 @@ export function ApprovalCard({ item, onReject }: DecisionProps): ReactElement {
         <DistanceChart punches={item.recentPunches} itemId={item.id} />
       )}
       <RecentShifts shifts={item.recentShifts} />
-      {item.isPending && item.isOwn && (
-        <Notice
-          tone="neutral"
-          icon="hourglass"
-          title={t('approvals.own.title')}
-          message={t('approvals.own.message')}
-        />
-      )}
+      {item.isPending && item.isOwn && <OwnItemNotice item={item} />}
       {item.isPending && !item.isOwn && <DecisionButtons item={item} onReject={onReject} />}
     </Card>
   );

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getRefusal } from '@/api/errors';
 import type { ApprovalRead } from '@/api/generated';
 import { Button } from '@/components/ui/button';
 import { ErrorNotice } from '@/components/ui/error-notice';
@@ -15,12 +17,24 @@ export interface DecisionProps {
 
 export function DecisionButtons({ item, onReject }: DecisionProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const approval = useApproveItems();
   const { isSending, error } = useDecisionState(item.id);
   const subject = { name: item.memberName, type: t(`approvals.types.${item.type}`) };
   return (
     <>
       <ErrorNotice error={error} />
+      {getRefusal(error)?.code === 'period_locked' && (
+        <Button
+          label={t('timesheet.detail.openPeriodLock')}
+          icon="unlock"
+          variant="secondary"
+          size="small"
+          onPress={() => {
+            navigation.navigate('PeriodLock');
+          }}
+        />
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           label={t('approvals.reject')}

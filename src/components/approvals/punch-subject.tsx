@@ -6,26 +6,40 @@ import { Pressable } from 'react-native';
 import type { PunchApproval } from '@/api/generated';
 import { ItemHeading } from '@/components/approvals/item-heading';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Notice } from '@/components/ui/notice';
 
 export function PunchSubject({ item }: { item: PunchApproval }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { shiftId } = item.punch;
   return (
     <>
       <Pressable
         role="button"
         accessibilityHint={t('approvals.openShift')}
         onPress={() => {
-          navigation.navigate('ShiftDetail', { shiftId: item.punch.shiftId });
+          navigation.navigate('ShiftDetail', { shiftId });
         }}
         className="min-h-11 flex-row items-center gap-2 active:opacity-60"
       >
         <ItemHeading item={item} />
         <Icon name="chevronEnd" color="secondary" />
       </Pressable>
-      {item.isPending && item.punch.method === 'system' && (
-        <Text variant="paragraph">{t('timesheet.detail.autoClosedHint')}</Text>
+      {item.isPending && !item.isOwn && item.punch.method === 'system' && (
+        <Notice
+          tone="warning"
+          icon="timer"
+          title={t('timesheet.detail.autoClosed')}
+          message={t('approvals.autoClosedHint')}
+          actions={[
+            {
+              label: t('approvals.offer.confirm'),
+              onPress: () => {
+                navigation.navigate('CorrectionForm', { shiftId });
+              },
+            },
+          ]}
+        />
       )}
     </>
   );

@@ -11,10 +11,9 @@ import { CorrectionOfferSheet } from '@/components/approvals/correction-offer-sh
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
+import { MAX_LONG_TEXT_LENGTH } from '@/constants/text-limits';
 import { isAlreadyResolved, useDecideApproval } from '@/hooks/approvals/use-decide-approval';
 import type { Rejection } from '@/hooks/approvals/use-rejection';
-
-const MAX_COMMENT_LENGTH = 2000;
 
 interface RejectFormProps {
   item: ApprovalRead;
@@ -84,7 +83,7 @@ function RejectForm({ item, isOpen, onClose }: RejectFormProps): ReactElement {
           name="comment"
           label={t('approvals.rejection.comment')}
           placeholder={t('approvals.rejection.placeholder')}
-          maxLength={MAX_COMMENT_LENGTH}
+          maxLength={MAX_LONG_TEXT_LENGTH}
           multiline
         />
       </ConfirmSheet>

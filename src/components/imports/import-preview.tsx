@@ -11,6 +11,7 @@ import { Initials } from '@/components/ui/initials';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import type { ImportKind } from '@/hooks/imports/use-import-file';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const COUNT_NAMES = ['createdCount', 'updatedCount', 'unchangedCount'] as const;
 
@@ -22,7 +23,11 @@ export function ImportPreview({
   result: ImportResult;
 }): ReactElement {
   const { t } = useTranslation();
-  const changeCount = result.createdCount + result.updatedCount;
+  const { createdCount, updatedCount } = result;
+  const changeCount = createdCount + updatedCount;
+  useAnnouncement(
+    changeCount > 0 ? t('imports.checked', { createdCount, updatedCount }) : undefined,
+  );
   return (
     <>
       <HeroCard className="flex-row flex-wrap gap-3">
@@ -43,7 +48,7 @@ export function ImportPreview({
           message={result.ignoredColumns.join(', ')}
         />
       )}
-      {kind === 'members' && result.createdCount > 0 && (
+      {kind === 'members' && createdCount > 0 && (
         <Notice
           tone="info"
           icon="mail"

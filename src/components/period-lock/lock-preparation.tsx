@@ -6,7 +6,6 @@ import { LockButton } from '@/components/period-lock/lock-button';
 import { LockStatusCard } from '@/components/period-lock/lock-status-card';
 import { UnresolvedRow } from '@/components/period-lock/unresolved-row';
 import { DateTimeField } from '@/components/ui/date-time-field';
-import { GroupLabel } from '@/components/ui/group-label';
 import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
 import { ScreenFooter } from '@/components/ui/screen-footer';
@@ -49,7 +48,13 @@ export function LockPreparation({
               onChange={setLockDate}
             />
             {unresolvedCount ? (
-              <GroupLabel>{t('periodLock.unresolvedCount', { count: unresolvedCount })}</GroupLabel>
+              <Notice
+                tone="warning"
+                icon="flag"
+                title={t('periodLock.unresolvedCount', { count: unresolvedCount })}
+                message={t('periodLock.unresolvedHint')}
+                isAnnounced
+              />
             ) : null}
           </>
         }
@@ -59,6 +64,7 @@ export function LockPreparation({
             icon="checkCircle"
             title={t('periodLock.ready')}
             message={t('periodLock.readyHint')}
+            isAnnounced
           />
         }
       />

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { UnlockSheet } from '@/components/period-lock/unlock-sheet';
 import { Button } from '@/components/ui/button';
@@ -9,6 +11,7 @@ import { useFormat } from '@/hooks/use-format';
 
 export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormat();
   const [isUnlocking, setIsUnlocking] = useState(false);
   const explanation = <Text variant="paragraph">{t('periodLock.explanation')}</Text>;
@@ -27,16 +30,26 @@ export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null
         <Text variant="overline">{t('periodLock.lockedThrough')}</Text>
         <Text variant="title">{formatDate(lockedThrough, 'medium')}</Text>
         {explanation}
-        <Button
-          label={t('periodLock.unlock.open')}
-          icon="unlock"
-          variant="inverse"
-          size="pill"
-          className="mt-2 self-start"
-          onPress={() => {
-            setIsUnlocking(true);
-          }}
-        />
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          <Button
+            label={t('exports.title')}
+            icon="share"
+            variant="inverse"
+            size="pill"
+            onPress={() => {
+              navigation.navigate('Export', { lastDate: lockedThrough }, { pop: true });
+            }}
+          />
+          <Button
+            label={t('periodLock.unlock.open')}
+            icon="unlock"
+            variant="plain"
+            size="pill"
+            onPress={() => {
+              setIsUnlocking(true);
+            }}
+          />
+        </View>
       </HeroCard>
       <UnlockSheet
         lockedThrough={lockedThrough}

@@ -57,6 +57,7 @@ export function AddressSuggestions({ searchText, onPick }: AddressSuggestionsPro
         icon="search"
         title={t('sites.address.noMatchTitle')}
         message={t('sites.address.noMatchMessage')}
+        isAnnounced
       />
     );
   }

@@ -8,8 +8,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Initials } from '@/components/ui/initials';
 import { ListRow } from '@/components/ui/list-row';
 import { SearchSheet } from '@/components/ui/search-sheet';
-import { useMemberSearch } from '@/hooks/sites/use-member-search';
 import type { SiteFormApi } from '@/hooks/sites/use-site-form';
+import { useMemberSearch } from '@/hooks/team/use-member-search';
 
 export function MembersRow({ form }: { form: SiteFormApi }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function MembersRow({ form }: { form: SiteFormApi }): ReactElement {
   }).field;
   const [isOpen, setIsOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
-  const query = useMemberSearch(searchText, isOpen);
+  const query = useMemberSearch({ searchText, isEnabled: isOpen });
   const count = memberIds.length;
 
   return (

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showFieldErrors } from '@/api/field-errors';
@@ -15,23 +14,21 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { RowGroup } from '@/components/ui/row-group';
 import { showToast } from '@/components/ui/toast';
+import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useSaveSite } from '@/hooks/sites/use-save-site';
 import { useSiteForm } from '@/hooks/sites/use-site-form';
-import { MAX_NAME_LENGTH } from '@/lib/sites/site-form';
 
-/** Edits `site`, or creates a site when there is none. */
-export function SiteForm({ site }: { site?: SiteRead }): ReactElement {
+interface SiteFormProps {
+  /** The site to edit. Without one, the form creates a site. */
+  site?: SiteRead;
+  /** The members that a new site starts with. */
+  defaultMemberIds?: string[];
+}
+
+export function SiteForm({ site, defaultMemberIds }: SiteFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { form, isDirty, baseSite } = useSiteForm(site);
+  const { form, isDirty, baseSite } = useSiteForm(site, defaultMemberIds);
   const saving = useSaveSite(baseSite);
-
-  // An effect, because `DiscardGuard` must have seen the success before the screen closes.
-  useEffect(() => {
-    if (saving.isSuccess) {
-      navigation.goBack();
-    }
-  }, [saving.isSuccess, navigation]);
 
   function saveSite(fields: SiteCreate): void {
     saving.mutate(fields, {
@@ -61,7 +58,7 @@ export function SiteForm({ site }: { site?: SiteRead }): ReactElement {
         name="name"
         label={t('sites.form.name')}
         placeholder={t('sites.form.namePlaceholder')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_SHORT_TEXT_LENGTH}
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"
@@ -75,7 +72,7 @@ export function SiteForm({ site }: { site?: SiteRead }): ReactElement {
         <WifiRow form={form} />
         <MembersRow form={form} />
       </RowGroup>
-      <DiscardGuard hasUnsavedChanges={isDirty && (saving.isIdle || saving.isError)} />
+      <DiscardGuard hasUnsavedChanges={isDirty} isSaved={saving.isSuccess} />
     </FormScreen>
   );
 }

@@ -15,13 +15,19 @@ const NO_SITES: SiteCounts = { activeCount: 0, archivedCount: 0 };
 
 interface SiteListProps {
   isArchived?: boolean;
-  /** Stands between the search field and the sites. */
+  /** Rendered between the search field and the sites. */
   renderSummary?: (counts: SiteCounts) => ReactNode;
-  /** Stands in for the list when it has no site, whatever the search. */
+  /** Replaces the list when it has no site, whatever the search. */
   renderEmpty: (counts: SiteCounts) => ReactElement;
+  footer?: ReactNode;
 }
 
-export function SiteList({ isArchived, renderSummary, renderEmpty }: SiteListProps): ReactElement {
+export function SiteList({
+  isArchived,
+  renderSummary,
+  renderEmpty,
+  footer,
+}: SiteListProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useSites({ searchText, isArchived });
@@ -46,6 +52,7 @@ export function SiteList({ isArchived, renderSummary, renderEmpty }: SiteListPro
           </>
         )
       }
+      footer={searchText === '' && footer}
       empty={
         isSearchable ? (
           <EmptyState

@@ -28,7 +28,12 @@ export function SitePickerSheet({
   return (
     <SearchSheet
       {...sheetProps}
+      onClose={() => {
+        sheetProps.onClose();
+        setSearchText('');
+      }}
       query={query}
+      emptyMessage={t('sites.noneToPick')}
       search={{ label: t('sites.search'), value: searchText, onChangeText: setSearchText }}
       choices={sites.map((site) => ({
         value: site.id,

@@ -27,12 +27,20 @@ test('adding the current network lists its name and not its public address', asy
   expect(await saveChanges(api)).toEqual({ wifiNames: ['Depot-Staff', 'Depot-5G'] });
 });
 
-test('adding the current network asks for location permission and reads no position', async () => {
+test('adding the current network asks for location permission', async () => {
   const { adapters } = await openWifiSheet({ locationAccess: 'undetermined' });
 
   await pressButton(ADD_CURRENT_NETWORK);
 
   expect(adapters.location.requestAccess).toHaveBeenCalledTimes(1);
+});
+
+test('adding the current network reads no position', async () => {
+  const { adapters } = await openWifiSheet();
+
+  await pressButton(ADD_CURRENT_NETWORK);
+  await screen.findByText('Depot-5G');
+
   expect(adapters.location.watchFixes).not.toHaveBeenCalled();
 });
 

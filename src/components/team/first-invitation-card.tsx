@@ -5,11 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useTeamCounts } from '@/hooks/team/use-team-board';
+import { countMembers } from '@/lib/team/team-counts';
 
-/** The board's next step while the admin is the only member. */
-export function FirstInvitationCard(): ReactElement {
+/** The next step of a new organisation. It is shown only while the admin is the only member. */
+export function FirstInvitationCard(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const counts = useTeamCounts().data;
+
+  if (!counts || countMembers(counts) > 1) {
+    return null;
+  }
 
   return (
     <Card className="gap-2">

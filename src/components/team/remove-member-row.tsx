@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { showToast } from '@/components/ui/toast';
-import { useRemoveMember } from '@/hooks/team/use-member';
+import { useRemoveMember } from '@/hooks/team/use-remove-member';
 
 /** Removes an active member or revokes an invitation, after a confirmation. */
 export function RemoveMemberRow({ member }: { member: MemberDetailRead }): ReactElement {

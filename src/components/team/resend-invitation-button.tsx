@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberDetailRead } from '@/api/generated';
 import { Button } from '@/components/ui/button';
 import { showErrorToast, showToast } from '@/components/ui/toast';
-import { useResendInvitation } from '@/hooks/team/use-member';
+import { useResendInvitation } from '@/hooks/team/use-resend-invitation';
 
 export function ResendInvitationButton({ member }: { member: MemberDetailRead }): ReactElement {
   const { t } = useTranslation();

@@ -8,6 +8,13 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 
+const MENU_ITEMS = [
+  { textKey: 'export', icon: 'table', tone: 'success', routeName: 'Export' },
+  { textKey: 'periodLock', icon: 'lock', tone: 'warning', routeName: 'PeriodLock' },
+  { textKey: 'import', icon: 'upload', tone: 'info', routeName: 'Import' },
+  { textKey: 'formerMembers', icon: 'history', tone: 'neutral', routeName: 'FormerMembers' },
+] as const;
+
 /** The header buttons of the Team section. */
 export function TeamActions(): ReactElement {
   const { t } = useTranslation();
@@ -37,33 +44,18 @@ export function TeamActions(): ReactElement {
       />
       <Sheet isOpen={isMenuOpen} onClose={closeMenu} title={t('team.menu.title')}>
         <View>
-          <ListRow
-            title={t('team.menu.export')}
-            subtitle={t('team.menu.exportHint')}
-            leading={<IconTile icon="table" tone="success" />}
-            onPress={() => {
-              closeMenu();
-              navigation.navigate('Export');
-            }}
-          />
-          <ListRow
-            title={t('team.menu.periodLock')}
-            subtitle={t('team.menu.periodLockHint')}
-            leading={<IconTile icon="lock" tone="warning" />}
-            onPress={() => {
-              closeMenu();
-              navigation.navigate('PeriodLock');
-            }}
-          />
-          <ListRow
-            title={t('team.menu.import')}
-            subtitle={t('team.menu.importHint')}
-            leading={<IconTile icon="upload" tone="info" />}
-            onPress={() => {
-              closeMenu();
-              navigation.navigate('Import', { kind: 'members' });
-            }}
-          />
+          {MENU_ITEMS.map(({ textKey, icon, tone, routeName }) => (
+            <ListRow
+              key={textKey}
+              title={t(`team.menu.${textKey}`)}
+              subtitle={t(`team.menu.${textKey}Hint`)}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={() => {
+                closeMenu();
+                navigation.navigate(routeName);
+              }}
+            />
+          ))}
         </View>
       </Sheet>
     </>

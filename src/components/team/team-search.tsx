@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MemberSiteRead } from '@/api/generated';
+import { FilterPill } from '@/components/manage/filter-pill';
 import { SitePickerSheet } from '@/components/sites/site-picker-sheet';
-import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 
@@ -43,14 +43,9 @@ export function TeamSearch({
         />
       </View>
       {site && (
-        <Button
+        <FilterPill
           label={site.name}
-          accessibilityLabel={t('team.board.clearSiteFilter', { site: site.name })}
-          icon="close"
-          variant="secondary"
-          size="pill"
-          className="max-w-full self-start"
-          onPress={() => {
+          onRemove={() => {
             onSiteChange(undefined);
           }}
         />

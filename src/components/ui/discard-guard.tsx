@@ -1,21 +1,34 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 
-/**
- * Asks before the screen is left while `hasUnsavedChanges` is true. Pass false from the start of
- * a submission, so that the screen can close itself when the submission succeeds.
- */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement {
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Closes the screen without asking. */
+  isSaved?: boolean;
+}
+
+/** Asks before the screen is left while `hasUnsavedChanges` is true. */
+export function DiscardGuard({
+  hasUnsavedChanges,
+  isSaved = false,
+}: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+  usePreventRemove(hasUnsavedChanges && !isSaved, ({ data }) => {
     setBlockedAction(data.action);
   });
+
+  // A mutation's `onSuccess` runs too early for this: `usePreventRemove` is still active then.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
 
   return (
     <ConfirmSheet

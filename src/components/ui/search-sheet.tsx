@@ -20,11 +20,14 @@ interface SearchSheetProps<Value> extends ChoiceSheetProps<Value> {
   search: SearchFieldProps;
   /** The query behind `choices`, for its loading state, error and next page. */
   query?: PagedQuery;
+  /** Shown when there are no choices before anything is typed. */
+  emptyMessage?: string;
 }
 
 export function SearchSheet<Value extends string | number>({
   search,
   query,
+  emptyMessage,
   ...props
 }: SearchSheetProps<Value>): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +62,7 @@ export function SearchSheet<Value extends string | number>({
               <QueryPlaceholder query={query} />
             ) : (
               <Text color="secondary" className="py-10 text-center">
-                {t('common.noMatches')}
+                {emptyMessage && search.value === '' ? emptyMessage : t('common.noMatches')}
               </Text>
             )
           }

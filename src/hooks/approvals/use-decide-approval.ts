@@ -1,13 +1,9 @@
-import {
-  type InfiniteData,
-  useMutation,
-  type UseMutationResult,
-  useMutationState,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useMutationState } from '@tanstack/react-query';
 
 import { getRefusal } from '@/api/errors';
-import { decideApproval, type DecisionInput, type PageApprovalRead } from '@/api/generated';
-import { invalidateOperations, isOperationQuery, queryClient } from '@/api/query-client';
+import { type ApprovalRead, decideApproval, type DecisionInput } from '@/api/generated';
+import { updatePagedItems } from '@/api/paging';
+import { invalidateOperations, queryClient } from '@/api/query-client';
 import { invalidateRequests } from '@/hooks/requests/invalidate-requests';
 
 const MUTATION_KEY = ['decideApproval'];
@@ -28,27 +24,15 @@ export function isRightAfterDecision(): boolean {
   return decisions.some(({ state }) => Math.abs(Date.now() - state.submittedAt) < DOUBLE_TAP_MS);
 }
 
-function removeFromQueue(itemId: string): void {
-  queryClient.setQueriesData<InfiniteData<PageApprovalRead>>(
-    { predicate: (query) => isOperationQuery(query, ['listApprovals']) },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.filter(({ id }) => id !== itemId),
-        })),
-      },
-  );
-}
-
 export function useDecideApproval(): UseMutationResult<unknown, Error, ItemDecision> {
   return useMutation({
     mutationKey: MUTATION_KEY,
     mutationFn: ({ id, ...body }: ItemDecision) => decideApproval({ path: { id }, body }),
     onSettled: async (_response, error, { id }) => {
       if (error === null || isAlreadyResolved(error)) {
-        removeFromQueue(id);
+        updatePagedItems<ApprovalRead>('listApprovals', (items) =>
+          items.filter((item) => item.id !== id),
+        );
       }
       if (error === null || getRefusal(error)) {
         invalidateRequests();

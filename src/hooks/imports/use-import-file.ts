@@ -1,11 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { LocalFile } from '@/adapters/files';
-import { MEMBER_OPERATIONS } from '@/api/event-operations';
 import { importMembers, type ImportResult, importSites } from '@/api/generated';
-import { invalidateOperations } from '@/api/query-client';
 import { createUploadOptions } from '@/api/uploads';
-import { invalidateSites } from '@/hooks/sites/invalidate-sites';
+import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 import { useAdapters } from '@/hooks/use-adapters';
 
 const IMPORT_OPERATIONS = { members: importMembers, sites: importSites };
@@ -25,7 +23,7 @@ export function useImportFile(
     },
     onSuccess: async () => {
       if (!dryRun) {
-        await Promise.all([invalidateSites(), invalidateOperations(...MEMBER_OPERATIONS)]);
+        await invalidateMembersAndSites();
       }
     },
   });

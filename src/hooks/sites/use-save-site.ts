@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { createSite, type SiteCreate, type SiteRead, updateSite } from '@/api/generated';
-import { invalidateSites } from '@/hooks/sites/invalidate-sites';
+import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 import { getSiteChanges } from '@/lib/sites/site-form';
 
 /** Updates `site`, or creates a site when there is none. */
@@ -11,6 +11,6 @@ export function useSaveSite(site?: SiteRead): UseMutationResult<unknown, Error, 
       site
         ? updateSite({ path: { id: site.id }, body: getSiteChanges(site, fields) })
         : createSite({ body: fields }),
-    onSuccess: invalidateSites,
+    onSuccess: invalidateMembersAndSites,
   });
 }

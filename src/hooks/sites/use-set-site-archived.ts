@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { updateSite } from '@/api/generated';
 import { showToast } from '@/components/ui/toast';
-import { invalidateSites } from '@/hooks/sites/invalidate-sites';
+import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 
 export function useSetSiteArchived(siteId: string): UseMutationResult<unknown, Error, boolean> {
   const { t } = useTranslation();
   return useMutation({
     mutationFn: (archived) => updateSite({ path: { id: siteId }, body: { archived } }),
     onSuccess: async (_response, archived) => {
-      await invalidateSites();
+      await invalidateMembersAndSites();
       showToast(t(archived ? 'sites.archive.archived' : 'sites.archive.restored'));
     },
   });

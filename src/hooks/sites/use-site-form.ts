@@ -20,11 +20,11 @@ interface SiteFormState {
 }
 
 /** The form follows refetches of `site` until the manager edits it. */
-export function useSiteForm(site?: SiteRead): SiteFormState {
+export function useSiteForm(site?: SiteRead, defaultMemberIds?: string[]): SiteFormState {
   const { t } = useTranslation();
   const [baseSite, setBaseSite] = useState(site);
   const form = useForm({
-    values: getSiteFormValues(baseSite),
+    values: getSiteFormValues(baseSite, defaultMemberIds),
     resolver: zodResolver(createSiteFormSchema(t)),
   });
   const { isDirty } = useFormState({ control: form.control });

@@ -11,16 +11,16 @@ import { CURSOR_PAGING } from '@/api/paging';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 interface SiteFilter {
-  searchText: string;
+  searchText?: string;
   isArchived?: boolean;
   isEnabled?: boolean;
 }
 
 export function useSites({
-  searchText,
+  searchText = '',
   isArchived = false,
   isEnabled = true,
-}: SiteFilter): UseInfiniteQueryResult<InfiniteData<SitePage>, unknown> {
+}: SiteFilter = {}): UseInfiniteQueryResult<InfiniteData<SitePage>, unknown> {
   const query = useDebouncedValue(searchText.trim());
   return useInfiniteQuery({
     ...listSitesInfiniteOptions({ query: { query, archived: isArchived } }),

@@ -4,17 +4,20 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import type { ListLivePositionsResponse, LivePositionEvent } from '@/api/generated';
+import type {
+  ListLivePositionsResponse,
+  LivePositionEvent,
+  LivePositionRead,
+} from '@/api/generated';
 import { listLivePositionsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGING } from '@/api/paging';
-import { isOperationQuery, queryClient } from '@/api/query-client';
+import { CURSOR_PAGING, updatePagedItems } from '@/api/paging';
 
 const PAGE_SIZE = 200;
 
-type LivePositionPages = InfiniteData<ListLivePositionsResponse>;
-
 /** Colleagues' coordinates are never saved on the phone, and leave memory with the screen. */
-export function useLivePositions(): UseInfiniteQueryResult<LivePositionPages> {
+export function useLivePositions(): UseInfiniteQueryResult<
+  InfiniteData<ListLivePositionsResponse>
+> {
   return useInfiniteQuery({
     ...listLivePositionsInfiniteOptions({ query: { limit: PAGE_SIZE } }),
     ...CURSOR_PAGING,
@@ -26,17 +29,9 @@ export function useLivePositions(): UseInfiniteQueryResult<LivePositionPages> {
 
 /** Never adds a position: an event that arrives late must not bring back a deleted one. */
 export function moveCachedLivePosition({ memberId, lat, lon, at }: LivePositionEvent): void {
-  queryClient.setQueriesData<LivePositionPages>(
-    { predicate: (query) => isOperationQuery(query, ['listLivePositions']) },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => ({
-          ...page,
-          items: page.items.map((position) =>
-            position.memberId === memberId ? { ...position, lat, lon, at } : position,
-          ),
-        })),
-      },
+  updatePagedItems<LivePositionRead>('listLivePositions', (positions) =>
+    positions.map((position) =>
+      position.memberId === memberId ? { ...position, lat, lon, at } : position,
+    ),
   );
 }

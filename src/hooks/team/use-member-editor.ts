@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberUpdate } from '@/api/generated';
 import { showToast } from '@/components/ui/toast';
-import { useUpdateMember } from '@/hooks/team/use-member';
+import { useUpdateMember } from '@/hooks/team/use-update-member';
 
 interface MemberEditor<Value> {
   value: Value;

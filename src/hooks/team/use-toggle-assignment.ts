@@ -9,7 +9,7 @@ import {
 import { getMemberQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/query-client';
 import { showErrorToast } from '@/components/ui/toast';
-import { invalidateMembers } from '@/hooks/team/use-member';
+import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 import { toggleSite } from '@/lib/team/member-form';
 
 interface AssignmentChange {
@@ -45,7 +45,7 @@ export function useToggleAssignment(member: MemberDetailRead): (site: MemberSite
     onSettled: () => {
       // A refetch while later taps are unsent would undo them on screen.
       if (queryClient.isMutating({ mutationKey: queryKey }) === 1) {
-        void invalidateMembers();
+        void invalidateMembersAndSites();
       }
     },
   });

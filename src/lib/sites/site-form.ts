@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { SiteCreate, SiteRead, SiteUpdate } from '@/api/generated';
 import type { Coordinates } from '@/lib/geo';
 
-export const MAX_NAME_LENGTH = 200;
 export const MAX_WIFI_NAME_LENGTH = 32;
 export const MAX_NETWORK_COUNT = 20;
 const MAX_ADDRESS_LENGTH = 300;
@@ -63,7 +62,10 @@ export function createSiteFormSchema(t: TFunction): z.ZodType<SiteCreate, SiteFo
     );
 }
 
-export function getSiteFormValues(site?: SiteRead): SiteFormValues {
+export function getSiteFormValues(
+  site: SiteRead | undefined,
+  defaultMemberIds: string[] = [],
+): SiteFormValues {
   const centre = site ? { lat: site.lat, lon: site.lon } : null;
   return {
     name: site?.name ?? '',
@@ -74,7 +76,7 @@ export function getSiteFormValues(site?: SiteRead): SiteFormValues {
     radiusM: site?.radiusM ?? DEFAULT_RADIUS_M,
     wifiNames: site?.wifiNames ?? [],
     networkIps: site?.networkIps ?? [],
-    memberIds: site?.memberIds ?? [],
+    memberIds: site?.memberIds ?? defaultMemberIds,
   };
 }
 

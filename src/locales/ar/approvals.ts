@@ -13,6 +13,7 @@ export const approvals: Translation<typeof source> = {
   sent: 'أُرسل {{age}}',
   sentAndEdited: 'أُرسل {{age}} · مُعدَّل',
   openShift: 'يفتح الوردية',
+  autoClosedHint: 'الموافقة تُبقي نهاية الوردية عند آخر تسجيل فيها.',
   receiptTitle: 'الإيصال · {{total}} · {{merchant}}',
   noShifts: 'لا ورديات بعد',
   onClock: 'في الدوام',
@@ -44,6 +45,14 @@ export const approvals: Translation<typeof source> = {
   own: {
     title: 'يحتاج إلى مدير آخر',
     message: 'لا يمكنك البتّ في طلباتك وتسجيلاتك.',
+    punch: {
+      message: 'لا يمكنك البتّ في تسجيلك. إن كنت المدير الوحيد فأكّد أوقات الوردية بتصحيح.',
+      action: 'تأكيد الأوقات',
+    },
+    request: {
+      message: 'لا يمكنك البتّ في طلبك. إن كنت المدير الوحيد فامنح هذا الدور لشخص آخر.',
+      action: 'فتح الفريق',
+    },
   },
   approve: 'موافقة',
   reject: 'رفض',

@@ -44,6 +44,7 @@ export const imports: Translation<typeof source> = {
   removeFile: 'إزالة الملف',
   tooLarge: 'حجم هذا الملف يتجاوز 5 ميغابايت. قسّمه واستورد كل جزء.',
   checking: 'جارٍ فحص الصفوف…',
+  checked: 'جاهز للاستيراد. الجديد: {{createdCount}}، المعدَّل: {{updatedCount}}',
   notImported: 'لم يُستورد بعد',
   counts: { createdCount: 'جديد', updatedCount: 'معدّل', unchangedCount: 'دون تغيير' },
   ignoredColumns: 'سيتم تجاهل هذه الأعمدة',

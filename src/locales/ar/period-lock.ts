@@ -19,6 +19,7 @@ export const periodLock: Translation<typeof source> = {
   unresolvedCount_few: '{{count}} بنود تحتاج إلى معالجة أولًا',
   unresolvedCount_many: '{{count}} بندًا تحتاج إلى معالجة أولًا',
   unresolvedCount_other: '{{count}} بند تحتاج إلى معالجة أولًا',
+  unresolvedHint: 'افتح كل بند للبتّ فيه أو تصحيحه، أو اختر يومًا أسبق.',
   unresolved: {
     open_shift: 'ما زالت مفتوحة',
     flagged_shift: 'قيد التدقيق',

@@ -18,6 +18,7 @@ export const sites: Translation<typeof source> = {
   memberCount_many: '{{count}} موظفًا',
   memberCount_other: '{{count}} موظف',
   noMembers: 'بلا موظفين',
+  noneToPick: 'لا توجد مواقع نشطة. أضف موقعًا من قسم المواقع في الإدارة.',
   empty: {
     title: 'أضف أول موقع عمل',
     message: 'موقع العمل هو المكان الذي يسجّل فيه فريقك الحضور. اختر العنوان وحدّد نطاقه.',

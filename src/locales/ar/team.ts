@@ -19,7 +19,6 @@ export const team: Translation<typeof source> = {
     figure: '{{label}}: {{total}}',
     search: 'ابحث عن شخص',
     filterBySite: 'تصفية حسب الموقع',
-    clearSiteFilter: 'إزالة تصفية {{site}}',
     workingSince: 'منذ {{time}}',
     workingSinceYesterday: 'منذ {{time}} أمس',
     awayUntil: 'حتى {{date}}',
@@ -36,13 +35,19 @@ export const team: Translation<typeof source> = {
     },
   },
   menu: {
-    title: 'التصدير والاستيراد',
+    title: 'الرواتب والسجلات',
     export: 'تصدير',
     exportHint: 'الساعات والإجازات والمصروفات بصيغة CSV',
     periodLock: 'قفل الفترة',
     periodLockHint: 'اجعل الورديات السابقة نهائية للرواتب',
     import: 'استيراد الموظفين',
     importHint: 'ادعُ فريقًا كاملًا من ملف CSV',
+    formerMembers: 'الأعضاء السابقون',
+    formerMembersHint: 'سجلات دوام من غادروا الفريق',
+  },
+  former: {
+    emptyTitle: 'لم يغادر أحد',
+    emptyMessage: 'يبقى من يغادر الفريق مدرجًا هنا، لتتمكن من تصحيح وردياته.',
   },
   fields: {
     role: 'الدور',
@@ -82,7 +87,7 @@ export const team: Translation<typeof source> = {
     action: 'إزالة من الفريق',
     title: 'إزالة {{name}}؟',
     message:
-      'ينتهي وصول {{name}} فورًا، وتُغلق الوردية المفتوحة وتُسحب الطلبات المعلّقة. تبقى الورديات السابقة في سجلات الدوام وملفات التصدير.',
+      'ينتهي وصول {{name}} فورًا، وتُغلق الوردية المفتوحة وتُسحب الطلبات المعلّقة. تبقى الورديات السابقة في ملفات التصدير وضمن «الأعضاء السابقون».',
     confirm: 'إزالة',
     done: 'تمت إزالة {{name}}',
   },

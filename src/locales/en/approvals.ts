@@ -10,6 +10,7 @@ export const approvals = {
   sent: 'Sent {{age}}',
   sentAndEdited: 'Sent {{age}} · edited',
   openShift: 'Opens the shift',
+  autoClosedHint: 'Approving keeps the shift’s end at its last punch.',
   receiptTitle: 'Receipt · {{total}} · {{merchant}}',
   noShifts: 'No shifts yet',
   onClock: 'On clock',
@@ -37,6 +38,16 @@ export const approvals = {
   own: {
     title: 'Needs another manager',
     message: 'You can’t decide your own requests and punches.',
+    punch: {
+      message:
+        'You can’t decide your own punch. If you’re the only manager, confirm the shift’s times with a correction.',
+      action: 'Confirm the times',
+    },
+    request: {
+      message:
+        'You can’t decide your own request. If you’re the only manager, give someone else that role.',
+      action: 'Open Team',
+    },
   },
   approve: 'Approve',
   reject: 'Reject',

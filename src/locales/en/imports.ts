@@ -35,6 +35,7 @@ export const imports = {
   removeFile: 'Remove the file',
   tooLarge: 'This file is over 5 MB. Split it and import each part.',
   checking: 'Checking the rows…',
+  checked: 'Ready to import: {{createdCount}} new, {{updatedCount}} changed',
   notImported: 'Not imported yet',
   counts: { createdCount: 'New', updatedCount: 'Changed', unchangedCount: 'Unchanged' },
   ignoredColumns: 'These columns will be skipped',

@@ -12,6 +12,7 @@ export const periodLock = {
   readyHint: 'No shift up to this day is open, flagged or waiting for a correction.',
   unresolvedCount_one: '{{count}} to resolve first',
   unresolvedCount_other: '{{count}} to resolve first',
+  unresolvedHint: 'Open each one to decide or correct it, or pick an earlier day.',
   unresolved: {
     open_shift: 'Still open',
     flagged_shift: 'Flagged',
@@ -26,7 +27,7 @@ export const periodLock = {
   unlock: {
     open: 'Unlock',
     title: 'Unlock days',
-    message: 'Their shifts can change again. Export them afresh if they do.',
+    message: 'Their shifts can then be corrected. Export them again afterwards.',
     all: 'Unlock every day',
     from: 'Unlock from',
     action: 'Unlock days',

@@ -7,6 +7,7 @@ export const sites = {
   memberCount_one: '{{count}} worker',
   memberCount_other: '{{count}} workers',
   noMembers: 'No workers',
+  noneToPick: 'There are no active sites. Add one under Manage › Sites.',
   empty: {
     title: 'Add your first site',
     message: 'A site is a place where your team clocks in. Pick the address and draw its zone.',
@@ -52,7 +53,7 @@ export const sites = {
     unconfirmed: 'Pick a suggestion, or keep the pin where it is.',
     noMatchTitle: 'No address found',
     noMatchMessage:
-      'Add the town and move the pin from there, or paste coordinates from a map app.',
+      'Add the town’s name and move the pin from there, or paste coordinates from a map app.',
     keepPin: 'Keep the pin where it is',
     credit: 'Address data: {{credit}}',
     kinds: {

@@ -16,7 +16,6 @@ export const team = {
     figure: '{{label}}: {{total}}',
     search: 'Search people',
     filterBySite: 'Filter by site',
-    clearSiteFilter: 'Remove the filter {{site}}',
     workingSince: 'since {{time}}',
     workingSinceYesterday: 'since {{time}} yesterday',
     awayUntil: 'until {{date}}',
@@ -33,13 +32,20 @@ export const team = {
     },
   },
   menu: {
-    title: 'Export and import',
+    title: 'Payroll and records',
     export: 'Export',
     exportHint: 'Hours, leave and expenses as CSV',
     periodLock: 'Period lock',
     periodLockHint: 'Make past shifts final for payroll',
     import: 'Import people',
     importHint: 'Invite a whole team from a CSV file',
+    formerMembers: 'Former members',
+    formerMembersHint: 'Timesheets of people who have left',
+  },
+  former: {
+    emptyTitle: 'Nobody has left',
+    emptyMessage:
+      'People who leave the team stay listed here, so you can still correct their shifts.',
   },
   fields: {
     role: 'Role',
@@ -80,7 +86,7 @@ export const team = {
     action: 'Remove from team',
     title: 'Remove {{name}}?',
     message:
-      '{{name}} loses access at once. An open shift is closed and pending requests are withdrawn. Past shifts stay in timesheets and exports.',
+      '{{name}} loses access at once. An open shift is closed and pending requests are withdrawn. Past shifts stay in exports and under Former members.',
     confirm: 'Remove',
     done: '{{name}} was removed',
   },

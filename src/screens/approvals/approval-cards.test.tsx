@@ -1,4 +1,4 @@
-import { pressButton, renderQueue } from '@test/approvals-screen';
+import { renderQueue } from '@test/approvals-screen';
 import {
   buildCorrectionItem,
   buildExpenseItem,
@@ -7,7 +7,9 @@ import {
   buildPunchItem,
   buildRecentPunch,
 } from '@test/builders/approval';
+import { buildPunch } from '@test/builders/clock';
 import { buildFile, buildLeaveRequest } from '@test/builders/request';
+import { pressButton } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 
 const CONCURRENT_LEAVE = {
@@ -103,4 +105,14 @@ test('an own item needs another manager', async () => {
 
   expect(await screen.findByText('Needs another manager')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Approve:/ })).not.toBeOnTheScreen();
+});
+
+test('an auto-closed shift can be corrected from its card', async () => {
+  const { navigation } = await renderQueue([
+    buildPunchItem({ punch: buildPunch({ method: 'system' }) }),
+  ]);
+
+  await pressButton('Correct the shift');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('CorrectionForm');
 });

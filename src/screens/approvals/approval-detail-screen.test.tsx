@@ -1,7 +1,8 @@
-import { DECISION_ROUTE, pressButton } from '@test/approvals-screen';
+import { DECISION_ROUTE } from '@test/approvals-screen';
 import { buildLeaveItem, buildPunchItem } from '@test/builders/approval';
 import { buildPunch } from '@test/builders/clock';
 import { buildLeaveRequest, REJECTION } from '@test/builders/request';
+import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 import { screen } from '@testing-library/react-native';
 
@@ -9,7 +10,7 @@ import type { ApprovalRead } from '@/api/generated';
 
 function renderItem(item: ApprovalRead) {
   const routes = { [`GET /approvals/${item.id}`]: item, [DECISION_ROUTE]: null };
-  return renderScreen('ApprovalDetail', { itemId: item.id }, { role: 'manager', routes });
+  return renderScreen('ApprovalDetail', { itemId: item.id }, { role: 'admin', routes });
 }
 
 test('an approved punch shows its outcome', async () => {
@@ -28,4 +29,15 @@ test('a request that another manager decided shows the decision in place of the 
 
   expect(await screen.findByText(/Stocktake that week/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Approve:/ })).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['Confirm the times', 'CorrectionForm', buildPunchItem({ isOwn: true })],
+  ['Open Team', 'Manage', buildLeaveItem({ isOwn: true })],
+])('"%s" on an admin’s own item opens %s', async (buttonName, expectedRoute, item) => {
+  const { navigation } = await renderItem(item);
+
+  await pressButton(buttonName);
+
+  expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
 });

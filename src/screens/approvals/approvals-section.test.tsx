@@ -1,7 +1,8 @@
-import { pressButton, renderQueue } from '@test/approvals-screen';
+import { renderQueue } from '@test/approvals-screen';
 import { buildLeaveItem, buildPunchItem } from '@test/builders/approval';
 import { buildClockSite } from '@test/builders/clock';
 import { buildPage } from '@test/builders/page';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderScreen } from '@test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 

@@ -1,13 +1,9 @@
-import {
-  DECISION_ROUTE,
-  pressButton,
-  rejectWithComment,
-  renderQueue,
-} from '@test/approvals-screen';
-import { buildLeaveItem, buildPunchItem } from '@test/builders/approval';
+import { DECISION_ROUTE, rejectWithComment, renderQueue } from '@test/approvals-screen';
+import { buildCorrectionItem, buildLeaveItem, buildPunchItem } from '@test/builders/approval';
 import { buildPage } from '@test/builders/page';
 import { buildLeaveRequest } from '@test/builders/request';
 import { buildApiError, failConnection } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 
 const STALE_VERSION = buildApiError(409, 'stale_version', 'This request was edited.');
@@ -112,4 +108,14 @@ test('rejecting a punch offers to correct its shift', async () => {
     name: 'CorrectionForm',
     params: { shiftId: 'shift-1' },
   });
+});
+
+test('a correction refused for a locked day leads to the period lock', async () => {
+  const refusal = buildApiError(409, 'period_locked', 'That day is locked.');
+  const { navigation } = await renderQueue([buildCorrectionItem()], { [DECISION_ROUTE]: refusal });
+  await pressButton(/^Approve:/);
+
+  await pressButton('Open period lock');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('PeriodLock');
 });

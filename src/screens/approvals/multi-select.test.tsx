@@ -1,7 +1,8 @@
-import { DECISION_ROUTE, pressButton, renderQueue } from '@test/approvals-screen';
+import { DECISION_ROUTE, renderQueue } from '@test/approvals-screen';
 import { buildExpenseItem, buildLeaveItem, buildPunchItem } from '@test/builders/approval';
 import { buildPage } from '@test/builders/page';
 import { buildApiError, failConnection } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { invalidateOperations } from '@/api/query-client';

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildMe, buildMember, buildOrganisation } from '@test/builders/account';
@@ -9,7 +10,7 @@ function renderExport(options: RenderOptions = {}) {
 }
 
 function pressExport() {
-  return userEvent.press(screen.getByRole('button', { name: 'Export as CSV' }));
+  return pressButton('Export as CSV');
 }
 
 test('the chosen report and preset are downloaded with the session token', async () => {
@@ -46,7 +47,7 @@ test('presets follow the date in the time zone of the organisation', async () =>
 test('picking a day deselects the preset', async () => {
   await renderExport();
 
-  await userEvent.press(screen.getByRole('button', { name: /First day/ }));
+  await pressButton(/First day/);
   await pickDateTime('2026-12-15');
 
   expect(screen.getByRole('radio', { name: 'Last month' })).not.toBeChecked();
@@ -71,4 +72,21 @@ test('a failed download is reported and nothing is shared', async () => {
 
   expect(await screen.findByText(/Couldn’t export/)).toBeOnTheScreen();
   expect(adapters.files.shareFile).not.toHaveBeenCalled();
+});
+
+test('an organisation created this month starts on This month', async () => {
+  const organisation = buildOrganisation({ createdAt: '2027-01-04T08:00:00Z' });
+
+  await renderExport({ me: buildMe({ member: buildMember({ role: 'manager' }), organisation }) });
+
+  expect(screen.getByRole('radio', { name: 'This month' })).toBeChecked();
+});
+
+test('an unlocked period opens the period lock on its last day', async () => {
+  await renderExport();
+  await userEvent.press(screen.getByRole('radio', { name: 'Last week' }));
+
+  await pressButton(/isn’t locked/);
+
+  expect(await screen.findByText('Lock through 3 Jan 2027')).toBeOnTheScreen();
 });

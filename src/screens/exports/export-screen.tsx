@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,13 +11,20 @@ import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useShareExport } from '@/hooks/exports/use-share-export';
 import { useFormat } from '@/hooks/use-format';
+import { getMonthStartDate } from '@/lib/calendar';
 import { getPresetRanges } from '@/lib/exports/date-ranges';
 
-export function ExportScreen(): ReactElement {
+type ExportScreenProps = StaticScreenProps<{ lastDate: string } | undefined>;
+
+export function ExportScreen({ route }: ExportScreenProps): ReactElement {
   const { t } = useTranslation();
   const { organisation } = useMembership();
-  const presetRanges = getPresetRanges(useFormat().getToday(), organisation.weekStart);
-  const [range, setRange] = useState(presetRanges.lastMonth);
+  const { getDate, getToday } = useFormat();
+  const presetRanges = getPresetRanges(getToday(), organisation.weekStart);
+  const isFirstMonth = getDate(organisation.createdAt) >= presetRanges.thisMonth.from;
+  const lastDate =
+    route.params?.lastDate ?? presetRanges[isFirstMonth ? 'thisMonth' : 'lastMonth'].to;
+  const [range, setRange] = useState({ from: getMonthStartDate(lastDate), to: lastDate });
   const [report, setReport] = useState<ReportName>('totals');
   const sharing = useShareExport();
 

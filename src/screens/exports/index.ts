@@ -1,3 +1,4 @@
+import { useIsManager } from '@/hooks/account/use-membership';
 import { ExportScreen } from '@/screens/exports/export-screen';
 
-export const exportScreens = { Export: ExportScreen };
+export const exportScreens = { Export: { screen: ExportScreen, if: useIsManager } };

@@ -18,10 +18,12 @@ import { useImportSteps } from '@/hooks/imports/use-import-steps';
 
 const KINDS: ImportKind[] = ['members', 'sites'];
 
-export function ImportScreen({ route }: StaticScreenProps<{ kind: ImportKind }>): ReactElement {
+type ImportScreenProps = StaticScreenProps<{ kind: ImportKind } | undefined>;
+
+export function ImportScreen({ route }: ImportScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [kind, setKind] = useState(route.params.kind);
+  const [kind, setKind] = useState(route.params?.kind ?? 'members');
   const { file, result, error, isChecking, isApplying, chooseFile, clearFile, applyFile } =
     useImportSteps(kind);
   const changeCount = result ? result.createdCount + result.updatedCount : 0;

@@ -1,3 +1,4 @@
+import { useIsManager } from '@/hooks/account/use-membership';
 import { ImportScreen } from '@/screens/imports/import-screen';
 
-export const importScreens = { Import: ImportScreen };
+export const importScreens = { Import: { screen: ImportScreen, if: useIsManager } };

@@ -84,3 +84,11 @@ test('a lock through yesterday leaves nothing to lock', async () => {
 
   expect(await screen.findByText('Every past day is locked')).toBeOnTheScreen();
 });
+
+test('Export opens on the last locked month', async () => {
+  await renderPeriodLock('2026-11-30');
+
+  await pressButton('Export');
+
+  expect(await screen.findByRole('button', { name: 'First day: 1 Nov 2026' })).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,13 +12,15 @@ import { useMembership } from '@/hooks/account/use-membership';
 import { useFormat } from '@/hooks/use-format';
 import { suggestLockDate } from '@/lib/period-lock';
 
-export function PeriodLockScreen(): ReactElement {
+type PeriodLockScreenProps = StaticScreenProps<{ preferredDate: string } | undefined>;
+
+export function PeriodLockScreen({ route }: PeriodLockScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { organisation } = useMembership();
   const { getToday } = useFormat();
   const { lockedThrough } = organisation;
-  const suggestedDate = suggestLockDate(getToday(), organisation);
+  const suggestedDate = suggestLockDate(getToday(), organisation, route.params?.preferredDate);
   return (
     <StackScreen
       title={t('periodLock.title')}
@@ -42,9 +44,9 @@ export function PeriodLockScreen(): ReactElement {
           />
         </ScrollBody>
       ) : (
-        // The key resets the chosen dates and the typed reason when the lock changes.
+        // The key resets the chosen dates and the typed reason when either date changes.
         <LockPreparation
-          key={lockedThrough}
+          key={[lockedThrough, suggestedDate].join()}
           lockedThrough={lockedThrough}
           suggestedDate={suggestedDate}
         />

@@ -1,6 +1,6 @@
+import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { invalidateSites } from '@/hooks/sites/invalidate-sites';
 import { RADIUS_STEPS_M } from '@/lib/sites/radius-steps';
 import { buildMember } from '@test/builders/account';
 import { buildPage } from '@test/builders/page';
@@ -87,7 +87,7 @@ test('an unedited form follows a newer copy of the site', async () => {
   const { api } = await renderSiteForm(buildSite());
   api.setRoutes({ 'GET /sites/{id}': buildSite({ radiusM: 300 }) });
 
-  await act(invalidateSites);
+  await act(invalidateMembersAndSites);
 
   expect(await screen.findByText('300 m', { includeHiddenElements: true })).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ test('a save does not undo what another manager changed meanwhile', async () => 
   await enterName('Harbour Gate');
   api.setRoutes({ 'GET /sites/{id}': buildSite({ radiusM: 300 }) });
 
-  await act(invalidateSites);
+  await act(invalidateMembersAndSites);
   await advanceTime(0);
 
   expect(await saveChanges(api)).toEqual({ name: 'Harbour Gate' });

@@ -34,7 +34,13 @@ function ExistingSiteForm({ siteId }: { siteId: string }): ReactElement {
   );
 }
 
-export function SiteFormScreen({ route }: StaticScreenProps<{ siteId?: string }>): ReactElement {
-  const { siteId } = route.params;
-  return siteId ? <ExistingSiteForm siteId={siteId} /> : <SiteForm />;
+type SiteFormScreenProps = StaticScreenProps<{ siteId?: string; defaultMemberIds?: string[] }>;
+
+export function SiteFormScreen({ route }: SiteFormScreenProps): ReactElement {
+  const { siteId, defaultMemberIds } = route.params;
+  return siteId ? (
+    <ExistingSiteForm siteId={siteId} />
+  ) : (
+    <SiteForm defaultMemberIds={defaultMemberIds} />
+  );
 }

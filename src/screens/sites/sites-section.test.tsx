@@ -1,3 +1,5 @@
+import { buildTeamCounts } from '@test/builders/team';
+import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
@@ -7,11 +9,11 @@ import { renderScreen } from '@test/render';
 const DEPOT = buildSiteListItem();
 const OLD_YARD = buildSiteListItem({ id: 'site-2', name: 'Old Yard', archived: true });
 
-function renderSites(answer: ApiAnswer) {
+function renderSites(answer: ApiAnswer, counts = buildTeamCounts()) {
   return renderScreen(
     'Tabs',
     { screen: 'Manage', params: { section: 'sites' } },
-    { role: 'manager', routes: { 'GET /sites': answer } },
+    { role: 'manager', routes: { 'GET /sites': answer, 'GET /team/counts': counts } },
   );
 }
 
@@ -66,7 +68,30 @@ test('archived sites have their own list', async () => {
     buildSitePage([query.archived === 'true' ? OLD_YARD : DEPOT], { archivedCount: 1 }),
   );
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Archived · 1' }));
+  await pressButton('Archived · 1');
 
   expect(await screen.findByText('Old Yard')).toBeOnTheScreen();
+});
+
+test('the first site starts with its creator assigned', async () => {
+  await renderSites(buildSitePage([]));
+
+  await pressButton('Add a site');
+
+  expect(await screen.findByText('1 assigned')).toBeOnTheScreen();
+});
+
+test('a later site starts with nobody assigned', async () => {
+  await renderSites(buildSitePage([DEPOT]));
+  await screen.findByText('Riverside Depot');
+
+  await pressButton('New site');
+
+  expect(await screen.findByText('Choose who can clock in here')).toBeOnTheScreen();
+});
+
+test('the first site is followed by the first invitation', async () => {
+  await renderSites(buildSitePage([DEPOT]), buildTeamCounts({ off: 1 }));
+
+  expect(await screen.findByRole('button', { name: 'Invite your first worker' })).toBeOnTheScreen();
 });

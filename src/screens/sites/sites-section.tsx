@@ -5,18 +5,24 @@ import { View } from 'react-native';
 
 import { ArchivedSitesLink } from '@/components/sites/archived-sites-link';
 import { SiteList } from '@/components/sites/site-list';
+import { FirstInvitationCard } from '@/components/team/first-invitation-card';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
 import { Text } from '@/components/ui/text';
+import { useMembership } from '@/hooks/account/use-membership';
+import { useSites } from '@/hooks/sites/use-sites';
 
 export function SitesSection(props: TabSectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { member } = useMembership();
+  const siteCount = useSites().data?.pages[0]?.activeCount;
 
   function openForm(): void {
-    navigation.navigate('SiteForm', {});
+    // The first site includes its creator, who can then try clocking in.
+    navigation.navigate('SiteForm', { defaultMemberIds: siteCount === 0 ? [member.id] : [] });
   }
 
   function openImport(): void {
@@ -39,6 +45,7 @@ export function SitesSection(props: TabSectionProps): ReactElement {
       }
     >
       <SiteList
+        footer={siteCount === 1 && <FirstInvitationCard />}
         renderSummary={({ activeCount, archivedCount }) => (
           <View className="-my-2 -me-4 min-h-11 flex-row flex-wrap content-center items-center justify-between">
             <Text role="heading" variant="overline" color="secondary">

@@ -1,31 +1,34 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { invalidateOperations } from '@/api/query-client';
+import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
+import { pressButton } from '@test/interactions';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Role } from '@/api/generated';
-import { buildClockSite } from '@test/builders/clock';
-import { buildPage } from '@test/builders/page';
 import { buildMemberDetail } from '@test/builders/team';
 import { type ApiAnswer, buildApiError, failConnection } from '@test/fake-api';
 import { advanceTime, renderScreen } from '@test/render';
 
-function renderForm(role: Role, answer: ApiAnswer = buildMemberDetail()) {
-  const sites = buildPage([buildClockSite({ id: 'site-1', name: 'Riverside Depot' })]);
-  const routes = { 'POST /members': answer, 'GET /sites': sites };
+const DEPOT = buildSiteListItem({ id: 'site-1', name: 'Riverside Depot' });
+const CLINIC = buildSiteListItem({ id: 'site-2', name: 'North Clinic' });
+
+function renderForm(role: Role, answer: ApiAnswer = buildMemberDetail(), sites = [DEPOT, CLINIC]) {
+  const routes = { 'POST /members': answer, 'GET /sites': buildSitePage(sites) };
   return renderScreen('InviteMember', undefined, { role, routes });
 }
 
 async function sendInvitation(email: string) {
   await userEvent.paste(screen.getByLabelText('E-mail'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send invitation' }));
+  await pressButton('Send invitation');
   await advanceTime(1);
 }
 
 test('an admin invites a manager to a site', async () => {
   const { api } = await renderForm('admin');
-  await userEvent.press(screen.getByRole('button', { name: 'Role: Worker' }));
+  await pressButton('Role: Worker');
   await userEvent.press(await screen.findByText('Manager'));
-  await userEvent.press(screen.getByRole('button', { name: 'Sites: Choose' }));
+  await pressButton('Sites: Choose');
   await userEvent.press(await screen.findByText('Riverside Depot'));
-  await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton('Done');
 
   await sendInvitation(' jon@example.com ');
 
@@ -83,7 +86,35 @@ test('leaving a started form asks first', async () => {
   await renderForm('manager');
   await userEvent.paste(screen.getByLabelText('E-mail'), 'jon@example.com');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('the only site of an organisation is preselected', async () => {
+  const { api } = await renderForm('manager', buildMemberDetail(), [DEPOT]);
+  await screen.findByText('Riverside Depot');
+
+  await sendInvitation('jon@example.com');
+
+  expect(api.getRequests('POST /members')[0]?.body).toMatchObject({ siteIds: ['site-1'] });
+});
+
+test('a late preselection keeps the typed address', async () => {
+  const { api } = await renderForm('manager');
+  await userEvent.paste(screen.getByLabelText('E-mail'), 'jon@example.com');
+
+  api.setRoutes({ 'GET /sites': buildSitePage([DEPOT]) });
+  await act(() => invalidateOperations('listSites'));
+  await screen.findByText('Riverside Depot');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('jon@example.com');
+});
+
+test('the site picker of an organisation without sites says where to add one', async () => {
+  await renderForm('manager', buildMemberDetail(), []);
+
+  await pressButton('Sites: Choose');
+
+  expect(await screen.findByText(/Add one under Manage › Sites/)).toBeOnTheScreen();
 });

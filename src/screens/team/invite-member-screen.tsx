@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getRefusal } from '@/api/errors';
 import { showFieldErrors } from '@/api/field-errors';
+import { getPagedItems } from '@/api/paging';
 import { SitesField } from '@/components/team/sites-field';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { FormScreen } from '@/components/ui/form-screen';
@@ -14,7 +14,8 @@ import { SelectField } from '@/components/ui/select-field';
 import { showToast } from '@/components/ui/toast';
 import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useMembership } from '@/hooks/account/use-membership';
-import { useInviteMember } from '@/hooks/team/use-member';
+import { useSites } from '@/hooks/sites/use-sites';
+import { useInviteMember } from '@/hooks/team/use-invite-member';
 import { useRoleChoices } from '@/hooks/team/use-role-choices';
 import {
   createInvitationSchema,
@@ -25,22 +26,16 @@ import {
 
 export function InviteMemberScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isAdmin = useMembership().member.role === 'admin';
   const roleChoices = useRoleChoices();
   const invitation = useInviteMember();
+  const sites = getPagedItems(useSites().data);
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(createInvitationSchema(t)),
-    defaultValues: EMPTY_INVITATION,
+    values: { ...EMPTY_INVITATION, sites: sites.length === 1 ? sites : [] },
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isDirty } = useFormState({ control });
-
-  // In an effect, so that the discard guard has been lifted by the time the screen closes.
-  useEffect(() => {
-    if (invitation.isSuccess) {
-      navigation.goBack();
-    }
-  }, [invitation.isSuccess, navigation]);
 
   const sendInvitation = handleSubmit((invitee) => {
     invitation.mutate(invitee, {
@@ -125,7 +120,7 @@ export function InviteMemberScreen(): ReactElement {
         maxLength={MAX_EMPLOYEE_NUMBER_LENGTH}
         returnKeyType="done"
       />
-      <DiscardGuard hasUnsavedChanges={isDirty && !invitation.isSuccess} />
+      <DiscardGuard hasUnsavedChanges={isDirty} isSaved={invitation.isSuccess} />
     </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { MemberDetailRead, Role } from '@/api/generated';
@@ -24,11 +25,6 @@ async function renderMember(viewerRole: Role, overrides: Partial<MemberDetailRea
   const phone = await renderScreen('MemberDetail', params, { role: viewerRole, routes });
   await screen.findByText(member.name);
   return phone;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(1);
 }
 
 test('an admin changes a role', async () => {

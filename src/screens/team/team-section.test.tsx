@@ -1,3 +1,4 @@
+import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { TeamMemberRead } from '@/api/generated';
@@ -64,7 +65,7 @@ test('a search is sent once typing pauses', async () => {
 test('the site filter applies to the list and to the counts', async () => {
   const { api } = await renderTeam();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Filter by site' }));
+  await pressButton('Filter by site');
   await userEvent.press(await screen.findByText('Riverside Depot'));
 
   expect(api.getRequests('GET /team').at(-1)?.query).toEqual({ siteId: 'site-1' });
@@ -75,7 +76,7 @@ test('Show everyone clears a search with no match', async () => {
   await renderTeam([]);
   await userEvent.type(await screen.findByLabelText('Search people'), 'zzz');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Show everyone' }));
+  await pressButton('Show everyone');
 
   expect(screen.getByLabelText('Search people')).toHaveDisplayValue('');
 });
@@ -83,7 +84,7 @@ test('Show everyone clears a search with no match', async () => {
 test('the only member is led to the first invitation', async () => {
   const { navigation } = await renderTeam([buildTeamMember()], buildTeamCounts({ off: 1 }));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Invite your first worker' }));
+  await pressButton('Invite your first worker');
 
   expect(navigation.getCurrentRoute()?.name).toBe('InviteMember');
 });
@@ -92,10 +93,11 @@ test.each([
   ['Export', 'Export'],
   ['Period lock', 'PeriodLock'],
   ['Import people', 'Import'],
+  ['Former members', 'FormerMembers'],
 ])('the menu item %s opens %s', async (label, expectedRoute) => {
   const { navigation } = await renderTeam();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Export and import' }));
+  await pressButton('Payroll and records');
   await userEvent.press(await screen.findByText(label));
 
   expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);

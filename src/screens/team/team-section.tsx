@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MemberSiteRead, Presence, TeamCounts } from '@/api/generated';
+import type { MemberSiteRead, Presence } from '@/api/generated';
 import { getPagedItems } from '@/api/paging';
 import { FirstInvitationCard } from '@/components/team/first-invitation-card';
 import { LiveMapLink } from '@/components/team/live-map-link';
@@ -17,10 +17,7 @@ import { useTeamCounts, useTeamMembers } from '@/hooks/team/use-team-board';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useNow } from '@/hooks/use-now';
 import { MINUTE_MS } from '@/lib/durations';
-
-function countMembers({ onClock, onBreak, onLeave, off, invited }: TeamCounts): number {
-  return onClock + onBreak + onLeave + off + invited;
-}
+import { countMembers } from '@/lib/team/team-counts';
 
 export function TeamSection(props: TabSectionProps): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPagedItems } from '@/api/paging';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Initials } from '@/components/ui/initials';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryList } from '@/components/ui/query-list';
+import { SearchField } from '@/components/ui/search-field';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useMemberSearch } from '@/hooks/team/use-member-search';
+
+export function FormerMembersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const query = useMemberSearch({ searchText, status: 'removed' });
+  const members = getPagedItems(query.data);
+  const isSearching = searchText !== '';
+
+  return (
+    <StackScreen title={t('team.menu.formerMembers')}>
+      <QueryList
+        query={query}
+        items={members}
+        isGrouped
+        getKey={(member) => member.id}
+        renderItem={(member) => (
+          <ListRow
+            title={member.name}
+            subtitle={member.email === member.name ? null : member.email}
+            leading={<Initials name={member.name} />}
+            onPress={() => {
+              navigation.navigate('MemberDetail', { memberId: member.id });
+            }}
+          />
+        )}
+        header={
+          <SearchField
+            label={t('team.board.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        }
+        empty={
+          <EmptyState
+            icon={isSearching ? 'search' : 'people'}
+            title={t(isSearching ? 'team.board.noMatch.title' : 'team.former.emptyTitle')}
+            message={t('team.former.emptyMessage')}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
