@@ -7,6 +7,7 @@ import type { PunchRead } from '@/api/generated';
 import { ReviewComment } from '@/components/requests/review-comment';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useIsManager } from '@/hooks/account/use-membership';
 import { useFormat } from '@/hooks/use-format';
 
 interface PunchReviewProps {
@@ -19,6 +20,7 @@ interface PunchReviewProps {
 export function PunchReview({ punch, isOwn, isCorrected }: PunchReviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isManager = useIsManager();
   const { formatDateTime } = useFormat();
   const { reviewStatus, reviewerName, reviewedAt, reviewComment } = punch;
   const title = punch.reasons.join('\n');
@@ -37,7 +39,7 @@ export function PunchReview({ punch, isOwn, isCorrected }: PunchReviewProps): Re
           icon="hourglass"
           title={title}
           message={t(isOwn ? 'timesheet.punch.inReviewOwn' : 'timesheet.punch.inReviewOther')}
-          actions={isOwn ? [] : [reviewAction]}
+          actions={isManager ? [reviewAction] : []}
         />
       </View>
     );
