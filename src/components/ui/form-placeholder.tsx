@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { QueryState } from '@/api/paging';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { SkeletonBlock } from '@/components/ui/skeleton';
+import { StackScreen } from '@/components/ui/stack-screen';
+
+function FieldsSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock className="mt-6 h-14 rounded-field" />
+      <SkeletonBlock className="mt-6 h-14 rounded-field" />
+      <SkeletonBlock className="mt-6 h-28 rounded-field" />
+    </>
+  );
+}
+
+interface FormPlaceholderProps {
+  title: string;
+  query: QueryState;
+}
+
+/** Replaces a form screen until `query` has the values that the form opens with. */
+export function FormPlaceholder({ title, query }: FormPlaceholderProps): ReactElement {
+  return (
+    <StackScreen title={title} backIcon="close">
+      <ScrollBody>
+        <QueryPlaceholder query={query} skeleton={<FieldsSkeleton />} />
+      </ScrollBody>
+    </StackScreen>
+  );
+}
