@@ -20,8 +20,9 @@ div {
 }
 
 /* With `hidden`, focusing a control in a sheet that is still off screen would scroll the app. */
-#root {
-  overflow: clip;
+#root,
+div[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
 }
 
 /* react-native-web draws a Switch as a track, a thumb and an input, at half a phone's size. */

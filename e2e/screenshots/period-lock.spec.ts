@@ -37,7 +37,8 @@ test('a period that is ready to lock', async ({ team, openApp, t, captureScreen 
   await expect(page.getByText(t('periodLock.ready'))).toBeVisible();
   await captureScreen(page, 'lock-ready');
 
-  await page.getByRole('button').last().click();
+  await page.getByRole('button', { name: /\d{4}/ }).last().click();
+  await expect(page.getByText(t('periodLock.confirm.message'))).toBeVisible();
   await captureScreen(page, 'lock-confirmation');
 
   const yesterday = addCalendarDays(getZonedDate(Date.now(), TIME_ZONE), -1);

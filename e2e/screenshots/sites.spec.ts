@@ -26,6 +26,7 @@ test('list and form of the demo company', async ({ openApp, t, captureScreen }) 
   await captureScreen(page, 'form');
 
   await tapBesidePin(page, t);
+  await expect(page.getByRole('button', { name: t('sites.zone.resetPin') })).toBeVisible();
   await captureScreen(page, 'form-pin-moved');
 
   await pressButton(page, t('sites.wifi.title'));
@@ -79,8 +80,7 @@ test('archiving', async ({ team, openApp, t, captureScreen }) => {
   await captureScreen(page, 'archive-confirmation');
 
   await pressButton(page, t('sites.archive.confirm'));
-  await page.getByText(t('sites.archive.archived')).waitFor();
-  await page.getByText(t('sites.archive.archived')).click();
+  await expect(page.getByText(t('sites.archive.noticeTitle'))).toBeVisible();
   await captureScreen(page, 'archived-form');
 
   await pressButton(page, t('common.back'));

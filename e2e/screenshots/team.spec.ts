@@ -72,7 +72,7 @@ test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'));
   await openManageSection(page, t, 'team');
   await pressButton(page, 'Aisha Rahman');
-  await expect(page.getByText(t('team.member.timesheetHint'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('team.member.timesheet') })).toBeVisible();
   await captureScreen(page, 'member');
 
   const sheetButtons = {
@@ -108,7 +108,7 @@ test('a member with a long name who deleted their account', async ({
 
   await pressButton(page, t('inbox.title'));
   await pressButton(page, name);
-  await expect(page.getByText(t('team.member.timesheetHint'))).toBeVisible();
+  await expect(page.getByRole('button', { name: t('team.member.timesheet') })).toBeVisible();
   await captureScreen(page, 'member-deleted');
 });
 

@@ -33,5 +33,5 @@ export async function tapBesidePin(page: Page, t: TFunction) {
   const radius = t('common.distance.metres', { metres: 100 });
   const map = page.getByRole('img', { name: t('sites.zone.map', { radius }) });
   // The layer that takes the tap lies over the labelled image.
-  await map.click({ position: { x: 210, y: 80 }, force: true });
+  await map.click({ position: { x: 245, y: 80 }, force: true });
 }

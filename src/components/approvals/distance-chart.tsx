@@ -9,6 +9,8 @@ import { useFormat } from '@/hooks/use-format';
 import { computeDotHeights, findLabelledPunch, ZONE_HEIGHT } from '@/lib/approvals/distance-chart';
 import { joinDetails } from '@/lib/details';
 
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 interface DistanceChartProps {
   punches: readonly RecentPunch[];
   /** Highlights the punch with this id, if there is one. */
@@ -56,7 +58,7 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
                 <Text
                   variant="chip"
                   color={punch.verdict === 'flagged' ? 'warning' : 'success'}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                 >
                   {describeDistance(punch)}
                 </Text>
@@ -71,10 +73,15 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
         ))}
       </View>
       <View className="flex-row gap-3">
-        <Text variant="caption" color="secondary" className="flex-1">
+        <Text
+          variant="caption"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          className="flex-1"
+        >
           {joinDetails(title, zone)}
         </Text>
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {currentPunch ? t('approvals.chart.thisOne') : flaggedSummary}
         </Text>
       </View>

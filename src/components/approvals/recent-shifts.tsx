@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -6,9 +7,11 @@ import { Pressable, View } from 'react-native';
 import type { RecentShift } from '@/api/generated';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 export function RecentShifts({ shifts }: { shifts: readonly RecentShift[] }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { formatDate, formatDuration } = useFormat();
   return (
@@ -29,7 +32,12 @@ export function RecentShifts({ shifts }: { shifts: readonly RecentShift[] }): Re
             onPress={() => {
               navigation.navigate('ShiftDetail', { shiftId: id });
             }}
-            className="min-h-11 justify-center active:opacity-60"
+            className={clsx(
+              'min-h-11 active:opacity-60',
+              isLargeText
+                ? 'w-full flex-row flex-wrap items-center justify-between'
+                : 'justify-center',
+            )}
           >
             <Text variant="caption" color="secondary">
               {day}

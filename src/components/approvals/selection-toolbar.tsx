@@ -24,12 +24,12 @@ export function SelectionToolbar({
   // Approved items leave the selection one by one, while the sheet still names them all.
   const count = (approval.variables ?? selectedItems).length;
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t(isAllSelected ? 'approvals.selection.clear' : 'approvals.selection.all')}
         variant="secondary"
         size="small"
-        className="flex-1"
+        className="grow"
         onPress={() => {
           selectItems(isAllSelected ? [] : selectableItems);
         }}
@@ -40,7 +40,7 @@ export function SelectionToolbar({
         size="small"
         isBusy={approval.isPending}
         isDisabled={count === 0}
-        className="flex-1"
+        className="grow"
         onPress={() => {
           setIsConfirming(true);
         }}

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import {
   type DateRange,
   RANGE_PRESETS,
@@ -24,6 +25,7 @@ interface RangeFieldsProps {
 
 export function RangeFields({ range, presetRanges, onChange }: RangeFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const selectedPreset = RANGE_PRESETS.find(
     (preset) => presetRanges[preset].from === range.from && presetRanges[preset].to === range.to,
   );
@@ -65,7 +67,7 @@ export function RangeFields({ range, presetRanges, onChange }: RangeFieldsProps)
             value={range[end]}
             minimumDate={MIN_DATE}
             maximumDate={MAX_DATE}
-            className="grow basis-40"
+            className={isLargeText ? 'w-full' : 'grow basis-40'}
             onChange={(date) => {
               onChange(setRangeEnd(range, end, date));
             }}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/chip';
 import { GroupLabel } from '@/components/ui/group-label';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -38,7 +37,7 @@ export function ColumnGuide({ kind }: { kind: ImportKind }): ReactElement {
             title={header}
             subtitle={t(`imports.columns.${textKey}`)}
             leading={<IconTile icon={icon} tone={isRequired ? 'info' : 'neutral'} />}
-            trailing={isRequired && <Chip tone="info" label={t('imports.required')} />}
+            chip={isRequired ? { label: t('imports.required'), tone: 'info' } : undefined}
           />
         ))}
       </RowGroup>

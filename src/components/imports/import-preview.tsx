@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { ImportResult } from '@/api/generated';
 import { ResultRows } from '@/components/imports/result-rows';
-import { Chip } from '@/components/ui/chip';
 import { HeroCard } from '@/components/ui/hero-card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Initials } from '@/components/ui/initials';
@@ -72,11 +71,9 @@ export function ImportPreview({
           title: name,
           subtitle: detail === name ? null : detail,
           leading: kind === 'members' ? <Initials name={name} /> : <IconTile icon="site" />,
-          trailing: isNew ? (
-            <Chip tone="success" label={t('imports.counts.createdCount')} />
-          ) : (
-            <Chip tone="info" label={t('imports.counts.updatedCount')} />
-          ),
+          chip: isNew
+            ? { label: t('imports.counts.createdCount'), tone: 'success' }
+            : { label: t('imports.counts.updatedCount'), tone: 'info' },
         }))}
       />
     </>

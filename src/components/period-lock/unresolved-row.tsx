@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnresolvedItem } from '@/api/generated';
-import { Chip } from '@/components/ui/chip';
 import { Initials } from '@/components/ui/initials';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
@@ -18,12 +17,10 @@ export function UnresolvedRow({ item }: { item: UnresolvedItem }): ReactElement 
       leading={<Initials name={item.memberName} />}
       title={item.memberName}
       subtitle={joinDetails(formatDate(item.date), item.siteName)}
-      trailing={
-        <Chip
-          label={t(`periodLock.unresolved.${item.type}`)}
-          tone={item.type === 'flagged_shift' ? 'warning' : 'info'}
-        />
-      }
+      chip={{
+        label: t(`periodLock.unresolved.${item.type}`),
+        tone: item.type === 'flagged_shift' ? 'warning' : 'info',
+      }}
       onPress={() => {
         if (item.type === 'pending_correction') {
           navigation.navigate('ApprovalDetail', { itemId: item.id });

@@ -49,7 +49,9 @@ export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
         />
         <View className="pointer-events-none absolute bottom-2.5 end-2.5 start-2.5 flex-row">
           <View style={SHADOWS.floating} className="shrink rounded-field bg-card px-3 py-1.5">
-            <Text variant="chip">{getCaption()}</Text>
+            <Text variant="chip" maxFontSizeMultiplier={1.3}>
+              {getCaption()}
+            </Text>
           </View>
         </View>
         {movedM > 0 && (

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MemberDetailRead } from '@/api/generated';
 import { DeletionNotice } from '@/components/team/deletion-notice';
@@ -8,16 +6,13 @@ import { EmployeeNumberRow } from '@/components/team/employee-number-row';
 import { MemberHeader } from '@/components/team/member-header';
 import { MemberRoleRow } from '@/components/team/member-role-row';
 import { MemberSitesRow } from '@/components/team/member-sites-row';
+import { MemberTimesheetRow } from '@/components/team/member-timesheet-row';
 import { RemoveMemberRow } from '@/components/team/remove-member-row';
 import { ResendInvitationButton } from '@/components/team/resend-invitation-button';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { useMembership } from '@/hooks/account/use-membership';
 
 export function MemberDetails({ member }: { member: MemberDetailRead }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const viewer = useMembership().member;
   const isInvited = member.status === 'invited';
   const isRemoved = member.status === 'removed';
@@ -30,20 +25,10 @@ export function MemberDetails({ member }: { member: MemberDetailRead }): ReactEl
       {isInvited && canManage && <ResendInvitationButton member={member} />}
       {!isInvited && (
         <RowGroup>
-          <ListRow
-            title={t('team.member.timesheet')}
-            subtitle={t('team.member.timesheetHint')}
-            leading={<IconTile icon="calendar" />}
-            onPress={() => {
-              navigation.navigate('MemberTimesheet', {
-                memberId: member.id,
-                memberName: member.name,
-              });
-            }}
-          />
+          <MemberTimesheetRow member={member} />
         </RowGroup>
       )}
-      {!isRemoved && (
+      {!isRemoved && !member.purgeAt && (
         <RowGroup>
           <MemberSitesRow member={member} />
           <MemberRoleRow member={member} />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LivePositionRead } from '@/api/generated';
-import { Chip } from '@/components/ui/chip';
 import { Initials } from '@/components/ui/initials';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
@@ -23,12 +22,10 @@ export function PositionRow({ position, nowMs, onSelect }: PositionRowProps): Re
       title={position.memberName}
       subtitle={t('team.liveMap.updated', { age: formatAge(position.at, nowMs) })}
       leading={<Initials name={position.memberName} />}
-      trailing={
-        isPositionStale(position.at, nowMs) ? (
-          <Chip label={t('team.liveMap.stale')} tone="warning" />
-        ) : (
-          <Chip label={t('team.liveMap.fresh')} tone="success" />
-        )
+      chip={
+        isPositionStale(position.at, nowMs)
+          ? { label: t('team.liveMap.stale'), tone: 'warning' }
+          : { label: t('team.liveMap.fresh'), tone: 'success' }
       }
       onPress={() => {
         onSelect(position.memberId);

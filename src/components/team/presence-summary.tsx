@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { Presence, TeamCounts } from '@/api/generated';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const FIGURES = [
   { presence: 'on_clock', countName: 'onClock' },
@@ -27,6 +28,7 @@ export function PresenceSummary({
   onSelect,
 }: PresenceSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <HeroCard>
@@ -45,7 +47,8 @@ export function PresenceSummary({
                 onSelect(isSelected ? undefined : presence);
               }}
               className={clsx(
-                'min-w-[21%] grow items-center rounded-field px-1.5 py-2.5 active:opacity-60',
+                'grow items-center rounded-field px-1.5 py-2.5 active:opacity-60',
+                isLargeText ? 'w-1/2' : 'min-w-[21%]',
                 isSelected ? 'bg-onAccent' : 'bg-onAccent/0',
               )}
             >

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Presence, TeamMemberRead } from '@/api/generated';
-import { Chip } from '@/components/ui/chip';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Initials } from '@/components/ui/initials';
 import { ListRow } from '@/components/ui/list-row';
@@ -55,12 +54,7 @@ export function TeamMemberRow({ member, nowMs }: TeamMemberRowProps): ReactEleme
       title={member.name}
       subtitle={describePresence()}
       leading={isInvited ? <IconTile icon="mail" isRound /> : <Initials name={member.name} />}
-      trailing={
-        <Chip
-          label={t(`team.presence.${member.presence}`)}
-          tone={PRESENCE_TONES[member.presence]}
-        />
-      }
+      chip={{ label: t(`team.presence.${member.presence}`), tone: PRESENCE_TONES[member.presence] }}
       onPress={() => {
         navigation.navigate('MemberDetail', { memberId: member.id });
       }}

@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
+import { Chip, type ChipProps } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-3';
 
@@ -13,6 +15,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   leading?: ReactNode;
   /** Replaces the chevron that a row with `onPress` ends with. */
   trailing?: ReactNode;
+  /** Replaces the chevron too. At a large text size it moves under the subtitle. */
+  chip?: ChipProps;
   value?: string;
   isDestructive?: boolean;
   onPress?: () => void;
@@ -24,11 +28,13 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  chip,
   value,
   isDestructive = false,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
@@ -41,6 +47,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {chip && isLargeText && <Chip {...chip} className="mt-1 self-start" />}
       </View>
       {value !== undefined && (
         <Text variant="paragraph" color="secondary" numberOfLines={2} className="max-w-[40%]">
@@ -48,7 +55,8 @@ export function ListRow({
         </Text>
       )}
       {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
-      {trailing === undefined && onPress && <Icon name="chevronEnd" color="secondary" />}
+      {chip && !isLargeText && <Chip {...chip} />}
+      {trailing === undefined && !chip && onPress && <Icon name="chevronEnd" color="secondary" />}
     </>
   );
   if (!onPress) {

@@ -86,7 +86,7 @@ export const sites: Translation<typeof source> = {
     none: 'للتسجيل داخل المباني حيث تضعف إشارة GPS',
     message: 'عندما تضعف إشارة GPS، يتم التحقق من التسجيل الذي يجري على إحدى هذه الشبكات.',
     name: 'أو اكتب اسمها',
-    namePlaceholder: 'كما يظهر في الهاتف تمامًا',
+    namePlaceholder: 'الاسم بدقة',
     chip: 'واي فاي',
     addName: 'إضافة الشبكة',
     addCurrent: 'إضافة الشبكة المتصل بها الآن',

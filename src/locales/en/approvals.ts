@@ -87,7 +87,7 @@ export const approvals = {
     stop: 'Stop selecting',
     title: '{{selectedCount}} selected',
     all: 'Select all',
-    clear: 'Select none',
+    clear: 'Clear',
     confirmTitle_one: 'Approve {{count}} item?',
     confirmTitle_other: 'Approve {{count}} items?',
     confirmMessage: 'Each worker will be notified. An approval can’t be undone.',

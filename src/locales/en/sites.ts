@@ -76,7 +76,7 @@ export const sites = {
     none: 'For when GPS is weak indoors',
     message: 'When GPS is weak, a punch made on one of these networks is verified.',
     name: 'Or type its name',
-    namePlaceholder: 'Exactly as phones show it',
+    namePlaceholder: 'Exact name',
     chip: 'Wi-Fi',
     addName: 'Add network',
     addCurrent: 'Add the network I’m on',

@@ -76,7 +76,7 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
       {isChecking && (
         <Skeleton>
           <SkeletonBlock className="h-24 rounded-hero" />
-          <SkeletonRows />
+          <SkeletonRows isGrouped />
         </Skeleton>
       )}
       {!isChecking && !result && <ColumnGuide kind={kind} />}

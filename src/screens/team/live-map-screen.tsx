@@ -53,7 +53,7 @@ export function LiveMapScreen(): ReactElement {
         skeleton={
           <>
             <SkeletonBlock className="h-96 rounded-hero" />
-            <SkeletonRows rowCount={3} />
+            <SkeletonRows rowCount={3} isGrouped />
           </>
         }
         empty={

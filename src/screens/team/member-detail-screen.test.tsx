@@ -1,3 +1,4 @@
+import { buildTimesheet } from '@test/builders/timesheet';
 import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -17,6 +18,7 @@ async function renderMember(viewerRole: Role, overrides: Partial<MemberDetailRea
     'PATCH /members/{id}': member,
     'DELETE /members/{id}': member,
     'POST /invitations/{id}/resend': null,
+    'GET /shifts': buildTimesheet([], { netMin: 450 }),
     'GET /sites': buildPage([SITE]),
     'PUT /sites/{id}/members/{memberId}': null,
     'DELETE /sites/{id}/members/{memberId}': null,
@@ -136,4 +138,10 @@ test('Timesheet opens this member’s timesheet', async () => {
     name: 'MemberTimesheet',
     params: { memberId: 'member-2' },
   });
+});
+
+test('the Timesheet row shows the hours of this week', async () => {
+  await renderMember('manager');
+
+  expect(await screen.findByText('7 h 30 min so far this week')).toBeOnTheScreen();
 });

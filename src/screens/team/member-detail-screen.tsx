@@ -22,7 +22,7 @@ export function MemberDetailScreen({
         skeleton={
           <>
             <SkeletonBlock className="h-52 rounded-card" />
-            <SkeletonRows />
+            <SkeletonRows isGrouped />
           </>
         }
       >

@@ -9,7 +9,7 @@ import { PresenceSummary } from '@/components/team/presence-summary';
 import { TeamActions } from '@/components/team/team-actions';
 import { TeamMemberRow } from '@/components/team/team-member-row';
 import { TeamSearch } from '@/components/team/team-search';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
 import { SkeletonBlock } from '@/components/ui/skeleton';
 import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
@@ -70,15 +70,13 @@ export function TeamSection(props: TabSectionProps): ReactElement {
           </>
         }
         empty={
-          <EmptyState
+          <Notice
+            tone="neutral"
             icon="search"
             title={t('team.board.noMatch.title')}
             message={t('team.board.noMatch.message')}
-            action={{
-              label: t('team.board.noMatch.action'),
-              variant: 'secondary',
-              onPress: clearFilters,
-            }}
+            actions={[{ label: t('team.board.noMatch.action'), onPress: clearFilters }]}
+            isAnnounced
           />
         }
       />
