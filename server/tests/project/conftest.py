@@ -35,9 +35,9 @@ def smtp_server(smtp_port):
 
 
 @pytest.fixture(scope="session")
-def production_environment(tmp_path_factory, smtp_port, smtp_server):
+def production_environment(template_name, tmp_path_factory, smtp_port, smtp_server):
     redis_url = os.environ.get("REDIS_URL") or DEFAULT_REDIS_URL
-    with create_temporary_database() as database_url:
+    with create_temporary_database(template_name) as database_url:
         yield build_production_environment(
             database_url, redis_url, smtp_port, tmp_path_factory.mktemp("files")
         )

@@ -1,10 +1,13 @@
 import json
 
 import httpx
+import pytest
 from websockets.sync.client import connect
 
 from dev.seed.people import INVITED
 from tests.project.processes import TIMEOUT_S, run_python_module, wait_until
+
+pytestmark = pytest.mark.xdist_group("production")
 
 
 def test_api_logs_json_lines_with_the_request_id(api_url, api_log_path):

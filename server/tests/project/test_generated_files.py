@@ -13,8 +13,8 @@ def test_openapi_file_is_current():
     assert is_current, "Run `npm run generate`"
 
 
-def test_migrations_build_the_models_after_a_full_downgrade():
-    with create_temporary_database() as database_url:
+def test_migrations_build_the_models_after_a_full_downgrade(template_name):
+    with create_temporary_database(template_name) as database_url:
         config = create_alembic_config(database_url)
         config.stdout = StringIO()
         command.downgrade(config, "base")

@@ -2,6 +2,7 @@ import os
 import secrets
 from contextlib import contextmanager
 
+import psycopg
 import pytest
 from sqlalchemy import event
 
@@ -12,7 +13,7 @@ from dev.databases import (
     migrate_database,
     replace_database_name,
 )
-from shiftmark.core.database import create_database_engine, create_session
+from shiftmark.core.database import create_database_engine, create_session, parse_database_url
 from shiftmark.core.settings import DatabaseSettings
 from shiftmark.metadata import load_metadata
 
@@ -21,21 +22,34 @@ REFERENCE_TABLES = {"towns"}
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(template_name=None):
     """Yield the address of a new, migrated database on the server that DATABASE_URL names."""
     server_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
-    url = replace_database_name(server_url, f"shiftmark_test_{secrets.token_hex(6)}")
-    create_database_if_missing(url)
+    name = f"shiftmark_test_{secrets.token_hex(6)}"
+    url = replace_database_name(server_url, name)
     try:
-        migrate_database(url)
+        if template_name:
+            create_database_if_missing(url, template_name=template_name)
+        else:
+            create_database_if_missing(url)
+            migrate_database(url)
+        with psycopg.connect(url) as connection:
+            connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
         yield url
     finally:
         drop_database(url)
 
 
 @pytest.fixture(scope="session")
-def database_url():
+def template_name():
+    """A migrated database to copy, which is much faster than migrating again."""
     with create_temporary_database() as url:
+        yield parse_database_url(url).database
+
+
+@pytest.fixture(scope="session")
+def database_url(template_name):
+    with create_temporary_database(template_name) as url:
         yield url
 
 
