@@ -4,6 +4,8 @@ import { advanceTime } from '@test/render';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { endSession } from '@/stores/session-lifecycle';
+
 async function checkPosition() {
   await userEvent.press(await screen.findByRole('button', { name: 'Check my position' }));
 }
@@ -122,6 +124,57 @@ describe('the fix of a punch', () => {
     await advanceTime(0);
 
     expect(getSentPunches(api)).toMatchObject([{ fix: null }]);
+  });
+
+  test('is not read when the app was left right after the tap', async () => {
+    const { adapters, api } = await renderClockScreen();
+    await act(async () => focusManager.setFocused(false));
+
+    await pressPunchButton('Clock in');
+
+    expect(adapters.location.watchFixes).not.toHaveBeenCalled();
+    expect(getSentPunches(api)).toMatchObject([{ fix: null }]);
+  });
+
+  test('is no longer read after sign-out', async () => {
+    const { adapters, device } = await renderClockScreen({ fix: null });
+    await pressPunchButton('Clock in');
+
+    await act(() => endSession(adapters));
+
+    expect(device.getState().locationWatchCount).toBe(0);
+  });
+
+  test('is sent after 10 seconds when the Wi-Fi name never arrives', async () => {
+    const { adapters, api } = await renderClockScreen();
+    adapters.network.getWifiConnection.mockReturnValue(new Promise(() => {}));
+    await pressPunchButton('Clock in');
+
+    await advanceTime(9000);
+
+    expect(getSentPunches(api)).toMatchObject([{ fix: { accuracyM: 10 } }]);
+  });
+});
+
+describe('a clock-out after the permission has expired', () => {
+  const OPTIONS = { locationAccess: 'undetermined', clock: { shift: buildShift() } } as const;
+
+  test('gets its fix after the system prompt', async () => {
+    const { api } = await renderClockScreen(OPTIONS);
+
+    await pressPunchButton('Clock out');
+
+    expect(getSentPunches(api)).toMatchObject([{ kind: 'out', fix: { accuracyM: 10 } }]);
+  });
+
+  test('is sent without a fix when the prompt stays unanswered', async () => {
+    const { adapters, api } = await renderClockScreen(OPTIONS);
+    adapters.location.requestAccess.mockReturnValue(new Promise(() => {}));
+    await pressPunchButton('Clock out');
+
+    await advanceTime(30_000);
+
+    expect(getSentPunches(api)).toMatchObject([{ kind: 'out', fix: null }]);
   });
 });
 
