@@ -24,6 +24,36 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+/** Hermes knows only the zone names of the phone's system, which can predate the server's. */
+const FORMER_TIME_ZONES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Qostanay': 'Asia/Aqtobe',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+/** Falls back to the phone's own zone last: an unknown name must not crash the Clock screen. */
+function createDateTimeFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat(locale, options);
+  } catch (error) {
+    if (options.timeZone === undefined) {
+      throw error;
+    }
+    return createDateTimeFormat(locale, {
+      ...options,
+      timeZone: FORMER_TIME_ZONES[options.timeZone],
+    });
+  }
+}
+
 // Constructing a DateTimeFormat costs far more than using one, and lists format on every row.
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -32,7 +62,7 @@ function getDateTimeFormat(
   options: Intl.DateTimeFormatOptions,
 ): Intl.DateTimeFormat {
   const cacheKey = JSON.stringify([locale, options]);
-  const format = dateTimeFormats.get(cacheKey) ?? new Intl.DateTimeFormat(locale, options);
+  const format = dateTimeFormats.get(cacheKey) ?? createDateTimeFormat(locale, options);
   dateTimeFormats.set(cacheKey, format);
   return format;
 }
