@@ -81,3 +81,16 @@ test('an unregistered task is not stopped', async () => {
 
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
 });
+
+test('a stop during a start leaves the task stopped', async () => {
+  hasStartedUpdates.mockResolvedValue(false);
+  startUpdates.mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve));
+    hasStartedUpdates.mockResolvedValue(true);
+  });
+
+  void backgroundLocation.startUpdates(300_000, NOTICE);
+  await backgroundLocation.stopUpdates();
+
+  expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+});

@@ -7,6 +7,8 @@ import { toDeviceFix } from '@/adapters/native/device-fix';
 
 const TASK_NAME = 'share-live-position';
 
+let latestStart: Promise<void> | undefined;
+
 export const backgroundLocation: BackgroundLocationAdapter = {
   defineTask(onFix) {
     TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(
@@ -24,7 +26,7 @@ export const backgroundLocation: BackgroundLocationAdapter = {
     const isInBackground = AppState.currentState === 'background';
     if (isInBackground && (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))) return;
 
-    await Location.startLocationUpdatesAsync(TASK_NAME, {
+    latestStart = Location.startLocationUpdatesAsync(TASK_NAME, {
       accuracy: Location.Accuracy.High,
       distanceInterval: 0,
       // iOS ignores `timeInterval`, and defers updates only while the app is in the background.
@@ -39,9 +41,12 @@ export const backgroundLocation: BackgroundLocationAdapter = {
         killServiceOnDestroy: false,
       },
     });
+    await latestStart;
   },
 
   async stopUpdates() {
+    // A start that is still in progress would otherwise register the task after this stop.
+    await Promise.allSettled([latestStart]);
     // Stopping an unregistered task throws.
     if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) {
       await Location.stopLocationUpdatesAsync(TASK_NAME);
