@@ -8,7 +8,7 @@ export const ICONS = {
   appearance: { ios: 'circle.lefthalf.filled', android: 'contrast' },
   archive: { ios: 'archivebox.fill', android: 'archive' },
   attachment: { ios: 'paperclip', android: 'attach_file' },
-  back: { ios: 'arrow.backward', android: 'arrow_back' },
+  back: { ios: 'arrow.left', android: 'arrow_back' },
   bell: { ios: 'bell.fill', android: 'notifications' },
   bellOff: { ios: 'bell.slash.fill', android: 'notifications_off' },
   break: { ios: 'cup.and.saucer.fill', android: 'local_cafe' },
@@ -18,8 +18,8 @@ export const ICONS = {
   checkAll: { ios: 'checklist', android: 'checklist' },
   checkCircle: { ios: 'checkmark.circle.fill', android: 'check_circle' },
   chevronDown: { ios: 'chevron.down', android: 'expand_more' },
-  chevronEnd: { ios: 'chevron.forward', android: 'chevron_right' },
-  chevronStart: { ios: 'chevron.backward', android: 'chevron_left' },
+  chevronEnd: { ios: 'chevron.right', android: 'chevron_right' },
+  chevronStart: { ios: 'chevron.left', android: 'chevron_left' },
   chevronUpDown: { ios: 'chevron.up.chevron.down', android: 'unfold_more' },
   circle: { ios: 'circle', android: 'radio_button_unchecked' },
   clock: { ios: 'clock.fill', android: 'access_time_filled' },
@@ -35,7 +35,7 @@ export const ICONS = {
   error: { ios: 'exclamationmark.circle.fill', android: 'error' },
   filter: { ios: 'line.3.horizontal.decrease', android: 'filter_list' },
   flag: { ios: 'flag.fill', android: 'flag' },
-  forward: { ios: 'arrow.forward', android: 'arrow_forward' },
+  forward: { ios: 'arrow.right', android: 'arrow_forward' },
   gallery: { ios: 'photo.fill', android: 'image' },
   globe: { ios: 'globe', android: 'public' },
   history: { ios: 'clock.arrow.circlepath', android: 'history' },
@@ -102,7 +102,10 @@ export const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
-/** Icons that point along the reading direction. */
+/**
+ * Icons that `Icon` mirrors in right-to-left layout. Their SF Symbols must not be the "forward" and
+ * "backward" variants, which iOS mirrors by the phone's language and not by the app's.
+ */
 export const DIRECTIONAL_ICONS: readonly IconName[] = [
   'back',
   'forward',

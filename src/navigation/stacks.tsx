@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createStaticNavigation, type StaticParamList } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { PasskeyOffer } from '@/components/auth/passkey-offer';
 import { LiveUpdates } from '@/components/inbox/live-updates';
 import { MemberServices } from '@/components/shell/member-services';
+import { SheetHost } from '@/components/ui/sheet-host';
 import { Tabs } from '@/navigation/tabs';
 import { approvalScreens } from '@/screens/approvals';
 import { onboardingScreens, signInScreens } from '@/screens/auth';
@@ -25,7 +25,7 @@ const stackOptions = {
   screenOptions: { headerShown: false },
   // A sheet renders at its provider, which must therefore be inside the navigation contexts.
   layout: ({ children }: { children: ReactNode }): ReactElement => (
-    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    <SheetHost>{children}</SheetHost>
   ),
 };
 
@@ -36,12 +36,12 @@ const OnboardingStack = createNativeStackNavigator({ ...stackOptions, screens: o
 const MemberStack = createNativeStackNavigator({
   ...stackOptions,
   layout: ({ children }) => (
-    <BottomSheetModalProvider>
+    <SheetHost>
       {children}
       <MemberServices />
       <LiveUpdates />
       <PasskeyOffer />
-    </BottomSheetModalProvider>
+    </SheetHost>
   ),
   screens: {
     Tabs,

@@ -1,3 +1,4 @@
+import { Portal } from '@gorhom/portal';
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 
 interface FakeBottomSheetModalProps {
@@ -6,7 +7,7 @@ interface FakeBottomSheetModalProps {
   children: ReactNode;
 }
 
-/** Renders its children only while presented, unlike the library's own mock. */
+/** Renders its children only while presented and through a portal, unlike the library's own mock. */
 export function FakeBottomSheetModal({ ref, onDismiss, children }: FakeBottomSheetModalProps) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -16,5 +17,5 @@ export function FakeBottomSheetModal({ ref, onDismiss, children }: FakeBottomShe
       onDismiss?.();
     },
   }));
-  return isPresented && children;
+  return isPresented && <Portal>{children}</Portal>;
 }

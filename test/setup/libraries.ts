@@ -16,6 +16,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./fake-bottom-sheet-modal').FakeBottomSheetModal,
+  BottomSheetModalProvider: require('@gorhom/portal').PortalProvider,
 }));
 jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
 

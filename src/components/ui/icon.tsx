@@ -1,7 +1,7 @@
 import { MaterialIcons_400Regular } from '@expo-google-fonts/material-icons/400Regular';
 import { SymbolView } from 'expo-symbols';
 import type { ReactElement } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { DIRECTIONAL_ICONS, type IconName, ICONS } from '@/constants/icons';
@@ -25,16 +25,17 @@ interface IconProps {
 export function Icon({ name, size = 20, color = 'foreground' }: IconProps): ReactElement {
   const colors = useColors();
   const { direction } = SUPPORTED_LANGUAGES[useLanguage()];
+  const { fontScale } = useWindowDimensions();
   const { ios, android } = ICONS[name];
-  // Unlike an SF Symbol, a font glyph is not mirrored by the system and grows with the text size.
+  // Unlike an SF Symbol, a font glyph grows with the text size.
   const isGlyph = Platform.OS !== 'ios';
-  const isMirrored = isGlyph && direction === 'rtl' && DIRECTIONAL_ICONS.includes(name);
+  const isMirrored = direction === 'rtl' && DIRECTIONAL_ICONS.includes(name);
   return (
     <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
       <SymbolView
         name={{ ios, android, web: android }}
         weight={WEIGHT}
-        size={isGlyph ? size / PixelRatio.getFontScale() : size}
+        size={isGlyph ? size / fontScale : size}
         style={{ width: size, height: size }}
         tintColor={colors[color]}
       />

@@ -1,7 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, Keyboard, View } from 'react-native';
 
 import { fetchNextPageIfIdle, type PagedQuery } from '@/api/paging';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
@@ -55,6 +55,8 @@ export function QueryList<Item>({
       style={{ flex: 1 }}
       contentContainerStyle={padding}
       keyboardShouldPersistTaps="handled"
+      // The keyboard of a search covers the last rows and the tab bar.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReached={() => {
         fetchNextPageIfIdle(query);
       }}
@@ -87,7 +89,7 @@ export function QueryList<Item>({
         <>
           {query.isFetchingNextPage && (
             <ActivityIndicator
-              aria-label={t('common.loading')}
+              accessibilityLabel={t('common.loading')}
               color={colors.secondary}
               className="py-4"
             />

@@ -17,6 +17,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { registerOpenSheet } from '@/components/ui/sheet-host';
 import { Text } from '@/components/ui/text';
 
 const ANIMATION = { duration: 250 };
@@ -104,6 +105,8 @@ export function SheetFrame({
       subscription.remove();
     };
   }, [isOpen]);
+
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
   function handleDismiss(): void {
     if (isPresentedRef.current) {

@@ -1,24 +1,15 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
-import {
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  use,
-  useState,
-} from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { TextInput, View } from 'react-native';
 
 import { FIELD_BOX_CLASS, FieldFrame, type FieldFrameProps } from '@/components/ui/field-frame';
 import { Icon } from '@/components/ui/icon';
 import { IsInSheetContext } from '@/components/ui/sheet-frame';
+import { type InputProps, SheetTextInput } from '@/components/ui/sheet-text-input';
 import type { IconName } from '@/constants/icons';
 import { getTextStyle, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useLanguage } from '@/hooks/use-language';
-
-type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style'> {
   icon?: IconName;
@@ -42,10 +33,7 @@ export function TextField({
   const colors = useColors();
   const { fontFamily, fontSize, writingDirection } = getTextStyle(textVariant, useLanguage());
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = (
-    use(IsInSheetContext) ? BottomSheetTextInput : TextInput
-  ) as ComponentType<InputProps>;
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const borderClass = isFocused ? 'border-foreground' : 'border-border';
 
   return (

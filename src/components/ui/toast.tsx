@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -41,12 +41,22 @@ const BOTTOM_OFFSET = 92;
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + 8}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   );
 }
 
 export function showToast(message: string, tone: ToastTone = 'success'): void {
-  Toast.show({ type: tone, text1: message, visibilityTime: tone === 'success' ? 2500 : 5000 });
+  Toast.show({
+    type: tone,
+    text1: message,
+    // On Android the keyboard would cover the toast.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
+    visibilityTime: tone === 'success' ? 2500 : 5000,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

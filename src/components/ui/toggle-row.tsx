@@ -23,11 +23,13 @@ export function ToggleRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Unlike a View, a Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}
           hitSlop={12}
+          ios_backgroundColor={colors.secondary}
           thumbColor={PALETTES.light.card}
           trackColor={{ false: colors.secondary, true: PALETTES.light.zone }}
         />
