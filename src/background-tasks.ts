@@ -3,15 +3,18 @@ import { shareFix } from '@/stores/live-sharing';
 import { sendQueuedPunches } from '@/stores/punch-sending';
 import { showUnreadNotifications } from '@/stores/shown-notifications';
 
-/** The system can start these tasks with no screen mounted, so each waits for `runtimeStart`. */
-export function defineBackgroundTasks(adapters: Adapters, runtimeStart: Promise<void>): void {
+/** The system can start these tasks with no screen mounted, so each loads the stored state. */
+export function defineBackgroundTasks(
+  adapters: Adapters,
+  loadStoredState: () => Promise<void>,
+): void {
   adapters.backgroundLocation.defineTask(async (fix) => {
-    await runtimeStart;
+    await loadStoredState();
     await shareFix(adapters, fix);
   });
 
   adapters.periodicTask.defineTask(async () => {
-    await runtimeStart;
+    await loadStoredState();
     await sendQueuedPunches(adapters);
     await showUnreadNotifications(adapters.notifications);
   });

@@ -9,7 +9,7 @@ import { i18n } from '@/locales/i18n';
 import { resolveLanguage } from '@/locales/resolve-language';
 import { type Preferences, usePreferences } from '@/stores/preferences';
 import { loadSessionToken, useSession } from '@/stores/session';
-import { endSession, restoreSession } from '@/stores/session-lifecycle';
+import { endSession } from '@/stores/session-lifecycle';
 
 const CACHE_SAVE_DELAY_MS = 300;
 
@@ -27,19 +27,29 @@ function watchDeviceState(adapters: Adapters): void {
   });
 }
 
-function saveQueryCacheOnChange(): void {
-  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+function saveQueryCacheOnChange({ crashReports }: Adapters): void {
+  let isSaveScheduled = false;
+
+  function saveCache(): void {
+    isSaveScheduled = false;
+    const { email } = useSession.getState();
+    if (email !== null) {
+      saveQueryCache(email).catch(crashReports.recordError);
+    }
+  }
+
   queryClient.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success') {
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (!hasNewData || event.query.meta?.isTransient) {
       return;
     }
-    clearTimeout(saveTimer);
-    saveTimer = setTimeout(() => {
-      const { email } = useSession.getState();
-      if (email !== null) {
-        void saveQueryCache(email);
-      }
-    }, CACHE_SAVE_DELAY_MS);
+    if (!focusManager.isFocused()) {
+      // Android runs no timers in the background, and may end the process before they resume.
+      saveCache();
+    } else if (!isSaveScheduled) {
+      isSaveScheduled = true;
+      setTimeout(saveCache, CACHE_SAVE_DELAY_MS);
+    }
   });
 }
 
@@ -52,15 +62,19 @@ function applyLanguage(preferences: Preferences): void {
   }
 }
 
-/** Sets up what screens and background tasks share. Resolves once the stored state is loaded. */
-export async function startRuntime(adapters: Adapters): Promise<void> {
+/** Sets up what screens and background tasks share. */
+export function startRuntime(adapters: Adapters): void {
   adapters.crashReports.startReporting();
   configureApiClient(adapters.network, {
     getToken: () => loadSessionToken(adapters.tokenStorage),
-    onTokenRejected: () => endSession(adapters),
+    onTokenRejected: async () => {
+      // Ending a session clears the queries, whose refetch would get a 401 again.
+      if (useSession.getState().email !== null) {
+        await endSession(adapters);
+      }
+    },
   });
   watchDeviceState(adapters);
-  saveQueryCacheOnChange();
+  saveQueryCacheOnChange(adapters);
   usePreferences.subscribe(applyLanguage);
-  await Promise.all([usePreferences.persist.rehydrate(), restoreSession()]);
 }

@@ -8,6 +8,7 @@ import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-
 import type { ReactElement } from 'react';
 
 import type { GetMeResponse, Role } from '@/api/generated';
+import { SheetHost } from '@/components/ui/sheet-host';
 import { createApp } from '@/create-app';
 import { useMe } from '@/hooks/account/use-me';
 import { MemberNavigation } from '@/navigation/stacks';
@@ -54,7 +55,7 @@ async function preparePhone({
   const api = new FakeApi();
   const device = createFakeDevice();
   const adapters = createFakeAdapters(device, api);
-  await startRuntime(adapters);
+  startRuntime(adapters);
   if (me) {
     api.setRoutes({ 'GET /me': me });
     await startSession(adapters, 'session-token');
@@ -115,7 +116,12 @@ export async function renderScreen<Name extends keyof ReactNavigation.RootParamL
 }
 
 export function renderComponent(element: ReactElement, options: RenderOptions = {}) {
-  return renderAsMember(<NavigationContainer>{element}</NavigationContainer>, options);
+  return renderAsMember(
+    <NavigationContainer>
+      <SheetHost>{element}</SheetHost>
+    </NavigationContainer>,
+    options,
+  );
 }
 
 export async function advanceTime(durationMs: number) {

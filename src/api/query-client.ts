@@ -20,6 +20,14 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The account and its sites, without which nobody can punch offline. */
+export const PUNCH_OPERATIONS: OperationId[] = ['getMe', 'getClock'];
+
+// A process that a background task started can live for days with no screen observing these.
+for (const operationId of PUNCH_OPERATIONS) {
+  queryClient.setQueryDefaults([{ _id: operationId }], { gcTime: Infinity });
+}
+
 /** Returns whether `query` has the generated key of one of `operationIds`. */
 export function isOperationQuery(
   query: Pick<Query, 'queryKey'>,

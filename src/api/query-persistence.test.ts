@@ -64,3 +64,25 @@ test('newer data that fills the size limit does not displace the sites', async (
   expect(queryClient.getQueryCache().getAll().length).toBeLessThan(2000);
   expect(queryClient.getQueryData(getClockQueryKey())).toEqual(buildClock());
 });
+
+test('the sites outlast two days with no screen mounted', async () => {
+  await restartAs(EMAIL);
+
+  jest.advanceTimersByTime(48 * 3_600_000);
+
+  expect(queryClient.getQueryData(getClockQueryKey())).toEqual(buildClock());
+});
+
+test('only the first page of a list is saved', async () => {
+  await queryClient.prefetchInfiniteQuery({
+    queryKey: ['list'],
+    queryFn: ({ pageParam }) => `page ${pageParam}`,
+    initialPageParam: 1,
+    getNextPageParam: () => 2,
+    pages: 2,
+  });
+
+  await restartAs(EMAIL);
+
+  expect(queryClient.getQueryData(['list'])).toEqual({ pages: ['page 1'], pageParams: [1] });
+});

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, type DehydratedState, hydrate } from '@tanstack/react-query';
+import { dehydrate, type DehydratedState, hydrate, type InfiniteData } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { isOperationQuery, queryClient } from '@/api/query-client';
+import { isOperationQuery, PUNCH_OPERATIONS, queryClient } from '@/api/query-client';
 import { parseJson } from '@/lib/json';
 
 type SavedQuery = DehydratedState['queries'][number];
@@ -21,19 +21,25 @@ const savedCacheSchema = z.object({
   queries: z.array(z.custom<SavedQuery>()),
 });
 
-/** The account and the sites come first, because punching offline needs them. */
 function getSavePriority(query: SavedQuery): number {
-  return isOperationQuery(query, ['getMe', 'getClock'])
+  return isOperationQuery(query, PUNCH_OPERATIONS)
     ? Number.MAX_SAFE_INTEGER
     : query.state.dataUpdatedAt;
 }
 
+/** Every save serialises each saved page, and the next launch refetches them one by one. */
+function takeFirstPage({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
 /** Drops the error, whose request headers hold the session token, and marks the data as stale. */
 function toSavedQuery(query: SavedQuery): SavedQuery {
+  const { data } = query.state;
   return {
     ...query,
     state: {
       ...query.state,
+      data: query.queryType === 'infinite' ? takeFirstPage(data as InfiniteData<unknown>) : data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -71,7 +77,9 @@ export async function saveQueryCache(email: string): Promise<void> {
 }
 
 export async function restoreQueryCache(email: string): Promise<void> {
-  const cache = parseJson(await AsyncStorage.getItem(STORAGE_KEY), savedCacheSchema);
+  // The server can send everything again, so an unreadable cache must not prevent the launch.
+  const text = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  const cache = parseJson(text, savedCacheSchema);
   if (cache?.email === email) {
     hydrate(queryClient, { queries: cache.queries });
   }

@@ -2,11 +2,13 @@ import { DefaultTheme, type InitialState, type Theme } from '@react-navigation/n
 import { type ReactElement, useState } from 'react';
 
 import { useMe } from '@/hooks/account/use-me';
+import { useAdapters } from '@/hooks/use-adapters';
 import { useColors } from '@/hooks/use-colors';
 import { MemberNavigation, OnboardingNavigation, SignInNavigation } from '@/navigation/stacks';
 import { MembershipProvider } from '@/providers/membership-provider';
 import { AccountLoadingScreen } from '@/screens/launch/account-loading-screen';
 import { useSession } from '@/stores/session';
+import { endMembership } from '@/stores/session-lifecycle';
 
 const SITES_STATE: InitialState = {
   routes: [{ name: 'Tabs', state: { routes: [{ name: 'Manage', params: { section: 'sites' } }] } }],
@@ -22,6 +24,7 @@ function useNavigationTheme(): Theme {
 }
 
 function AccountNavigation({ theme }: { theme: Theme }): ReactElement {
+  const adapters = useAdapters();
   const meQuery = useMe();
   const [hasOnboarded, setHasOnboarded] = useState(false);
   if (meQuery.data === undefined) {
@@ -35,6 +38,7 @@ function AccountNavigation({ theme }: { theme: Theme }): ReactElement {
         theme={theme}
         onReady={() => {
           setHasOnboarded(true);
+          void endMembership(adapters);
         }}
       />
     );

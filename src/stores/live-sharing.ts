@@ -5,7 +5,7 @@ import type { DeviceFix } from '@/adapters/location';
 import { getRefusal } from '@/api/errors';
 import { updateLivePosition } from '@/api/generated';
 import { getClockOptions, getMeOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { invalidateOperations, queryClient } from '@/api/query-client';
+import { queryClient } from '@/api/query-client';
 import { deriveClockView, isSharingPosition } from '@/lib/clock/clock-view';
 import { MINUTE_MS } from '@/lib/durations';
 import { isUnsent, usePunchQueue } from '@/stores/punch-queue';
@@ -37,6 +37,14 @@ function isUploadDue(uptimeMs: number): boolean {
   return uptimeMs - (useLastUploadUptimeMs.getState() ?? -Infinity) >= MIN_UPLOAD_GAP_MS;
 }
 
+/** Fetches with no screen mounted too, so that the next launch does not resume the reads. */
+async function refreshSharingState(): Promise<void> {
+  await Promise.all([
+    queryClient.prefetchQuery({ ...getMeOptions(), staleTime: 0, retry: false }),
+    queryClient.prefetchQuery({ ...getClockOptions(), staleTime: 0, retry: false }),
+  ]);
+}
+
 /** Handles one fix of the background location task, and stops the task when sharing has ended. */
 export async function shareFix(adapters: Adapters, { lat, lon }: DeviceFix): Promise<void> {
   if (!isSharingNow()) {
@@ -54,7 +62,7 @@ export async function shareFix(adapters: Adapters, { lat, lon }: DeviceFix): Pro
     const refusal = getRefusal(error);
     if (refusal !== null && refusal.status < 500) {
       await adapters.backgroundLocation.stopUpdates();
-      await invalidateOperations('getMe', 'getClock');
+      await refreshSharingState();
     }
   }
 }

@@ -46,7 +46,11 @@ function getFinalRefusalMessage(error: unknown): string | null {
   return isFinal ? (Object.values(refusal.fields ?? {})[0] ?? refusal.message) : null;
 }
 
-async function acceptResult(punch: QueuedPunch, result: PunchResult): Promise<void> {
+async function acceptResult(
+  adapters: Adapters,
+  punch: QueuedPunch,
+  result: PunchResult,
+): Promise<void> {
   // A proxy can answer 200 with JSON of its own.
   if (result.punch.localId !== punch.localId) {
     throw new Error('The response is not for the localId that was sent');
@@ -57,7 +61,8 @@ async function acceptResult(punch: QueuedPunch, result: PunchResult): Promise<vo
     queryClient.setQueryData(queryKey, (clock) => clock && applyPunchResult(clock, result));
     usePunchQueue.setState({ latestResult: { ...result, receivedAtMs: Date.now() } });
     // Saved before the punch is deleted, so that a restart offline shows the punch in either form.
-    await saveQueryCache(punch.email);
+    // A full disk must not hold back the punches behind this one.
+    await saveQueryCache(punch.email).catch(adapters.crashReports.recordError);
   }
   await deleteQueuedPunch(punch.localId);
 }
@@ -68,7 +73,7 @@ async function sendPunch(adapters: Adapters, punch: QueuedPunch): Promise<void> 
     const response = await createPunch({
       body: createPunchBody(punch, adapters.system.getUptimeMs()),
     });
-    await acceptResult(punch, response.data);
+    await acceptResult(adapters, punch, response.data);
   } catch (error) {
     const refusalMessage = getFinalRefusalMessage(error);
     if (refusalMessage === null) {

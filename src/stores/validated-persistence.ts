@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { ZodType } from 'zod';
-import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
+import { z, type ZodType } from 'zod';
+import type { PersistOptions } from 'zustand/middleware';
+
+import { parseJson } from '@/lib/json';
 
 /** Builds `persist` options that keep the initial state when the stored value fails `schema`. */
 export function createPersistOptions<State extends object>(
@@ -8,11 +10,15 @@ export function createPersistOptions<State extends object>(
   version: number,
   schema: ZodType<State>,
 ): PersistOptions<State> {
+  const valueSchema = z.object({ state: schema, version: z.literal(version) });
   return {
     name,
     version,
-    storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
-    merge: (storedState, initialState) => schema.safeParse(storedState).data ?? initialState,
+    storage: {
+      getItem: async (key) => parseJson(await AsyncStorage.getItem(key), valueSchema) ?? null,
+      setItem: (key, value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
   };
 }

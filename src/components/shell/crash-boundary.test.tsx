@@ -1,3 +1,5 @@
+import '@/locales/i18n';
+
 import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { CrashBoundary } from '@/components/shell/crash-boundary';

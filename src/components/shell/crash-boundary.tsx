@@ -1,8 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { i18n } from '@/locales/i18n';
+import { CrashView } from '@/components/shell/crash-view';
 
 interface CrashBoundaryProps {
   onError: (error: Error) => void;
@@ -29,21 +27,6 @@ export class CrashBoundary extends Component<CrashBoundaryProps, CrashBoundarySt
     if (!this.state.hasCrashed) {
       return this.props.children;
     }
-    return (
-      <View className="flex-1 justify-center bg-page px-5">
-        <EmptyState
-          icon="warning"
-          title={i18n.t('common.crash.title')}
-          message={i18n.t('common.crash.message')}
-          action={{
-            label: i18n.t('common.crash.restart'),
-            icon: 'retry',
-            onPress: () => {
-              this.setState({ hasCrashed: false });
-            },
-          }}
-        />
-      </View>
-    );
+    return <CrashView onRestart={() => this.setState({ hasCrashed: false })} />;
   }
 }
