@@ -52,7 +52,7 @@ export function Notice({
                 key={action.label}
                 role="button"
                 onPress={action.onPress}
-                className="min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+                className="min-h-11 min-w-11 max-w-full justify-center py-3 active:opacity-60"
               >
                 <Text variant="control" color={tone} className="underline">
                   {action.label}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Choice } from '@/components/ui/choice-row';
 import { ChoiceSheet, type ChoiceSheetProps } from '@/components/ui/choice-sheet';
 import { SearchSheet } from '@/components/ui/search-sheet';
 import { matchesSearch } from '@/lib/search';
@@ -16,12 +17,16 @@ export function SelectSheet<Value extends string | number>(
   if (props.choices.length <= MAX_UNSEARCHED_CHOICE_COUNT) {
     return <ChoiceSheet {...props} />;
   }
+  const matches = props.choices.filter((choice) =>
+    matchesSearch(`${choice.label} ${choice.subtitle ?? ''}`, searchText),
+  );
+  // With `isMultiple` a row would jump away from under the finger that toggles it.
+  const isPinned = ({ value }: Choice<Value>): boolean =>
+    !props.isMultiple && props.selectedValues.includes(value);
   return (
     <SearchSheet
       {...props}
-      choices={props.choices.filter((choice) =>
-        matchesSearch(`${choice.label} ${choice.subtitle ?? ''}`, searchText),
-      )}
+      choices={[...matches.filter(isPinned), ...matches.filter((choice) => !isPinned(choice))]}
       search={{ label: t('common.search'), value: searchText, onChangeText: setSearchText }}
       onClose={() => {
         setSearchText('');

@@ -34,7 +34,13 @@ export function StackScreen({
             navigation.goBack();
           }}
         />
-        <Text role="heading" variant="header" numberOfLines={2} className="flex-1 text-center">
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-center"
+        >
           {title}
         </Text>
         <View className="min-w-11">{action}</View>
