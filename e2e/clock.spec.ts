@@ -3,13 +3,13 @@ import { getShift, listShifts } from '@/api/generated';
 import {
   expect,
   expectAccessible,
+  pressButton,
+  recordPunch,
   SITE_WIFI_NAME,
   test,
   updateSimulation,
-  recordPunch,
   type User,
 } from './support';
-import { pressButton } from './support/requests';
 
 async function fetchLatestShift({ client }: User) {
   const [shift] = (await listShifts({ client })).data.items;

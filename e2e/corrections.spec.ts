@@ -1,12 +1,13 @@
-import { readFile } from 'node:fs/promises';
-
 import { listCorrections, updateSite } from '@/api/generated';
 import { getZonedTime } from '@/lib/date-format';
 import { HOUR_MS } from '@/lib/durations';
 
 import {
+  downloadText,
   expect,
   expectAccessible,
+  openTeamMenuItem,
+  pressButton,
   recordPunch,
   test,
   TIME_ZONE,
@@ -17,7 +18,6 @@ import {
   getLocalInstant,
   openLastWeek,
   openMemberLastWeek,
-  openTeamMenuItem,
   pickFieldValue,
   punchAt,
   waitForAutoClose,
@@ -78,9 +78,7 @@ test('an auto-closed shift is corrected, approved, locked and exported with the 
     await openTeamMenuItem(page, t, 'export');
     await page.getByText('Last week', { exact: true }).click();
     await page.getByText('Times, breaks and reviews').click();
-    const downloadEvent = page.waitForEvent('download');
-    await page.getByRole('button', { name: 'Export as CSV' }).click();
-    const csv = await readFile(await (await downloadEvent).path(), 'utf8');
+    const csv = await downloadText(page, 'Export as CSV');
     expect(csv).toMatch(/T09:00:00\+0\d:00,[\d-]+T17:20:00\+0\d:00,0,30,470,7\.83,accepted/);
   });
 });
@@ -115,9 +113,9 @@ test('a refused shift prefills the request for a missing one', async ({
   await updateSite({ client: manager.client, path: { id: site.id }, body: { archived: true } });
   await page.clock.setSystemTime(new Date());
   await updateSimulation(page, { isOffline: false });
-  await expect(page.getByText('Your clock-out wasn’t recorded')).toBeVisible();
+  await expect(page.getByText('These punches weren’t recorded')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Request a correction' }).first().click();
+  await pressButton(page, 'Request a correction');
   await page.getByLabel('Reason').fill('The site was archived before I had signal');
   await page.getByRole('button', { name: 'Send for approval' }).click();
 

@@ -1,4 +1,11 @@
-import { createSite, updateMe, updateSite } from '@/api/generated';
+import {
+  createOffsiteRequest,
+  createSite,
+  decideApproval,
+  updateMe,
+  updateSite,
+} from '@/api/generated';
+import { getZonedDate, getZonedTime } from '@/lib/date-format';
 import { HOUR_MS } from '@/lib/durations';
 
 import {
@@ -6,11 +13,14 @@ import {
   API_URL,
   expect,
   getDemoUser,
+  pressButton,
   recordPunch,
   SITE_WIFI_NAME,
   test,
+  TIME_ZONE,
   updateSimulation,
 } from '../support';
+import { pickFieldValue } from '../support/shifts';
 
 test('off the clock', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('worker'), {
@@ -20,9 +30,9 @@ test('off the clock', async ({ openApp, t, captureScreen }) => {
   await expect(page.getByText(t('clock.privacy.idle'))).toBeVisible();
   await captureScreen(page, 'off');
 
-  await page.getByRole('button', { name: t('clock.position.check') }).click();
+  await pressButton(page, t('clock.position.check'));
   await captureScreen(page, 'rationale');
-  await page.getByRole('button', { name: t('clock.rationale.continue') }).click();
+  await pressButton(page, t('clock.rationale.continue'));
 
   for (const [status, settings] of [
     ['locating', {}],
@@ -50,7 +60,7 @@ test('a shift', async ({ team, openApp, t, captureScreen }) => {
   await captureScreen(page, 'on-clock');
 
   for (const kind of ['break_start', 'break_end', 'out'] as const) {
-    await page.getByRole('button', { name: t(`clock.punch.${kind}`) }).click();
+    await pressButton(page, t(`clock.punch.${kind}`));
     await expect(page.getByRole('button', { name: t(`clock.punch.${kind}`) })).toBeHidden();
     await expect(page.getByText(t('clock.result.verified'))).toBeVisible();
     await captureScreen(page, `verified-${kind}`);
@@ -59,23 +69,24 @@ test('a shift', async ({ team, openApp, t, captureScreen }) => {
 
 test('flagged, pending and refused punches', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker, { position: 'outside' });
-  await page.getByRole('button', { name: t('clock.punch.in') }).click();
+  await pressButton(page, t('clock.punch.in'));
   await expect(page.getByText(t('clock.result.flaggedMessage'))).toBeVisible();
   await captureScreen(page, 'flagged');
 
   await updateSimulation(page, { isOffline: true, position: 'in_zone' });
-  await page.getByRole('button', { name: t('clock.punch.out') }).click();
+  await pressButton(page, t('clock.punch.out'));
   await expect(page.getByText(t('clock.result.pending'))).toBeVisible();
   await captureScreen(page, 'pending');
 
-  await page.getByRole('button', { name: t('clock.punch.in') }).click();
+  await pressButton(page, t('clock.punch.in'));
+  await pressButton(page, t('clock.punch.out'));
   await updateSite({
     client: team.manager.client,
     path: { id: team.site.id },
     body: { archived: true },
   });
   await updateSimulation(page, { isOffline: false });
-  await expect(page.getByText(t('clock.refused.in'))).toBeVisible();
+  await expect(page.getByText(t('clock.refused.several.title'))).toBeVisible();
   await captureScreen(page, 'refused');
 });
 
@@ -89,6 +100,42 @@ test('a long shift on Wi-Fi with sharing on', async ({ team, openApp, t, capture
   });
   await expect(page.getByText(t('clock.position.on_wifi'))).toBeVisible();
   await captureScreen(page, 'long-shift');
+
+  await pressButton(page, t('clock.longShift.action'));
+  await pickFieldValue(
+    page,
+    t('corrections.form.endTime'),
+    getZonedTime(Date.now() - 9 * HOUR_MS, TIME_ZONE),
+  );
+  await page.getByLabel(t('corrections.form.reason')).fill('I forgot to clock out.');
+  await pressButton(page, t('requests.form.send'));
+  await expect(page.getByText(t('corrections.view'))).toBeVisible();
+  await captureScreen(page, 'long-shift-correction-sent');
+});
+
+test('outside the zone with an off-site request', async ({ team, openApp, t, captureScreen }) => {
+  await recordPunch(team.worker, team.site, 'in', { at: new Date(Date.now() - 2 * HOUR_MS) });
+  const { data: request } = await createOffsiteRequest({
+    client: team.worker.client,
+    body: {
+      date: getZonedDate(Date.now(), TIME_ZONE),
+      fromTime: '00:00',
+      toTime: '23:59',
+      place: 'North Clinic',
+      reason: 'Covering for a colleague.',
+    },
+  });
+  const page = await openApp(team.worker, { position: 'outside', notificationAccess: 'denied' });
+  await expect(page.getByText(t('clock.offsite.pending.title'))).toBeVisible();
+  await captureScreen(page, 'offsite-pending');
+
+  await decideApproval({
+    client: team.manager.client,
+    path: { id: request.id },
+    body: { decision: 'approve', version: request.version },
+  });
+  await expect(page.getByText(t('clock.offsite.approved.title'))).toBeVisible();
+  await captureScreen(page, 'offsite-approved');
 });
 
 test('the site picker', async ({ team, openApp, t, captureScreen }) => {
@@ -113,9 +160,7 @@ test('the site picker', async ({ team, openApp, t, captureScreen }) => {
     await createSite({ client: team.manager.client, body });
   }
   const page = await openApp(team.worker);
-  await page
-    .getByRole('button', { name: t('clock.site.change', { name: 'Airport Cargo' }) })
-    .click();
+  await pressButton(page, t('clock.site.change', { name: 'Airport Cargo' }));
   await captureScreen(page, 'site-picker');
 });
 

@@ -1,25 +1,21 @@
-import type { Page } from '@playwright/test';
-
 import { requestCode, updateOrganisation, verifyCode } from '@/api/generated';
 
 import {
   addMember,
   addVirtualAuthenticator,
   API_URL,
-  devApi,
   expect,
+  getSignInCode,
+  pressButton,
+  pressSheetButton,
   test,
   updateSimulation,
   type User,
 } from '../support';
 
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().click();
-}
-
 async function signInOnDevice({ client, email }: User, deviceName: string) {
   await requestCode({ client, body: { email } });
-  const code = (await devApi.getLatestCode(email))?.code ?? '';
+  const code = await getSignInCode(email);
   await verifyCode({ client, body: { email, code, deviceName } });
 }
 
@@ -30,23 +26,23 @@ test('overview and its sheets', async ({ captureScreen, openApp, t, team }) => {
 
   await pressButton(page, t('profile.name.edit'));
   await page.getByRole('textbox').clear();
-  await pressButton(page, t('common.save'));
+  await pressSheetButton(page, t('common.save'));
   await captureScreen(page, 'name-error');
-  await pressButton(page, t('common.close'));
+  await pressSheetButton(page, t('common.close'));
 
   await page.getByRole('switch').click();
   await captureScreen(page, 'sharing-explanation');
-  await pressButton(page, t('profile.sharing.confirm'));
+  await pressSheetButton(page, t('profile.sharing.confirm'));
   await expect(page.getByText(t('profile.sharing.whenOn'))).toBeVisible();
   await captureScreen(page, 'sharing-on');
 
   await pressButton(page, t('profile.appearance.title'));
   await captureScreen(page, 'appearance');
-  await pressButton(page, t('common.close'));
+  await pressSheetButton(page, t('common.close'));
 
   await pressButton(page, t('profile.language.title'));
   await captureScreen(page, 'language');
-  await pressButton(page, t('common.close'));
+  await pressSheetButton(page, t('common.close'));
 
   await page.getByText(/\d+\.\d+\.\d+/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'overview-end');
@@ -116,7 +112,7 @@ test('privacy, data and deletion', async ({ captureScreen, openApp, t, team }) =
   await captureScreen(page, 'deletion');
   await pressButton(page, t('profile.deletion.action'));
   await captureScreen(page, 'deletion-confirmation');
-  await pressButton(page, t('profile.deletion.confirm'));
+  await pressSheetButton(page, t('profile.deletion.confirm'));
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await captureScreen(page, 'deletion-last-admin');
 });
@@ -135,7 +131,7 @@ test('organisation settings', async ({ captureScreen, openApp, t, team }) => {
 
   await pressButton(page, t('profile.organisation.country'));
   await captureScreen(page, 'organisation-country');
-  await pressButton(page, t('common.close'));
+  await pressSheetButton(page, t('common.close'));
 
   await page.getByLabel(t('profile.organisation.overtime')).fill('200');
   await pressButton(page, t('profile.organisation.save'));

@@ -3,9 +3,17 @@ import type { TFunction } from 'i18next';
 
 import { HOUR_MS } from '@/lib/durations';
 
-import { API_URL, expect, getDemoUser, recordPunch, test, updateSimulation } from '../support';
+import {
+  API_URL,
+  expect,
+  getDemoUser,
+  pressButton,
+  recordPunch,
+  test,
+  updateSimulation,
+} from '../support';
 import { recordEventfulWeek } from '../support/eventful-week';
-import { getRecentInstant, openLastWeek, openMemberLastWeek, pressButton } from '../support/shifts';
+import { getRecentInstant, openLastWeek, openMemberLastWeek } from '../support/shifts';
 
 function openTimesheet(page: Page, t: TFunction) {
   return page.getByRole('tab', { name: t('common.tabs.timesheet') }).click();
@@ -53,9 +61,6 @@ test('an empty week, a running shift and a queued punch', async ({
   await recordPunch(team.worker, team.site, 'in', { at: getRecentInstant(3.2 * HOUR_MS) });
   await expect(page.getByRole('button', { name: t('timesheet.status.onClock') })).toBeVisible();
   await captureScreen(page, 'running');
-  await pressButton(page, t('timesheet.status.onClock'));
-  await expect(page.getByTestId('shift-net-time')).toBeVisible();
-  await pressButton(page, t('common.back'));
 
   await updateSimulation(page, { isOffline: true });
   await page.getByRole('tab', { name: t('common.tabs.clock'), exact: true }).click();
@@ -64,6 +69,18 @@ test('an empty week, a running shift and a queued punch', async ({
   await captureScreen(page, 'pending-sync');
   await pressButton(page, t('timesheet.status.pendingSync'));
   await captureScreen(page, 'shift-pending-sync');
+});
+
+test('a shift that is only in the queue', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.worker);
+  await expect(page.getByText(t('clock.privacy.idle'))).toBeVisible();
+  await updateSimulation(page, { isOffline: true });
+  await pressButton(page, t('clock.punch.in'));
+  await pressButton(page, t('clock.punch.break_start'));
+  await openTimesheet(page, t);
+  await pressButton(page, t('timesheet.status.pendingSync'));
+  await expect(page.getByTestId('shift-net-time')).toBeVisible();
+  await captureScreen(page, 'shift-queued');
 });
 
 test('the timesheet of a member', async ({ team, openApp, t, captureScreen }) => {

@@ -7,6 +7,7 @@ import { getZonedDate } from '@/lib/date-format';
 import { MINUTE_MS } from '@/lib/durations';
 
 import type { User } from './accounts';
+import { openManageSection } from './manage';
 import { pickDateTime } from './phone';
 import { TIME_ZONE } from './team';
 
@@ -33,22 +34,8 @@ export async function openLastWeek(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('timesheet.week.previous') }).click();
 }
 
-export async function openTeamSection(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('common.tabs.manage') }).click();
-  await page.getByRole('tab', { name: t('common.manage.team') }).click();
-}
-
-export async function openTeamMenuItem(page: Page, t: TFunction, item: 'periodLock' | 'export') {
-  await openTeamSection(page, t);
-  await page.getByRole('button', { name: t('team.menu.title') }).click();
-  await page
-    .getByRole('dialog')
-    .getByText(t(`team.menu.${item}`), { exact: true })
-    .click();
-}
-
 export async function openMemberLastWeek(page: Page, t: TFunction, memberName: string) {
-  await openTeamSection(page, t);
+  await openManageSection(page, t, 'team');
   await page.getByRole('button', { name: memberName }).click();
   await page.getByRole('button', { name: t('common.tabs.timesheet') }).click();
   await page.getByRole('button', { name: t('timesheet.week.previous') }).click();
@@ -68,10 +55,6 @@ export async function punchAt(page: Page, name: string, at: Date) {
 export function getRecentInstant(ageMs: number) {
   const weekStart = getLocalInstant(addCalendarDays(getLastWeekDate(7), 1), '00:00');
   return new Date(Math.max(Date.now() - ageMs, weekStart.getTime()));
-}
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 export async function waitForAutoClose({ client }: User, shiftId: string) {

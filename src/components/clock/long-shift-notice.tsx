@@ -3,21 +3,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
+import { useActiveCorrections } from '@/hooks/corrections/use-corrections';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { LONG_SHIFT_MS } from '@/lib/clock/clock-view';
 import type { LocalShift } from '@/lib/clock/local-shifts';
 import { MINUTE_MS } from '@/lib/durations';
 
-export function LongShiftNotice({ shift }: { shift: LocalShift }): ReactElement | null {
+function ForgottenClockOutNotice({ shift }: { shift: LocalShift }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormat();
-  if (useNow(MINUTE_MS) - Date.parse(shift.startAt) <= LONG_SHIFT_MS) {
-    return null;
-  }
   const shiftId = shift.stored?.id;
-  const correctionAction = {
+  const correction = useActiveCorrections().find((candidate) => candidate.shiftId === shiftId);
+  if (correction) {
+    const viewAction = {
+      label: t('corrections.view'),
+      onPress: () => {
+        navigation.navigate('CorrectionDetail', { correctionId: correction.id });
+      },
+    };
+    return (
+      <Notice
+        tone="neutral"
+        icon="correction"
+        title={t('timesheet.status.correctionPending')}
+        message={t('corrections.form.stillOpenHint')}
+        actions={[viewAction]}
+      />
+    );
+  }
+  const requestAction = {
     label: t('clock.longShift.action'),
     onPress: () => {
       navigation.navigate('CorrectionForm', { shiftId });
@@ -29,7 +45,12 @@ export function LongShiftNotice({ shift }: { shift: LocalShift }): ReactElement 
       icon="hourglass"
       title={t('clock.longShift.title')}
       message={t('clock.longShift.message', { start: formatDateTime(shift.startAt) })}
-      actions={shiftId ? [correctionAction] : []}
+      actions={shiftId ? [requestAction] : []}
     />
   );
+}
+
+export function LongShiftNotice({ shift }: { shift: LocalShift }): ReactElement | null {
+  const isLong = useNow(MINUTE_MS) - Date.parse(shift.startAt) > LONG_SHIFT_MS;
+  return isLong ? <ForgottenClockOutNotice shift={shift} /> : null;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
+import { FIXED_TEXT_PROPS } from '@/components/clock/fixed-text';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
@@ -23,7 +24,7 @@ export function MapPill({ icon, label, onPress }: MapPillProps): ReactElement {
       className="min-h-11 max-w-full flex-row items-center gap-2 rounded-full bg-card px-4 py-2 active:opacity-80"
     >
       <Icon name={icon} color="info" />
-      <Text variant="control" className="shrink">
+      <Text variant="control" className="shrink" {...FIXED_TEXT_PROPS}>
         {label}
       </Text>
     </Pressable>

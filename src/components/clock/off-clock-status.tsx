@@ -53,12 +53,12 @@ export function OffClockStatus({
   const endedShift =
     view.endedShift ?? (resultShift?.state === 'closed' ? toLocalShift(resultShift) : null);
   return (
-    <View className="-mt-1 gap-1">
-      <View className="min-h-[26px] flex-row flex-wrap items-center gap-x-2">
+    <View className="gap-0.5">
+      <View className="min-h-[26px] flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
         <Text variant="overline" color="secondary" className="grow">
           {t('clock.state.offClock')}
         </Text>
-        <PositionBadge site={site} />
+        <PositionBadge site={site} isInline />
       </View>
       {endedShift ? <ShiftSummary shift={endedShift} /> : <Greeting weekNetMin={view.weekNetMin} />}
     </View>

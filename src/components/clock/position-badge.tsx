@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
@@ -44,8 +45,24 @@ function PositionReading({ site }: { site: ClockSite }): ReactElement {
   );
 }
 
+interface PositionBadgeProps {
+  site: ClockSite | undefined;
+  /** Puts the distance beside the badge instead of under it. */
+  isInline: boolean;
+}
+
 /** The zone badge and the distance, for as long as the position is being read. */
-export function PositionBadge({ site }: { site: ClockSite | undefined }): ReactElement | null {
+export function PositionBadge({ site, isInline }: PositionBadgeProps): ReactElement | null {
   const isReading = usePosition((position) => position.watchCount > 0);
-  return isReading && site ? <PositionReading site={site} /> : null;
+  if (!isReading || !site) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      className={isInline ? 'shrink flex-row flex-wrap items-center gap-x-2' : 'items-end gap-1'}
+    >
+      <PositionReading site={site} />
+    </View>
+  );
 }

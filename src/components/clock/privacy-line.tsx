@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FIXED_TEXT_PROPS } from '@/components/clock/fixed-text';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { usePosition } from '@/stores/position';
@@ -16,7 +17,7 @@ export function PrivacyLine(): ReactElement {
   return (
     <View className="flex-row items-center justify-center gap-1.5">
       <Icon name={isReading ? 'locate' : 'lock'} size={14} color="secondary" />
-      <Text variant="caption" color="secondary" className="shrink">
+      <Text variant="caption" color="secondary" className="shrink" {...FIXED_TEXT_PROPS}>
         {isReading ? readingText : t('clock.privacy.idle')}
       </Text>
     </View>

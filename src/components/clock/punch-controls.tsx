@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { PUNCH_ICONS } from '@/components/clock/punch-icons';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useTapLock } from '@/hooks/clock/use-tap-lock';
 import type { LocalShift } from '@/lib/clock/local-shifts';
@@ -18,42 +19,31 @@ export function PunchControls({ state, onPunch }: PunchControlsProps): ReactElem
   const [breakType, setBreakType] = useState<'unpaid' | 'paid'>('unpaid');
   const { isLocked, lockControls } = useTapLock(state);
 
-  function createPressHandler(kind: PunchIntent['kind']): () => void {
-    return () => {
-      if (!isLocked) {
-        lockControls();
-        onPunch(kind, kind === 'break_start' ? breakType === 'paid' : null);
-      }
+  function getButtonProps(kind: PunchIntent['kind']): ButtonProps {
+    return {
+      label: t(`clock.punch.${kind}`),
+      icon: PUNCH_ICONS[kind],
+      onPress: () => {
+        if (!isLocked) {
+          lockControls();
+          onPunch(kind, kind === 'break_start' ? breakType === 'paid' : null);
+        }
+      },
     };
   }
 
   return (
     <View pointerEvents={isLocked ? 'none' : 'auto'} className="gap-3">
-      {state === 'closed' && (
-        <Button
-          size="large"
-          icon="play"
-          label={t('clock.punch.in')}
-          onPress={createPressHandler('in')}
-        />
-      )}
+      {state === 'closed' && <Button size="large" {...getButtonProps('in')} />}
       {state === 'open' && (
         <>
-          <Button
-            size="large"
-            variant="inverse"
-            icon="stop"
-            label={t('clock.punch.out')}
-            onPress={createPressHandler('out')}
-          />
+          <Button size="large" variant="inverse" {...getButtonProps('out')} />
           <View className="flex-row flex-wrap gap-2">
             <Button
               size="small"
               variant="secondary"
-              icon="break"
               className="grow-[8]"
-              label={t('clock.punch.break_start')}
-              onPress={createPressHandler('break_start')}
+              {...getButtonProps('break_start')}
             />
             <SegmentedControl
               className="grow"
@@ -70,19 +60,8 @@ export function PunchControls({ state, onPunch }: PunchControlsProps): ReactElem
       )}
       {state === 'on_break' && (
         <>
-          <Button
-            size="large"
-            icon="play"
-            label={t('clock.punch.break_end')}
-            onPress={createPressHandler('break_end')}
-          />
-          <Button
-            size="small"
-            variant="secondary"
-            icon="stop"
-            label={t('clock.punch.out')}
-            onPress={createPressHandler('out')}
-          />
+          <Button size="large" {...getButtonProps('break_end')} />
+          <Button size="small" variant="secondary" {...getButtonProps('out')} />
         </>
       )}
     </View>

@@ -1,14 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OutsideZoneNotice } from '@/components/clock/outside-zone-notice';
 import { VerdictCard } from '@/components/clock/verdict-card';
 import { Notice } from '@/components/ui/notice';
 import { useRecentResult } from '@/hooks/clock/use-recent-result';
 import { useUnsentPunches } from '@/hooks/clock/use-unsent-punches';
+import { useOffsiteCover } from '@/hooks/requests/use-offsite-cover';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useNow } from '@/hooks/use-now';
 import type { ClockSite } from '@/lib/clock/clock-view';
 import { getFixStatus } from '@/lib/clock/zone';
+import { MINUTE_MS } from '@/lib/durations';
 import { usePosition } from '@/stores/position';
 import { usePunchQueue } from '@/stores/punch-queue';
 
@@ -48,31 +51,13 @@ function SendingNotice({ count }: { count: number }): ReactElement {
   );
 }
 
-function OutsideZoneNotice(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Notice
-      tone="neutral"
-      icon="outsideZone"
-      title={t('clock.outside.title')}
-      message={t('clock.outside.message')}
-      actions={[
-        {
-          label: t('clock.requestOffsite'),
-          onPress: () => {
-            navigation.navigate('OffsiteForm', { punchAt: new Date().toISOString() });
-          },
-        },
-      ]}
-    />
-  );
-}
-
 /** Follows the latest punch from the tap to its verdict. With none, it warns before a punch outside the zone. */
 export function PunchFeedback({ site }: { site: ClockSite | undefined }): ReactElement | null {
   const unsentCount = useUnsentPunches().length;
   const result = useRecentResult();
+  const nowMs = useNow(MINUTE_MS);
+  // Fetched wherever the worker is: a request made only outside the zone would reveal a position check's result.
+  const offsiteCover = useOffsiteCover(result?.punch.at ?? new Date(nowMs).toISOString());
   const isOutsideZone = usePosition(
     ({ fix }) => fix !== null && site !== undefined && getFixStatus(fix, site) === 'outside_zone',
   );
@@ -80,7 +65,7 @@ export function PunchFeedback({ site }: { site: ClockSite | undefined }): ReactE
     return <SendingNotice count={unsentCount} />;
   }
   if (result) {
-    return <VerdictCard punch={result.punch} />;
+    return <VerdictCard sentPunch={result.punch} offsiteAction={offsiteCover.action} />;
   }
-  return isOutsideZone ? <OutsideZoneNotice /> : null;
+  return isOutsideZone ? <OutsideZoneNotice {...offsiteCover} /> : null;
 }

@@ -2,31 +2,63 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PunchLines } from '@/components/clock/punch-lines';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
-import { useFormat } from '@/hooks/use-format';
-import { joinDetails } from '@/lib/details';
-import { deleteQueuedPunch, isUnsent, type QueuedPunch, usePunchQueue } from '@/stores/punch-queue';
+import { useActiveCorrections } from '@/hooks/corrections/use-corrections';
+import { useRefusedPunches } from '@/hooks/corrections/use-refused-punches';
+import { includesPunch } from '@/lib/corrections/punch-coverage';
+import { groupPunchesByShift, type PunchGroup } from '@/lib/timesheet/punch-groups';
+import { deleteQueuedPunch } from '@/stores/punch-queue';
 
-function RefusedPunchNotice({ punch }: { punch: QueuedPunch }): ReactElement {
+function RefusedShiftNotice({ punches }: { punches: PunchGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDateTime } = useFormat();
   const [isConfirming, setIsConfirming] = useState(false);
+  // The first refusal causes the others, so its message is the one that explains them.
+  const [{ kind, localId, refusalMessage }] = punches;
+  const correction = useActiveCorrections().find((candidate) =>
+    punches.some((punch) => includesPunch(candidate, punch)),
+  );
+
+  function dismissPunches(): void {
+    void Promise.all(punches.map((punch) => deleteQueuedPunch(punch.localId)));
+  }
+
+  if (correction) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="correction"
+        title={t('timesheet.status.correctionPending')}
+        actions={[
+          {
+            label: t('corrections.view'),
+            onPress: () => {
+              navigation.navigate('CorrectionDetail', { correctionId: correction.id });
+            },
+          },
+          { label: t('clock.refused.dismiss'), onPress: dismissPunches },
+        ]}
+      >
+        <PunchLines punches={punches} tone="neutral" />
+      </Notice>
+    );
+  }
+  const quantity = punches.length === 1 ? 'single' : 'several';
   return (
     <>
       <Notice
         tone="danger"
         icon="error"
-        title={t(`clock.refused.${punch.kind}`)}
-        message={punch.refusalMessage}
+        title={t(quantity === 'single' ? `clock.refused.${kind}` : 'clock.refused.several.title')}
+        message={refusalMessage}
         isAnnounced
         actions={[
           {
-            label: t('clock.refused.requestCorrection'),
+            label: t('corrections.request'),
             onPress: () => {
-              navigation.navigate('CorrectionForm', { refusedPunchId: punch.localId });
+              navigation.navigate('CorrectionForm', { refusedPunchId: localId });
             },
           },
           {
@@ -37,34 +69,26 @@ function RefusedPunchNotice({ punch }: { punch: QueuedPunch }): ReactElement {
           },
         ]}
       >
-        <Text variant="label" color="danger">
-          {joinDetails(formatDateTime(punch.deviceAt), punch.siteName)}
-        </Text>
+        <PunchLines punches={punches} tone="danger" />
       </Notice>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => {
           setIsConfirming(false);
         }}
-        title={t('clock.refused.dismissTitle')}
+        title={t(`clock.refused.${quantity}.dismissTitle`)}
         message={t('clock.refused.dismissMessage')}
-        confirmLabel={t('clock.refused.dismissConfirm')}
+        confirmLabel={t(`clock.refused.${quantity}.dismissConfirm`)}
         isDestructive
-        onConfirm={() => void deleteQueuedPunch(punch.localId)}
+        onConfirm={dismissPunches}
       />
     </>
   );
 }
 
-export function RefusedPunches(): ReactElement {
-  const punches = usePunchQueue((queue) => queue.punches);
-  return (
-    <>
-      {punches
-        .filter((punch) => !isUnsent(punch))
-        .map((punch) => (
-          <RefusedPunchNotice key={punch.localId} punch={punch} />
-        ))}
-    </>
-  );
+/** One notice for each shift that has punches which the server refused. */
+export function RefusedPunches(): ReactElement[] {
+  return groupPunchesByShift(useRefusedPunches()).map((punches) => (
+    <RefusedShiftNotice key={punches[0].localId} punches={punches} />
+  ));
 }

@@ -1,15 +1,18 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PositionBadge } from '@/components/clock/position-badge';
 import { RunningTimer } from '@/components/clock/running-timer';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { ClockSite } from '@/lib/clock/clock-view';
 import { countNetMinutes, type LocalShift } from '@/lib/clock/local-shifts';
 import { MINUTE_MS } from '@/lib/durations';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
 /** The state and timer of a running shift. On the clock the timer leaves out unpaid breaks. */
 export function ShiftStatus({
@@ -21,6 +24,8 @@ export function ShiftStatus({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormat();
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_SIDE_BY_SIDE_WIDTH;
   const { runningBreak } = shift;
   const timerStartMs = runningBreak
     ? Date.parse(runningBreak.startAt)
@@ -28,7 +33,7 @@ export function ShiftStatus({
 
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className={isStacked ? 'gap-1' : 'flex-row items-center justify-between gap-2'}>
         <View className="shrink">
           <View className="flex-row items-center gap-1.5">
             <View
@@ -42,9 +47,7 @@ export function ShiftStatus({
           </View>
           <RunningTimer startMs={timerStartMs} />
         </View>
-        <View className="items-end gap-1">
-          <PositionBadge site={site} />
-        </View>
+        <PositionBadge site={site} isInline={isStacked} />
       </View>
       {runningBreak && (
         <Text variant="paragraph" color="secondary">

@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/text';
+import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
 import type { LocalShift } from '@/lib/clock/local-shifts';
 import { joinDetails } from '@/lib/details';
 
 export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
   const { t } = useTranslation();
-  const { formatTime, formatDuration } = useFormat();
+  const { formatDuration } = useFormat();
+  const formatTimeRange = useTimeRangeFormat();
   const details = [
-    t('clock.summary.times', {
-      start: formatTime(shift.startAt),
-      end: formatTime(shift.endAt ?? shift.startAt),
-    }),
+    formatTimeRange(shift),
     shift.unpaidBreakMin > 0 &&
       t('clock.summary.unpaidBreak', { duration: formatDuration(shift.unpaidBreakMin) }),
     shift.paidBreakMin > 0 &&

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { PunchKind } from '@/api/generated';
 import { ClockMap } from '@/components/clock/clock-map';
 import { ClockPanel } from '@/components/clock/clock-panel';
 import { LocationRationaleSheet } from '@/components/clock/location-rationale-sheet';
@@ -40,6 +41,18 @@ export function SiteClock({
   const recordPunch = useRecordPunch();
   const checkPosition = usePositionWatch(view.runningShift);
   const { runAfterPrompt, sheetProps } = useLocationRationale();
+
+  function handlePunch(kind: PunchKind, breakPaid: boolean | null): void {
+    const intent = { kind, breakPaid, siteId, siteName };
+    // Only a clock-in waits for the rationale: a sheet that is left open must not lose a clock-out.
+    if (kind === 'in') {
+      runAfterPrompt(() => {
+        recordPunch(intent);
+      });
+    } else {
+      recordPunch(intent);
+    }
+  }
 
   return (
     <View className="flex-1 bg-page">
@@ -81,11 +94,7 @@ export function SiteClock({
         onLayout={(event) => {
           setPanelHeight(event.nativeEvent.layout.height);
         }}
-        onPunch={(kind, breakPaid) => {
-          runAfterPrompt(() => {
-            recordPunch({ kind, breakPaid, siteId, siteName });
-          });
-        }}
+        onPunch={handlePunch}
       />
       <LocationRationaleSheet {...sheetProps} />
     </View>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { FIXED_TEXT_PROPS } from '@/components/clock/fixed-text';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SelectSheet } from '@/components/ui/select-sheet';
@@ -25,10 +26,10 @@ export function SitePicker({ sites, site, siteName, onSelect }: SitePickerProps)
   const [isOpen, setIsOpen] = useState(false);
   const summary = (
     <View className="flex-1">
-      <Text variant="rowTitle" numberOfLines={1}>
+      <Text variant="rowTitle" numberOfLines={1} {...FIXED_TEXT_PROPS}>
         {siteName}
       </Text>
-      <Text variant="caption" color="secondary" numberOfLines={1}>
+      <Text variant="caption" color="secondary" numberOfLines={1} {...FIXED_TEXT_PROPS}>
         {site
           ? t('clock.site.summary', { address: site.address, radius: formatDistance(site.radiusM) })
           : t('clock.site.unassigned')}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { PunchRead } from '@/api/generated';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { TIME_STATUS_STYLES } from '@/constants/time-status-styles';
+import type { OffsiteCover } from '@/hooks/requests/use-offsite-cover';
+import { useCurrentPunch } from '@/hooks/timesheet/use-current-punch';
 
 function getStoredData(punch: PunchRead): 'coordinates' | 'wifi' | 'distance' {
   if (punch.lat !== null) {
@@ -14,18 +16,22 @@ function getStoredData(punch: PunchRead): 'coordinates' | 'wifi' | 'distance' {
   return punch.method === 'wifi' ? 'wifi' : 'distance';
 }
 
-export function VerdictCard({ punch }: { punch: PunchRead }): ReactElement {
+interface VerdictCardProps {
+  sentPunch: PunchRead;
+  offsiteAction: OffsiteCover['action'];
+}
+
+export function VerdictCard({ sentPunch, offsiteAction }: VerdictCardProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isVerified = punch.verdict === 'verified';
+  const punch = useCurrentPunch(sentPunch);
 
   useEffect(() => {
     const { Success, Warning } = Haptics.NotificationFeedbackType;
-    void Haptics.notificationAsync(isVerified ? Success : Warning);
-  }, [punch.id, isVerified]);
+    void Haptics.notificationAsync(sentPunch.verdict === 'verified' ? Success : Warning);
+  }, [sentPunch.id, sentPunch.verdict]);
 
   const [firstReason, ...otherReasons] = punch.reasons;
-  if (isVerified) {
+  if (punch.verdict === 'verified') {
     return (
       <Notice
         tone="success"
@@ -37,12 +43,16 @@ export function VerdictCard({ punch }: { punch: PunchRead }): ReactElement {
     );
   }
 
-  const offsiteAction = {
-    label: t('clock.requestOffsite'),
-    onPress: () => {
-      navigation.navigate('OffsiteForm', { punchAt: punch.at });
-    },
-  };
+  if (punch.reviewStatus !== 'none') {
+    return (
+      <Notice
+        {...TIME_STATUS_STYLES[punch.reviewStatus]}
+        title={t(`timesheet.punch.${punch.reviewStatus}`, { name: punch.reviewerName ?? '' })}
+        message={punch.reviewComment ?? firstReason}
+        isAnnounced
+      />
+    );
+  }
   return (
     <Notice
       tone="warning"

@@ -19,11 +19,11 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
   const isOwn = correction.memberId === member.id;
   return (
     <ScreenFooter>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-2">
         {isPending && !isOwn && (
           <Button
             label={t('timesheet.punch.review')}
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() => {
               navigation.navigate('ApprovalDetail', { itemId: id });
             }}
@@ -33,7 +33,7 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
           <Button
             label={t('corrections.openShift')}
             variant="secondary"
-            className="flex-1"
+            className="min-w-[45%] grow"
             onPress={() => {
               navigation.navigate('ShiftDetail', { shiftId }, { pop: true });
             }}
@@ -41,9 +41,9 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
         )}
         {isPending && isOwn && (
           <Button
-            label={t('corrections.withdraw')}
-            variant="danger"
-            className="flex-1"
+            label={t('requests.withdrawal.action')}
+            variant="secondary"
+            className="min-w-[45%] grow"
             onPress={() => {
               setIsWithdrawing(true);
             }}

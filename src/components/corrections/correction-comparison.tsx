@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { CorrectionRead, ShiftTimesRead } from '@/api/generated';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const ROW_NAMES = ['start', 'end', 'paidBreak', 'unpaidBreak', 'net'] as const;
 
@@ -15,6 +16,7 @@ type RowName = (typeof ROW_NAMES)[number];
 export function CorrectionComparison({ correction }: { correction: CorrectionRead }): ReactElement {
   const { t } = useTranslation();
   const { getDate, formatDate, formatTime, formatDuration } = useFormat();
+  const isLargeText = useIsLargeText();
   const noValue = t('corrections.comparison.none');
 
   function formatInstant(instant: string | null | undefined): string {
@@ -48,7 +50,7 @@ export function CorrectionComparison({ correction }: { correction: CorrectionRea
   return (
     <View className="gap-1.5">
       <View aria-hidden className="flex-row gap-2">
-        <View className="flex-1" />
+        {!isLargeText && <View className="flex-1" />}
         <Text variant="overline" color="secondary" className="flex-1">
           {t('corrections.comparison.before')}
         </Text>
@@ -67,11 +69,11 @@ export function CorrectionComparison({ correction }: { correction: CorrectionRea
             role="group"
             aria-label={t('corrections.comparison.change', { label, before, after })}
             className={clsx(
-              'flex-row items-center gap-2',
+              'flex-row flex-wrap items-center gap-x-2',
               name === 'net' && 'border-t border-border pt-1.5',
             )}
           >
-            <Text variant="caption" color="secondary" className="flex-1">
+            <Text variant="caption" color="secondary" className={isLargeText ? 'w-full' : 'flex-1'}>
               {label}
             </Text>
             <Text variant="paragraph" color="secondary" className="flex-1">

@@ -23,7 +23,7 @@ import {
 import type { CorrectionTarget } from '@/lib/corrections/prefill';
 import type { ShiftOwner } from '@/lib/timesheet/shift-owner';
 
-interface CorrectionFormProps extends CorrectionTarget {
+export interface CorrectionFormProps extends CorrectionTarget {
   owner: ShiftOwner;
   /** Tells this form's draft apart from those of other corrections. */
   draftName: string;
@@ -56,7 +56,7 @@ export function CorrectionForm({
     <FormScreen
       title={shift ? editTitle : t('corrections.add')}
       backIcon="close"
-      action={shift && <VoidShiftButton shift={shift} isOwn={isOwn} draft={draft} />}
+
       error={error}
       submit={{
         label: t(isOwn ? 'requests.form.send' : 'corrections.form.apply'),
@@ -84,6 +84,7 @@ export function CorrectionForm({
           message={t('corrections.form.stillOpenHint')}
         />
       )}
+      {shift && <VoidShiftButton shift={shift} isOwn={isOwn} draft={draft} />}
     </FormScreen>
   );
 }

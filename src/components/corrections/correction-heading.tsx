@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { CorrectionAction, CorrectionRead } from '@/api/generated';
+import { RequestHeading } from '@/components/requests/request-heading';
 import { StatusChip } from '@/components/requests/status-chip';
 import { Chip } from '@/components/ui/chip';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
 import type { TileStyle } from '@/constants/request-styles';
 import { useFormat } from '@/hooks/use-format';
 import { isDirectCorrection } from '@/lib/corrections/direct-correction';
@@ -25,19 +23,17 @@ export function CorrectionHeading({ correction }: { correction: CorrectionRead }
     correction.selfCorrected ? 'corrections.selfCorrected' : 'corrections.applied',
   );
   return (
-    <View className="-mb-1 -mt-3">
-      <ListRow
-        leading={<IconTile {...ACTION_STYLES[correction.action]} />}
-        title={t(`corrections.action.${correction.action}`)}
-        subtitle={joinDetails(formatDate(correction.date, 'weekdayShort'), correction.siteName)}
-        trailing={
-          isDirectCorrection(correction) ? (
-            <Chip label={directLabel} tone="info" />
-          ) : (
-            <StatusChip status={correction.status} />
-          )
-        }
-      />
-    </View>
+    <RequestHeading
+      {...ACTION_STYLES[correction.action]}
+      title={t(`corrections.action.${correction.action}`)}
+      subtitle={joinDetails(formatDate(correction.date, 'weekdayShort'), correction.siteName)}
+      chip={
+        isDirectCorrection(correction) ? (
+          <Chip label={directLabel} tone="info" />
+        ) : (
+          <StatusChip status={correction.status} />
+        )
+      }
+    />
   );
 }

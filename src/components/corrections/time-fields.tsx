@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import {
   type CorrectionFormValues,
   createLocalSpan,
@@ -37,13 +38,14 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
     control,
     name: ['date', 'startTime', 'endTime', 'endsNextDay', 'unpaidBreakMin', 'paidBreakMin'],
   });
+  const fieldClass = useIsLargeText() ? 'w-full' : 'flex-1';
   const isNextDayImplied = mustEndNextDay({ startTime, endTime });
 
   function renderPicker(name: 'date' | 'startTime' | 'endTime'): ReactElement {
     const modeProps =
       name === 'date'
         ? ({ mode: 'date', dateStyle: 'weekdayLong', maximumDate: getToday() } as const)
-        : ({ mode: 'time', className: 'flex-1' } as const);
+        : ({ mode: 'time', className: fieldClass } as const);
     return (
       <Controller
         control={control}
@@ -65,7 +67,7 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
     <>
       {renderPicker('date')}
       {isDateLocked(date, lockedThrough) && <LockedDayNotice />}
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {renderPicker('startTime')}
         {renderPicker('endTime')}
       </View>
@@ -88,7 +90,7 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
           )}
         />
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         {(['unpaidBreakMin', 'paidBreakMin'] as const).map((name) => (
           <FormTextField
             key={name}
@@ -100,7 +102,7 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
             returnKeyType="done"
             maxLength={4}
             selectTextOnFocus
-            className="flex-1"
+            className={fieldClass}
           />
         ))}
       </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
 import { ReasonSheet } from '@/components/corrections/reason-sheet';
-import { IconButton } from '@/components/ui/icon-button';
+import { Button } from '@/components/ui/button';
 import { useCorrectionSubmission } from '@/hooks/corrections/use-correction-submission';
 import type { FormDraft } from '@/hooks/use-form-draft';
 
@@ -19,9 +19,11 @@ export function VoidShiftButton({ shift, isOwn, draft }: VoidShiftButtonProps): 
   const { submitCorrection, isSending, error } = useCorrectionSubmission(draft);
   return (
     <>
-      <IconButton
+      <Button
         label={t('corrections.void.open')}
         icon="delete"
+        variant="danger"
+        size="small"
         onPress={() => {
           setIsConfirming(true);
         }}

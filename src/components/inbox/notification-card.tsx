@@ -51,10 +51,11 @@ export function NotificationCard({
     <Card onPress={onPress} className="flex-row gap-3">
       <IconTile {...getTileStyle(notification)} />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-start gap-2">
-          <Text variant="rowTitle" className="flex-1">
-            {notification.title}
-          </Text>
+        <Text variant="rowTitle">{notification.title}</Text>
+        <Text variant="paragraph" color={isUnread ? 'foreground' : 'secondary'} numberOfLines={8}>
+          {notification.body}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
           {isUnread && (
             <View className="rounded-full bg-accent px-2 py-0.5">
               <Text variant="chip" color="onAccent">
@@ -62,13 +63,10 @@ export function NotificationCard({
               </Text>
             </View>
           )}
+          <Text variant="caption" color="secondary">
+            {formatAge(notification.createdAt, nowMs)}
+          </Text>
         </View>
-        <Text variant="paragraph" color={isUnread ? 'foreground' : 'secondary'} numberOfLines={5}>
-          {notification.body}
-        </Text>
-        <Text variant="caption" color="secondary" className="pt-1">
-          {formatAge(notification.createdAt, nowMs)}
-        </Text>
       </View>
     </Card>
   );

@@ -2,12 +2,16 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { OrganisationFormControl } from '@/lib/profile/organisation-form';
+
+// Seven targets of 44 pt, with their gaps and the gutters.
+const MIN_SINGLE_ROW_WIDTH = 372;
 
 interface WorkingDaysFieldProps {
   control: OrganisationFormControl;
@@ -18,6 +22,8 @@ export function WorkingDaysField({ control, weekStart }: WorkingDaysFieldProps):
   const { t } = useTranslation();
   const { formatWeekday } = useFormat();
   const { field, fieldState } = useController({ control, name: 'workingDays' });
+  const { width } = useWindowDimensions();
+  const isWrapped = useIsLargeText() || width < MIN_SINGLE_ROW_WIDTH;
   const weekdays = Array.from({ length: 7 }, (_, index) => ((weekStart - 1 + index) % 7) + 1);
 
   return (
@@ -26,7 +32,7 @@ export function WorkingDaysField({ control, weekStart }: WorkingDaysFieldProps):
       hint={t('profile.organisation.workingDaysHint')}
       error={fieldState.error?.message}
     >
-      <View className="flex-row flex-wrap gap-1.5">
+      <View className="flex-row flex-wrap gap-1">
         {weekdays.map((weekday) => {
           const isSelected = field.value.includes(weekday);
           const otherDays = field.value.filter((day) => day !== weekday);
@@ -40,11 +46,12 @@ export function WorkingDaysField({ control, weekStart }: WorkingDaysFieldProps):
                 field.onChange(isSelected ? otherDays : [...otherDays, weekday].sort())
               }
               className={clsx(
-                'min-h-11 min-w-[23%] items-center justify-center rounded-tile border px-1.5 active:opacity-70',
+                'min-h-11 grow items-center justify-center rounded-tile border active:opacity-70',
+                isWrapped ? 'min-w-[22%] px-1.5' : 'min-w-11',
                 isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card',
               )}
             >
-              <Text variant="control" color={isSelected ? 'card' : 'secondary'}>
+              <Text variant="label" color={isSelected ? 'card' : 'secondary'}>
                 {formatWeekday(weekday, 'weekday')}
               </Text>
             </Pressable>

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,11 +6,26 @@ import { View } from 'react-native';
 import type { DayTotals } from '@/api/generated';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import type { RunningTime } from '@/lib/timesheet/week';
 
 /** A full bar is ten hours, unless a day of the week is longer. */
 const MIN_SCALE_MIN = 600;
 
-export function DayBars({ days }: { days: DayTotals[] }): ReactElement {
+function Bar({ fraction, className }: { fraction: number; className: string }): ReactElement {
+  return (
+    <View
+      className={clsx('absolute inset-x-0 bottom-0 min-h-1.5 rounded-[10px]', className)}
+      style={{ height: `${100 * Math.min(1, fraction)}%` }}
+    />
+  );
+}
+
+interface DayBarsProps {
+  days: DayTotals[];
+  runningTime: RunningTime | undefined;
+}
+
+export function DayBars({ days, runningTime }: DayBarsProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormat();
   const scaleMin = Math.max(MIN_SCALE_MIN, ...days.map((day) => day.netMin));
@@ -25,13 +41,14 @@ export function DayBars({ days }: { days: DayTotals[] }): ReactElement {
     >
       {days.map(({ date, netMin }) => (
         <View key={date} className="flex-1 gap-1.5">
-          <View className="h-16 justify-end overflow-hidden rounded-[10px] bg-foreground/10">
-            {netMin > 0 && (
-              <View
-                className="min-h-1.5 rounded-[10px] bg-foreground"
-                style={{ height: `${(100 * netMin) / scaleMin}%` }}
+          <View className="h-16 overflow-hidden rounded-[10px] bg-foreground/10">
+            {runningTime?.date === date && (
+              <Bar
+                fraction={(netMin + runningTime.netMin) / scaleMin}
+                className="bg-foreground/40"
               />
             )}
+            {netMin > 0 && <Bar fraction={netMin / scaleMin} className="bg-foreground" />}
           </View>
           <Text variant="chip" className="text-center">
             {formatDate(date, 'weekdayInitial')}

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PunchRead } from '@/api/generated';
 import { ReviewComment } from '@/components/requests/review-comment';
+import { PendingReviewNotice } from '@/components/timesheet/pending-review-notice';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useIsManager } from '@/hooks/account/use-membership';
 import { useFormat } from '@/hooks/use-format';
 
 interface PunchReviewProps {
@@ -19,44 +18,30 @@ interface PunchReviewProps {
 /** Why `punch` was flagged, and what a manager has decided about it. */
 export function PunchReview({ punch, isOwn, isCorrected }: PunchReviewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isManager = useIsManager();
   const { formatDateTime } = useFormat();
   const { reviewStatus, reviewerName, reviewedAt, reviewComment } = punch;
-  const title = punch.reasons.join('\n');
-
   if (reviewStatus === 'none') {
-    const reviewAction = {
-      label: t('timesheet.punch.review'),
-      onPress: () => {
-        navigation.navigate('ApprovalDetail', { itemId: punch.id });
-      },
-    };
     return (
       <View className="pt-2">
-        <Notice
-          tone="warning"
-          icon="hourglass"
-          title={title}
-          message={t(isOwn ? 'timesheet.punch.inReviewOwn' : 'timesheet.punch.inReviewOther')}
-          actions={isManager ? [reviewAction] : []}
-        />
+        <PendingReviewNotice punch={punch} isOwn={isOwn} />
       </View>
     );
   }
 
   const isRejected = reviewStatus === 'rejected';
+  const tone = isRejected ? 'danger' : 'neutral';
   return (
     <View className="gap-2 pt-2">
       <Notice
-        tone={isRejected ? 'danger' : 'neutral'}
+        tone={tone}
         icon="flag"
-        title={title}
-        message={t(`timesheet.punch.${reviewStatus}`, {
-          name: reviewerName ?? '',
-          time: reviewedAt ? formatDateTime(reviewedAt) : '',
-        })}
-      />
+        title={punch.reasons.join('\n')}
+        message={reviewedAt && formatDateTime(reviewedAt)}
+      >
+        <Text variant="caption" color={tone}>
+          {t(`timesheet.punch.${reviewStatus}`, { name: reviewerName ?? '' })}
+        </Text>
+      </Notice>
       {reviewComment !== null && <ReviewComment comment={reviewComment} />}
       {isRejected && !isCorrected && (
         <Text variant="caption" color="secondary">

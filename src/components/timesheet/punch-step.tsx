@@ -3,23 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PunchKind } from '@/api/generated';
+import { PUNCH_ICONS } from '@/components/clock/punch-icons';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TONE_FILL_CLASSES } from '@/constants/colors';
-import type { IconName } from '@/constants/icons';
 import { TIME_STATUS_STYLES } from '@/constants/time-status-styles';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/details';
 import { getBreakType, type TimedPunch } from '@/lib/timesheet/shift-segments';
 import type { TimeStatus } from '@/lib/timesheet/shift-status';
-
-const KIND_ICONS: Record<PunchKind, IconName> = {
-  in: 'play',
-  break_start: 'break',
-  break_end: 'resume',
-  out: 'stop',
-};
 
 export interface PunchStepProps {
   punch: TimedPunch;
@@ -56,7 +48,7 @@ export function PunchStep({
             TONE_FILL_CLASSES[tone],
           )}
         >
-          <Icon name={tone === 'success' ? KIND_ICONS[punch.kind] : icon} size={18} color={tone} />
+          <Icon name={tone === 'success' ? PUNCH_ICONS[punch.kind] : icon} size={18} color={tone} />
         </View>
         {!isLast && <View className="w-0.5 grow bg-border" />}
       </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ShiftDetail } from '@/api/generated';
 import { CorrectionCard } from '@/components/corrections/correction-card';
 import { LockedDayNotice } from '@/components/timesheet/locked-day-notice';
-import { PunchStep } from '@/components/timesheet/punch-step';
+import { QueuedPunchSteps } from '@/components/timesheet/queued-punch-steps';
 import { ShiftTotalsCard } from '@/components/timesheet/shift-totals-card';
 import { StoredPunchStep } from '@/components/timesheet/stored-punch-step';
 import { Card } from '@/components/ui/card';
@@ -14,6 +14,7 @@ import { useMembership } from '@/hooks/account/use-membership';
 import { useUnsentPunches } from '@/hooks/clock/use-unsent-punches';
 import { applyQueuedPunches, toLocalShift } from '@/lib/clock/local-shifts';
 import { listFollowingPunches } from '@/lib/timesheet/following-punches';
+import { toTimedPunch } from '@/lib/timesheet/shift-segments';
 import { listShiftStatuses } from '@/lib/timesheet/shift-status';
 
 /** A shift's totals, its punches with any that are still queued, and its corrections. */
@@ -29,8 +30,7 @@ export function ShiftHistory({ shift }: { shift: ShiftDetail }): ReactElement {
     queuedPunches,
     organisation.timeZone,
   );
-  const queuedSteps = queuedPunches.map((punch) => ({ ...punch, at: punch.deviceAt }));
-  const punches = [...shift.punches, ...queuedSteps];
+  const punches = [...shift.punches, ...queuedPunches.map(toTimedPunch)];
   const hasPendingCorrection = shift.corrections.some(({ status }) => status === 'pending');
   const statuses = listShiftStatuses(localShift, hasPendingCorrection);
   const settledStatus = shift.reviewStatus === 'accepted' ? 'accepted' : 'verified';
@@ -65,15 +65,7 @@ export function ShiftHistory({ shift }: { shift: ShiftDetail }): ReactElement {
                 isLast={punch === punches.at(-1)}
               />
             ))}
-            {queuedSteps.map((punch) => (
-              <PunchStep
-                key={punch.localId}
-                punch={punch}
-                shiftDate={shift.date}
-                status="pendingSync"
-                isLast={punch === punches.at(-1)}
-              />
-            ))}
+            <QueuedPunchSteps punches={queuedPunches} shiftDate={shift.date} />
           </Card>
         </>
       )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { countNetMinutes, type LocalShift } from '@/lib/clock/local-shifts';
 import { listShiftStatuses } from '@/lib/timesheet/shift-status';
 
@@ -43,18 +45,18 @@ export function ShiftRow({ shift, hasPendingCorrection, nowMs }: ShiftRowProps):
   const navigation = useNavigation();
   const { getDate, formatDuration } = useFormat();
   const formatTimeRange = useTimeRangeFormat();
+  const isLargeText = useIsLargeText();
   const [status] = listShiftStatuses(shift, hasPendingCorrection);
   const breakMin = shift.paidBreakMin + shift.unpaidBreakMin;
   const isOvernight = shift.endAt !== null && getDate(shift.endAt) !== shift.date;
-  const { stored } = shift;
-  const openShift =
-    stored &&
-    (() => {
-      navigation.navigate('ShiftDetail', { shiftId: stored.id });
-    });
+
+  function openShift(): void {
+    const { stored, key, date } = shift;
+    navigation.navigate('ShiftDetail', stored ? { shiftId: stored.id } : { shiftKey: key, date });
+  }
 
   return (
-    <Card onPress={openShift ?? undefined} className="flex-row items-center gap-3">
+    <Card onPress={openShift} className="flex-row items-center gap-3">
       <DateTile date={shift.date} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
@@ -64,7 +66,12 @@ export function ShiftRow({ shift, hasPendingCorrection, nowMs }: ShiftRowProps):
           </Text>
         </View>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="shrink grow basis-28 flex-row flex-wrap gap-x-2">
+          <View
+            className={clsx(
+              'shrink grow flex-row flex-wrap gap-x-2',
+              isLargeText ? 'basis-full' : 'basis-28',
+            )}
+          >
             <Text variant="caption" color="secondary" className="shrink">
               {shift.siteName}
             </Text>

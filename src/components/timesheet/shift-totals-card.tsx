@@ -26,12 +26,24 @@ const SEGMENT_CLASSES: Record<ShiftSegment['type'], string> = {
   unpaidBreak: 'bg-secondary/60',
 };
 
-function Figure({ label, value }: { label: string; value: string }): ReactElement {
+interface FigureProps {
+  label: string;
+  value: string;
+  /** Marks the label with the colour that this type has in the bar. */
+  segmentType?: ShiftSegment['type'];
+}
+
+function Figure({ label, value, segmentType }: FigureProps): ReactElement {
   return (
     <View accessible>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
+      <View className="flex-row items-center gap-1">
+        {segmentType && (
+          <View className={clsx('size-2 rounded-full', SEGMENT_CLASSES[segmentType])} />
+        )}
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+      </View>
       <Text variant="rowTitle">{value}</Text>
     </View>
   );
@@ -107,10 +119,12 @@ export function ShiftTotalsCard({
           value={formatDuration(sumField(segments, 'durationMin'))}
         />
         <Figure
+          segmentType="paidBreak"
           label={t('timesheet.detail.paidBreak')}
           value={formatDuration(sumMinutes('paidBreak'))}
         />
         <Figure
+          segmentType="unpaidBreak"
           label={t('timesheet.detail.unpaidBreak')}
           value={
             unpaidMin > 0

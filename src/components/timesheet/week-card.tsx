@@ -9,9 +9,15 @@ import { Text } from '@/components/ui/text';
 import type { Week } from '@/hooks/timesheet/use-week';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/details';
-import { sumField } from '@/lib/timesheet/week';
+import { type RunningTime, sumField } from '@/lib/timesheet/week';
 
-export function WeekCard({ week, days }: { week: Week; days: DayTotals[] }): ReactElement {
+export interface WeekCardProps {
+  week: Week;
+  days: DayTotals[];
+  runningTime: RunningTime | undefined;
+}
+
+export function WeekCard({ week, days, runningTime }: WeekCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange, formatDuration } = useFormat();
   const unpaidMin = sumField(days, 'unpaidBreakMin');
@@ -32,12 +38,15 @@ export function WeekCard({ week, days }: { week: Week; days: DayTotals[] }): Rea
       <Text variant="display" isTabular testID="week-total">
         {formatDuration(sumField(days, 'netMin'))}
       </Text>
-      <Text variant="caption">
-        {breakParts
-          ? t('timesheet.week.breaks', { parts: breakParts })
-          : t('timesheet.week.noBreaks')}
-      </Text>
-      <DayBars days={days} />
+      {runningTime && (
+        <Text variant="label">
+          {t('timesheet.week.running', { duration: formatDuration(runningTime.netMin) })}
+        </Text>
+      )}
+      {breakParts !== '' && (
+        <Text variant="caption">{t('timesheet.week.breaks', { parts: breakParts })}</Text>
+      )}
+      <DayBars days={days} runningTime={runningTime} />
       {week.offset < -1 && (
         <Button
           label={t('timesheet.week.backToCurrent')}

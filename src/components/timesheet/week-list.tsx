@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DayTotals } from '@/api/generated';
 import { CorrectionLinks } from '@/components/timesheet/correction-links';
 import { EmptyWeek } from '@/components/timesheet/empty-week';
 import { ShiftRow } from '@/components/timesheet/shift-row';
-import { WeekCard } from '@/components/timesheet/week-card';
+import { WeekCard, type WeekCardProps } from '@/components/timesheet/week-card';
 import { GroupLabel } from '@/components/ui/group-label';
 import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
@@ -13,18 +12,19 @@ import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { useMembership } from '@/hooks/account/use-membership';
 import type { TimesheetQuery } from '@/hooks/timesheet/use-timesheet';
 import type { Week } from '@/hooks/timesheet/use-week';
+import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import type { LocalShift } from '@/lib/clock/local-shifts';
 import { MINUTE_MS } from '@/lib/durations';
 import type { ShiftOwner } from '@/lib/timesheet/shift-owner';
-import { addQueuedTotals, sumField } from '@/lib/timesheet/week';
+import { addQueuedTotals, findRunningTime, sumField } from '@/lib/timesheet/week';
 
-function WeekHeader({ week, days }: { week: Week; days: DayTotals[] }): ReactElement {
+function WeekHeader(props: WeekCardProps): ReactElement {
   const { t } = useTranslation();
-  const shiftCount = sumField(days, 'shiftCount');
+  const shiftCount = sumField(props.days, 'shiftCount');
   return (
     <>
-      <WeekCard week={week} days={days} />
+      <WeekCard {...props} />
       {shiftCount > 0 && (
         <GroupLabel>{t('timesheet.week.shiftCount', { count: shiftCount })}</GroupLabel>
       )}
@@ -42,6 +42,7 @@ interface WeekListProps {
 export function WeekList({ owner, week, query, shifts }: WeekListProps): ReactElement {
   const { t } = useTranslation();
   const { member } = useMembership();
+  const { formatDateRange } = useFormat();
   const nowMs = useNow(MINUTE_MS);
   const timesheet = query.data?.pages[0];
   const visibleShifts = query.isPending ? [] : shifts;
@@ -72,9 +73,18 @@ export function WeekList({ owner, week, query, shifts }: WeekListProps): ReactEl
       )}
       header={
         timesheet ? (
-          <WeekHeader week={week} days={addQueuedTotals(timesheet.days, shifts)} />
+          <WeekHeader
+            week={week}
+            days={addQueuedTotals(timesheet.days, shifts)}
+            runningTime={findRunningTime(shifts, nowMs)}
+          />
         ) : (
-          partialWeekNotice
+          query.isError && (
+            <>
+              <GroupLabel>{formatDateRange(week.startDate, week.endDate)}</GroupLabel>
+              {partialWeekNotice}
+            </>
+          )
         )
       }
       empty={<EmptyWeek isCurrent={week.offset === 0} isOwn={owner.memberId === member.id} />}

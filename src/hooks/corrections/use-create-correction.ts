@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { REQUEST_QUERY_OPERATIONS } from '@/api/event-operations';
 import { type CorrectionCreate, type CorrectionRead, createCorrection } from '@/api/generated';
 import { invalidateOperations } from '@/api/query-client';
 import { useLocalId } from '@/hooks/requests/use-local-id';
@@ -13,11 +14,8 @@ export function useCreateCorrection(): UseMutationResult<CorrectionRead, Error, 
     },
     onSettled: () => {
       void invalidateOperations(
-        'listCorrections',
-        'listShifts',
-        'getShift',
+        ...REQUEST_QUERY_OPERATIONS,
         'getClock',
-        'listUnresolvedItems',
         'listApprovals',
         'getApprovalCount',
         'getApproval',

@@ -1,28 +1,28 @@
-import { useQueries } from '@tanstack/react-query';
-
 import type { ShiftRead } from '@/api/generated';
-import { listShiftsOptions } from '@/api/generated/@tanstack/react-query.gen';
-import type { QueryState } from '@/api/paging';
-import { addCalendarDays } from '@/lib/calendar';
+import { getPagedItems, type QueryState } from '@/api/paging';
+import { useMembership } from '@/hooks/account/use-membership';
+import { useClockQuery } from '@/hooks/clock/use-clock';
+import { useTimesheet } from '@/hooks/timesheet/use-timesheet';
+import { addCalendarDays, getWeekStartDate } from '@/lib/calendar';
 import { MAX_SHIFT_DAYS } from '@/lib/corrections/prefill';
+import { mergeOpenShift } from '@/lib/timesheet/week';
 
-const MAX_PAGE_LIMIT = 200;
-
-/** Fetches the one or two weeks in which a shift that runs on `date` can have started. */
+/**
+ * Returns the shifts of the one or two weeks in which a shift that runs on `date` can have started.
+ * It waits for one refresh and never fails: offline, it has the saved shifts.
+ */
 export function useRecentShifts(date: string): QueryState<ShiftRead[]> {
-  return useQueries({
-    queries: [date, addCalendarDays(date, -MAX_SHIFT_DAYS)].map((week) => ({
-      ...listShiftsOptions({ query: { week, limit: MAX_PAGE_LIMIT } }),
-      // The form takes its values once, so it must not open on a cached copy.
-      gcTime: 0,
-      meta: { isTransient: true },
-    })),
-    combine: (results) => ({
-      data: results.every(({ data }) => data)
-        ? results.flatMap(({ data }) => data?.items ?? [])
-        : undefined,
-      error: results.find(({ error }) => error)?.error,
-      refetch: () => Promise.all(results.map(({ refetch }) => refetch())),
-    }),
-  });
+  const { weekStart } = useMembership().organisation;
+  const openShift = useClockQuery().data?.shift ?? null;
+  const queries = [
+    useTimesheet(getWeekStartDate(date, weekStart)),
+    useTimesheet(getWeekStartDate(addCalendarDays(date, -MAX_SHIFT_DAYS), weekStart)),
+  ];
+  const isRefreshing = queries.some((query) => query.isFetching && !query.isFetchedAfterMount);
+  const shifts = [...new Set(queries.flatMap((query) => getPagedItems(query.data)))];
+  return {
+    data: isRefreshing ? undefined : mergeOpenShift(shifts, openShift),
+    error: null,
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
 }

@@ -7,8 +7,11 @@ import { dropStoredPunches } from '@/lib/clock/clock-view';
 import { applyQueuedPunches, type LocalShift } from '@/lib/clock/local-shifts';
 import { mergeOpenShift } from '@/lib/timesheet/week';
 
-/** Returns the shifts of `week` with the queued punches applied, newest first. */
-export function useOwnShifts(storedShifts: ShiftRead[], week: Week): LocalShift[] {
+/** Returns the shifts of a range of dates with the queued punches applied, newest first. */
+export function useOwnShifts(
+  storedShifts: ShiftRead[],
+  { startDate, endDate }: Pick<Week, 'startDate' | 'endDate'>,
+): LocalShift[] {
   const { organisation } = useMembership();
   const { data: clock } = useClockQuery();
   const unsentPunches = useUnsentPunches();
@@ -19,6 +22,6 @@ export function useOwnShifts(storedShifts: ShiftRead[], week: Week): LocalShift[
     organisation.timeZone,
   );
   return shifts
-    .filter(({ date }) => date >= week.startDate && date <= week.endDate)
+    .filter(({ date }) => date >= startDate && date <= endDate)
     .sort((first, second) => Date.parse(second.startAt) - Date.parse(first.startAt));
 }

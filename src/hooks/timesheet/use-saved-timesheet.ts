@@ -1,14 +1,18 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { listShiftsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  getShiftOptions,
+  listShiftsInfiniteOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING } from '@/api/paging';
 import { useClockQuery } from '@/hooks/clock/use-clock';
 
-/** Fetches this week's timesheet whenever its total changes, so that the tab opens offline. */
+/** Keeps this week's timesheet and the running shift fetched, so that both open offline. */
 export function useSavedTimesheet(): void {
   const queryClient = useQueryClient();
-  const { weekStartDate, weekNetMin } = useClockQuery().data ?? {};
+  const { shift, weekStartDate, weekNetMin } = useClockQuery().data ?? {};
+  useQueries({ queries: shift ? [getShiftOptions({ path: { id: shift.id } })] : [] });
 
   useEffect(() => {
     if (weekStartDate !== undefined) {

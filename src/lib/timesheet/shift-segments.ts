@@ -1,5 +1,6 @@
 import type { PunchRead } from '@/api/generated';
 import { countMinutes, type LocalShift } from '@/lib/clock/local-shifts';
+import type { QueuedPunch } from '@/stores/punch-queue';
 
 export interface ShiftSegment {
   type: 'work' | 'paidBreak' | 'unpaidBreak';
@@ -7,6 +8,10 @@ export interface ShiftSegment {
 }
 
 export type TimedPunch = Pick<PunchRead, 'kind' | 'at' | 'breakPaid'>;
+
+export function toTimedPunch({ kind, deviceAt, breakPaid }: QueuedPunch): TimedPunch {
+  return { kind, at: deviceAt, breakPaid };
+}
 
 export function getBreakType({ breakPaid }: TimedPunch): 'paidBreak' | 'unpaidBreak' {
   return breakPaid ? 'paidBreak' : 'unpaidBreak';

@@ -1,5 +1,5 @@
 import type { DayTotals, ShiftRead } from '@/api/generated';
-import type { LocalShift } from '@/lib/clock/local-shifts';
+import { countNetMinutes, type LocalShift } from '@/lib/clock/local-shifts';
 
 /** Returns `shifts` followed by `openShift`, keeping the more recent copy when both hold it. */
 export function mergeOpenShift(shifts: ShiftRead[], openShift: ShiftRead | null): ShiftRead[] {
@@ -30,4 +30,12 @@ export function sumField<Field extends string>(
   field: Field,
 ): number {
   return items.reduce((total, item) => total + (item[field] ?? 0), 0);
+}
+
+/** The minutes so far of a running shift, which no total includes until the shift ends. */
+export type RunningTime = Pick<DayTotals, 'date' | 'netMin'>;
+
+export function findRunningTime(shifts: LocalShift[], nowMs: number): RunningTime | undefined {
+  const shift = shifts.find(({ state }) => state !== 'closed');
+  return shift && { date: shift.date, netMin: countNetMinutes(shift, nowMs) };
 }

@@ -16,7 +16,6 @@ export const clock: Translation<typeof source> = {
   weekEmpty: 'لا ساعات بعد هذا الأسبوع',
   offline: 'غير متصل · ما زال بإمكانك التسجيل',
   storageFailed: 'لم يُحفظ هذا التسجيل. أفرغ مساحة في هاتفك واضغط مجددًا.',
-  requestOffsite: 'طلب عمل خارج الموقع',
   punch: {
     in: 'تسجيل الحضور',
     out: 'تسجيل الانصراف',
@@ -33,7 +32,6 @@ export const clock: Translation<typeof source> = {
   },
   summary: {
     title: 'عملت {{duration}}',
-    times: 'من {{start}} إلى {{end}}',
     unpaidBreak: 'استراحة غير مدفوعة {{duration}}',
     paidBreak: 'استراحة مدفوعة {{duration}}',
   },
@@ -55,9 +53,21 @@ export const clock: Translation<typeof source> = {
     distance: '{{distance}} من موقع العمل',
     accuracy: 'الدقة ±{{distance}}',
   },
-  outside: {
-    title: 'هل تعمل في مكان آخر؟',
-    message: 'التسجيل من هنا يحتاج إلى طلب عمل خارج الموقع موافَق عليه، وإلا خضع للتدقيق.',
+  offsite: {
+    request: 'طلب عمل خارج الموقع',
+    view: 'عرض طلب العمل خارج الموقع',
+    missing: {
+      title: 'هل تعمل في مكان آخر؟',
+      message: 'التسجيل من هنا يحتاج إلى طلب عمل خارج الموقع موافَق عليه، وإلا خضع للتدقيق.',
+    },
+    pending: {
+      title: 'أُرسل طلب العمل خارج الموقع',
+      message: 'يبقى التسجيل من هنا قيد التدقيق إلى أن يوافق مديرك على الطلب.',
+    },
+    approved: {
+      title: 'تمت الموافقة على العمل خارج الموقع',
+      message: 'يمكنك التسجيل من هنا حتى {{time}}.',
+    },
   },
   privacy: {
     idle: 'لا تجري قراءة موقعك الآن',
@@ -99,11 +109,14 @@ export const clock: Translation<typeof source> = {
     out: 'لم يُسجَّل انصرافك',
     break_start: 'لم تُسجَّل بداية استراحتك',
     break_end: 'لم تُسجَّل نهاية استراحتك',
-    requestCorrection: 'طلب تصحيح',
     dismiss: 'إزالة',
-    dismissTitle: 'هل تريد إزالة هذا التسجيل؟',
-    dismissMessage: 'نسخته الوحيدة على هذا الهاتف. إن كنت قد عملت في ذلك الوقت فاطلب تصحيحًا أولًا.',
-    dismissConfirm: 'إزالة التسجيل',
+    dismissMessage: 'النسخة الوحيدة على هذا الهاتف. إن كنت قد عملت في ذلك الوقت فاطلب تصحيحًا أولًا.',
+    single: { dismissTitle: 'هل تريد إزالة هذا التسجيل؟', dismissConfirm: 'إزالة التسجيل' },
+    several: {
+      title: 'لم تُحفظ هذه التسجيلات',
+      dismissTitle: 'هل تريد إزالة هذه التسجيلات؟',
+      dismissConfirm: 'إزالة التسجيلات',
+    },
   },
   longShift: {
     title: 'هل نسيت تسجيل الانصراف؟',

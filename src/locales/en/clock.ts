@@ -13,7 +13,6 @@ export const clock = {
   weekEmpty: 'No hours yet this week',
   offline: 'Offline · you can still punch',
   storageFailed: 'That punch wasn’t saved. Free up space on your phone and tap again.',
-  requestOffsite: 'Request off-site',
   punch: { in: 'Clock in', out: 'Clock out', break_start: 'Start break', break_end: 'End break' },
   break: {
     type: 'Type of break',
@@ -25,7 +24,6 @@ export const clock = {
   },
   summary: {
     title: 'You worked {{duration}}',
-    times: '{{start}} – {{end}}',
     unpaidBreak: '{{duration}} unpaid break',
     paidBreak: '{{duration}} paid break',
   },
@@ -47,9 +45,21 @@ export const clock = {
     distance: '{{distance}} from site',
     accuracy: 'GPS ±{{distance}}',
   },
-  outside: {
-    title: 'Working somewhere else?',
-    message: 'A punch from here needs an approved off-site request, or it’s flagged.',
+  offsite: {
+    request: 'Request off-site',
+    view: 'View off-site request',
+    missing: {
+      title: 'Working somewhere else?',
+      message: 'A punch from here needs an approved off-site request, or it’s flagged.',
+    },
+    pending: {
+      title: 'Off-site request sent',
+      message: 'A punch from here is flagged until your manager approves it.',
+    },
+    approved: {
+      title: 'Off-site work approved',
+      message: 'You can punch from here until {{time}}.',
+    },
   },
   privacy: {
     idle: 'Your location is not being read',
@@ -85,12 +95,15 @@ export const clock = {
     out: 'Your clock-out wasn’t recorded',
     break_start: 'The start of your break wasn’t recorded',
     break_end: 'The end of your break wasn’t recorded',
-    requestCorrection: 'Request a correction',
     dismiss: 'Dismiss',
-    dismissTitle: 'Dismiss this punch?',
     dismissMessage:
-      'This phone has the only record of it. If you worked that time, request a correction first.',
-    dismissConfirm: 'Dismiss punch',
+      'This phone has the only record. If you worked that time, request a correction first.',
+    single: { dismissTitle: 'Dismiss this punch?', dismissConfirm: 'Dismiss punch' },
+    several: {
+      title: 'These punches weren’t recorded',
+      dismissTitle: 'Dismiss these punches?',
+      dismissConfirm: 'Dismiss punches',
+    },
   },
   longShift: {
     title: 'Forgot to clock out?',

@@ -1,34 +1,47 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { CorrectionForm } from '@/components/corrections/correction-form';
+import type { QueryState } from '@/api/paging';
+import { CorrectionForm, type CorrectionFormProps } from '@/components/corrections/correction-form';
 import { FormLoader } from '@/components/corrections/form-loader';
+import { FormPlaceholder } from '@/components/ui/form-placeholder';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useClockQuery } from '@/hooks/clock/use-clock';
 import { useRecentShifts } from '@/hooks/corrections/use-recent-shifts';
+import { useRefusedPunches } from '@/hooks/corrections/use-refused-punches';
 import { useShift } from '@/hooks/timesheet/use-shift';
 import { useFormat } from '@/hooks/use-format';
 import { createShiftPrefill, resolveRefusedPunch } from '@/lib/corrections/prefill';
 import type { ShiftOwner } from '@/lib/timesheet/shift-owner';
-import { isUnsent, type QueuedPunch, usePunchQueue } from '@/stores/punch-queue';
+import { type QueuedPunch, usePunchQueue } from '@/stores/punch-queue';
+
+interface FormLoaderProps<Data> {
+  query: QueryState<Data>;
+  getFormProps: (data: Data) => CorrectionFormProps;
+}
+
+function FormLoader<Data>({ query, getFormProps }: FormLoaderProps<Data>): ReactElement {
+  const { t } = useTranslation();
+  if (query.data === undefined) {
+    return <FormPlaceholder title={t('corrections.detailTitle')} query={query} />;
+  }
+  const formProps = getFormProps(query.data);
+  // The key replaces values from a saved copy once a refetch differs. The draft keeps edits.
+  return <CorrectionForm key={JSON.stringify(formProps.prefill)} {...formProps} />;
+}
 
 function StoredShiftForm({ shiftId }: { shiftId: string }): ReactElement {
   return (
-    <FormLoader query={useShift(shiftId)}>
-      {(shift) => {
-        const prefill = createShiftPrefill(shift);
-        // The key replaces values from a saved copy once a refetch differs. The draft keeps edits.
-        return (
-          <CorrectionForm
-            key={JSON.stringify(prefill)}
-            owner={shift}
-            shift={shift}
-            prefill={prefill}
-            draftName={shiftId}
-          />
-        );
-      }}
-    </FormLoader>
+    <FormLoader
+      query={useShift(shiftId)}
+      getFormProps={(shift) => ({
+        owner: shift,
+        shift,
+        prefill: createShiftPrefill(shift),
+        draftName: shiftId,
+      })}
+    />
   );
 }
 
@@ -41,18 +54,16 @@ function RefusedPunchForm({
 }): ReactElement {
   const { timeZone } = useMembership().organisation;
   const { getDate } = useFormat();
-  const queuedPunches = usePunchQueue((queue) => queue.punches);
-  const refusedPunches = queuedPunches.filter((queuedPunch) => !isUnsent(queuedPunch));
+  const refusedPunches = useRefusedPunches();
   return (
-    <FormLoader query={useRecentShifts(getDate(punch.deviceAt))}>
-      {(shifts) => (
-        <CorrectionForm
-          owner={owner}
-          draftName={punch.localId}
-          {...resolveRefusedPunch(punch, refusedPunches, shifts, timeZone)}
-        />
-      )}
-    </FormLoader>
+    <FormLoader
+      query={useRecentShifts(getDate(punch.deviceAt))}
+      getFormProps={(shifts) => ({
+        owner,
+        draftName: punch.localId,
+        ...resolveRefusedPunch(punch, refusedPunches, shifts, timeZone),
+      })}
+    />
   );
 }
 
@@ -60,14 +71,14 @@ function MissingShiftForm({ owner, date }: { owner: ShiftOwner; date?: string })
   const { member } = useMembership();
   const { getToday } = useFormat();
   return (
-    <FormLoader query={useClockQuery()}>
-      {({ sites }) => {
+    <FormLoader
+      query={useClockQuery()}
+      getFormProps={({ sites }) => {
         const onlySite = sites.length === 1 && owner.memberId === member.id ? sites[0] : undefined;
         const site = onlySite ? { id: onlySite.id, name: onlySite.name } : null;
-        const prefill = { site, date: date ?? getToday() };
-        return <CorrectionForm owner={owner} prefill={prefill} draftName={owner.memberId} />;
+        return { owner, prefill: { site, date: date ?? getToday() }, draftName: owner.memberId };
       }}
-    </FormLoader>
+    />
   );
 }
 

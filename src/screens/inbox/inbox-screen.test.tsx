@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { NotificationRead } from '@/api/generated';
 import { InboxButton } from '@/components/inbox/inbox-button';
 import { buildNotification } from '@test/builders/inbox';
 import { buildPage } from '@test/builders/page';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderComponent, type RenderOptions, renderScreen } from '@test/render';
 
 const READ_AT = '2027-01-07T07:58:00Z';
@@ -38,12 +39,19 @@ test('only an unread notification is marked New', async () => {
   expect(screen.getByRole('button', { name: /Shift added/ })).not.toHaveTextContent(/New/);
 });
 
-test('a row opens its subject and is marked as read', async () => {
-  const { api, navigation } = await renderInbox([buildNotification({ id: 'notification-1' })]);
+test('a row opens its subject', async () => {
+  const { navigation } = await renderInbox([buildNotification()]);
 
-  await userEvent.press(await screen.findByText('Leave approved'));
+  await pressButton(/Leave approved/);
 
   expect(navigation.getCurrentRoute()?.name).toBe('RequestDetail');
+});
+
+test('an opened row is marked as read', async () => {
+  const { api } = await renderInbox([buildNotification({ id: 'notification-1' })]);
+
+  await pressButton(/Leave approved/);
+
   expect(api.getRequests('POST /notifications/notification-1/read')).toHaveLength(1);
 });
 
@@ -52,7 +60,7 @@ test('Mark all as read removes the marks', async () => {
   await screen.findByText('New');
   api.setRoutes(buildInboxRoutes([buildNotification({ readAt: READ_AT })]));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Mark all as read' }));
+  await pressButton('Mark all as read');
   await advanceTime(1);
 
   expect(screen.queryByText('New')).not.toBeOnTheScreen();
@@ -67,7 +75,7 @@ test('an empty inbox says what will appear', async () => {
 test('turning notifications on removes the notice', async () => {
   await renderInbox([], { notificationAccess: 'undetermined' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+  await pressButton('Turn on notifications');
   await advanceTime(1);
 
   expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen();
@@ -76,7 +84,7 @@ test('turning notifications on removes the notice', async () => {
 test('a denied permission leads to Settings', async () => {
   const { adapters } = await renderInbox([], { notificationAccess: 'denied' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(adapters.system.openSettings).toHaveBeenCalledTimes(1);
 });

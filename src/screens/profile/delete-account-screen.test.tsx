@@ -23,7 +23,7 @@ test('declining the confirmation deletes nothing', async () => {
   expect(api.getRequests('DELETE /me')).toEqual([]);
 });
 
-test('a deletion signs out and gives the date of the purge', async () => {
+test('a deletion gives the date of the purge', async () => {
   await openConfirmation();
 
   await pressButton('Yes, delete it');
@@ -31,6 +31,13 @@ test('a deletion signs out and gives the date of the purge', async () => {
   expect(
     await screen.findByText('Your account will be erased on 4 February 2027.'),
   ).toBeOnTheScreen();
+});
+
+test('a deletion signs out', async () => {
+  await openConfirmation();
+
+  await pressButton('Yes, delete it');
+
   expect(useSession.getState().email).toBeNull();
 });
 

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +25,6 @@ import {
 
 export function OrganisationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { organisation } = useMembership();
   const countriesQuery = useCountries();
   const currenciesQuery = useCurrencies();
@@ -36,11 +34,6 @@ export function OrganisationSettingsScreen(): ReactElement {
     resolver: zodResolver(createOrganisationFormSchema(t)),
   });
   const { isDirty } = useFormState({ control });
-
-  // An effect runs after DiscardGuard has rendered the saved state; `onSuccess` can run before it.
-  useEffect(() => {
-    if (updateOrganisation.isSuccess) navigation.goBack();
-  }, [updateOrganisation.isSuccess, navigation]);
 
   const submitForm = handleSubmit((body) =>
     updateOrganisation.mutate(body, {
@@ -104,9 +97,7 @@ export function OrganisationSettingsScreen(): ReactElement {
 
       <GroupLabel>{t('profile.organisation.holidaysGroup')}</GroupLabel>
       <HolidaysField control={control} />
-      <DiscardGuard
-        hasUnsavedChanges={isDirty && (updateOrganisation.isIdle || updateOrganisation.isError)}
-      />
+      <DiscardGuard hasUnsavedChanges={isDirty} isSaved={updateOrganisation.isSuccess} />
     </FormScreen>
   );
 }

@@ -101,3 +101,22 @@ test('a removed shift offers no correction', async () => {
 
   expect(screen.queryByRole('button', { name: 'Request a correction' })).not.toBeOnTheScreen();
 });
+
+test('a worker is not offered the review of their flagged punch', async () => {
+  await renderShift({ punches: [buildPunch(FLAG)] });
+  await screen.findByText('In review. Your time still counts.');
+
+  expect(screen.queryByRole('button', { name: 'Review' })).not.toBeOnTheScreen();
+});
+
+test('a punch outside the zone leads to the off-site form with its time', async () => {
+  const punch = buildPunch({ ...FLAG, reasonCodes: ['outside_zone'] });
+  const { navigation } = await renderShift({ punches: [punch] });
+
+  await pressButton('Request off-site');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'OffsiteForm',
+    params: { punchAt: punch.at },
+  });
+});

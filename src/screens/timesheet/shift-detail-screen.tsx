@@ -1,51 +1,18 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ShiftHistory } from '@/components/timesheet/shift-history';
-import { Button } from '@/components/ui/button';
-import { ScreenFooter } from '@/components/ui/screen-footer';
-import { QueryBody } from '@/components/ui/scroll-body';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
-import { StackScreen } from '@/components/ui/stack-screen';
-import { useMembership } from '@/hooks/account/use-membership';
-import { useShift } from '@/hooks/timesheet/use-shift';
-import { useFormat } from '@/hooks/use-format';
+import {
+  QueuedShiftDetail,
+  type QueuedShiftReference,
+} from '@/components/timesheet/queued-shift-detail';
+import { StoredShiftDetail } from '@/components/timesheet/stored-shift-detail';
 
-export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string }>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { member } = useMembership();
-  const { formatDate } = useFormat();
-  const query = useShift(route.params.shiftId);
-  const shift = query.data;
-  return (
-    <StackScreen
-      title={shift ? formatDate(shift.date, 'weekdayLong') : t('timesheet.detail.title')}
-    >
-      <QueryBody
-        query={query}
-        skeleton={
-          <>
-            <SkeletonBlock className="h-48 rounded-card" />
-            <SkeletonRows />
-          </>
-        }
-      >
-        {(loadedShift) => <ShiftHistory shift={loadedShift} />}
-      </QueryBody>
-      {shift && !shift.voided && (
-        <ScreenFooter>
-          <Button
-            label={t(shift.memberId === member.id ? 'corrections.request' : 'corrections.correct')}
-            icon="correction"
-            variant="secondary"
-            onPress={() => {
-              navigation.navigate('CorrectionForm', { shiftId: shift.id });
-            }}
-          />
-        </ScreenFooter>
-      )}
-    </StackScreen>
+export function ShiftDetailScreen({
+  route: { params },
+}: StaticScreenProps<{ shiftId: string } | QueuedShiftReference>): ReactElement {
+  return 'shiftId' in params ? (
+    <StoredShiftDetail {...params} />
+  ) : (
+    <QueuedShiftDetail {...params} />
   );
 }

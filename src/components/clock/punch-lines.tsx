@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import type { Tone } from '@/constants/colors';
+import { useFormat } from '@/hooks/use-format';
+import { joinDetails } from '@/lib/details';
+import type { QueuedPunch } from '@/stores/punch-queue';
+
+/** Lists queued `punches` inside a notice of `tone`. */
+export function PunchLines({
+  punches,
+  tone,
+}: {
+  punches: QueuedPunch[];
+  tone: Tone;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormat();
+  const siteNames = new Set(punches.map((punch) => punch.siteName));
+  return (
+    <View className="py-1">
+      {punches.map((punch) => (
+        <Text key={punch.localId} variant="label" color={tone}>
+          {joinDetails(t(`clock.punch.${punch.kind}`), formatDateTime(punch.deviceAt))}
+        </Text>
+      ))}
+      <Text variant="label" color={tone}>
+        {joinDetails(...siteNames)}
+      </Text>
+    </View>
+  );
+}
