@@ -97,7 +97,7 @@ test('five wrong codes lead to the wait notice', async ({ openApp }) => {
   }
   await enterCode(page, code);
 
-  await expect(page.getByText(/You can try again in 1[45]:\d\d/)).toBeVisible();
+  await expect(page.getByText(/You can try again in 15\smin/)).toBeVisible();
 });
 
 test('signing in during a pending deletion offers to keep the account', async ({

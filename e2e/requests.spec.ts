@@ -3,24 +3,21 @@ import type { Page } from '@playwright/test';
 import { listExpenses, listLeaveRequests, listShifts, updateOrganisation } from '@/api/generated';
 
 import {
+  chooseFile,
   expect,
   expectAccessible,
   getDeviceActivity,
-  pickDateTime,
+  pressButton,
   test,
   updateSimulation,
 } from './support';
-import { chooseFile, DOCTORS_NOTE, pressButton } from './support/requests';
+import { DOCTORS_NOTE } from './support/requests';
+import { pickFieldValue } from './support/shifts';
 
 async function openForm(page: Page, tabName: string) {
   await page.getByRole('tab', { name: 'Requests' }).click();
   await page.getByRole('tab', { name: tabName }).click();
   await pressButton(page, /^New/);
-}
-
-async function chooseDateTime(page: Page, label: string, value: string) {
-  await pressButton(page, new RegExp(`^${label}:`));
-  await pickDateTime(page, value);
 }
 
 async function sendOffsiteForm(page: Page) {
@@ -41,8 +38,8 @@ test('acceptance check 7: a punch under an approved off-site request is verified
 }) => {
   const page = await openApp(team.worker, { position: 'outside' });
   await openForm(page, 'Off-site');
-  await chooseDateTime(page, 'From', '00:00');
-  await chooseDateTime(page, 'To', '23:59');
+  await pickFieldValue(page, 'From', '00:00');
+  await pickFieldValue(page, 'To', '23:59');
   await sendOffsiteForm(page);
 
   await approveOffsiteRequest(await openApp(team.manager));
@@ -106,7 +103,7 @@ test('a leave draft made offline survives a restart and is sent later', async ({
   await chooseFile(page, 'Choose a file', DOCTORS_NOTE);
   await expect(page.getByText('Attached')).toBeVisible();
   await updateSimulation(page, { isOffline: true });
-  await chooseDateTime(page, 'First day', '2030-03-04');
+  await pickFieldValue(page, 'First day', '2030-03-04');
 
   await updateSimulation(page, { isOffline: false });
   await page.reload();
@@ -145,7 +142,7 @@ test.describe('on a phone in America/Los_Angeles', () => {
   test('leave on 8 March is shown and sent as 8 March', async ({ team, openApp }) => {
     const page = await openApp(team.worker);
     await openForm(page, 'Leave');
-    await chooseDateTime(page, 'First day', '2027-03-08');
+    await pickFieldValue(page, 'First day', '2027-03-08');
 
     await pressButton(page, 'Send for approval');
 

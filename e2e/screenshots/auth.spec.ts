@@ -1,4 +1,10 @@
-import { deleteMe, inviteMember, requestCode, updateOrganisation } from '@/api/generated';
+import {
+  deleteMe,
+  inviteMember,
+  removeMember,
+  requestCode,
+  updateOrganisation,
+} from '@/api/generated';
 
 import {
   addVirtualAuthenticator,
@@ -104,4 +110,15 @@ test('deletion pending', async ({ openApp, team, t, captureScreen }) => {
   const page = await openApp(await createUser(team.worker.email));
   await page.getByText(t('auth.deletion.title')).waitFor();
   await captureScreen(page, 'deletion-pending');
+});
+
+test('removed with an unsent punch', async ({ openApp, team, t, captureScreen }) => {
+  const page = await openApp(team.worker);
+  await page.getByText(t('clock.privacy.idle')).waitFor();
+  await updateSimulation(page, { isOffline: true });
+  await page.getByRole('button', { name: t('clock.punch.in') }).click();
+  await removeMember({ client: team.manager.client, path: { id: team.worker.member.id } });
+  await updateSimulation(page, { isOffline: false });
+  await page.getByText(t('auth.welcome.unrecordedTitle')).waitFor();
+  await captureScreen(page, 'removed');
 });

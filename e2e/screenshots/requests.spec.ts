@@ -4,8 +4,17 @@ import type { TFunction } from 'i18next';
 import type { OwnRequestKind } from '@/lib/requests/own-request';
 
 import { buildReceiptReading } from '../../test/builders/request';
-import { API_URL, expect, getDemoUser, pickDateTime, test, updateSimulation } from '../support';
-import { chooseFile, DOCTORS_NOTE, pressButton } from '../support/requests';
+import {
+  API_URL,
+  chooseFile,
+  expect,
+  getDemoUser,
+  pickDateTime,
+  pressButton,
+  test,
+  updateSimulation,
+} from '../support';
+import { DOCTORS_NOTE } from '../support/requests';
 
 async function openTab(page: Page, t: TFunction, kind: OwnRequestKind) {
   await page.getByRole('tab', { name: t('common.tabs.requests') }).click();

@@ -3,30 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
-import type { InvitationRead } from '@/api/generated';
 import { HeroScreen } from '@/components/auth/hero-screen';
+import { InvitationList, type InvitationListProps } from '@/components/auth/invitation-list';
 import { OWN_NAME_FIELD_PROPS } from '@/components/auth/own-name-field-props';
 import { SignOutButton } from '@/components/auth/sign-out-button';
 import { Button } from '@/components/ui/button';
-import { ChoiceRow } from '@/components/ui/choice-row';
 import { FormTextField } from '@/components/ui/form-text-field';
-import { IconTile } from '@/components/ui/icon-tile';
 import { useAcceptInvitation } from '@/hooks/auth/use-accept-invitation';
 
-interface InvitationViewProps {
-  invitations: InvitationRead[];
-  selectedInvitation: InvitationRead;
-  onSelect: (invitationId: string) => void;
-}
-
-export function InvitationView({
-  invitations,
-  selectedInvitation,
-  onSelect,
-}: InvitationViewProps): ReactElement {
+export function InvitationView(props: InvitationListProps): ReactElement {
+  const { selectedInvitation } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const acceptance = useAcceptInvitation(selectedInvitation);
@@ -41,21 +29,7 @@ export function InvitationView({
       title={t('auth.join.title', { organisation: selectedInvitation.organisationName })}
       message={t('auth.join.message')}
     >
-      <View role="radiogroup" aria-label={t('auth.join.invitations')}>
-        {invitations.map(({ id, organisationName, role }) => (
-          <ChoiceRow
-            key={id}
-            choice={{
-              value: id,
-              label: organisationName,
-              subtitle: t(`auth.join.roles.${role}`),
-              leading: <IconTile icon="organisation" tone="info" />,
-            }}
-            isSelected={id === selectedInvitation.id}
-            onSelect={onSelect}
-          />
-        ))}
-      </View>
+      <InvitationList {...props} />
       <FormTextField
         {...OWN_NAME_FIELD_PROPS}
         control={control}

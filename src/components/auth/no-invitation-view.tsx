@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HeroScreen } from '@/components/auth/hero-screen';
 import { SignOutButton } from '@/components/auth/sign-out-button';
+import { UnrecordedPunchesNotice } from '@/components/auth/unrecorded-punches-notice';
 import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
@@ -26,6 +27,7 @@ export function NoInvitationView({ email }: { email: string }): ReactElement {
 
   return (
     <HeroScreen title={t('auth.welcome.title')} message={t('auth.welcome.message')}>
+      <UnrecordedPunchesNotice />
       <Button
         label={t('auth.welcome.createOrganisation')}
         className="mt-2"

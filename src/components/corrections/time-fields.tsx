@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { CorrectionCreate } from '@/api/generated';
 import { NetTimePreview } from '@/components/corrections/net-time-preview';
+import { FieldRow } from '@/components/requests/field-row';
 import { LockedDayNotice } from '@/components/timesheet/locked-day-notice';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/text';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useFormat } from '@/hooks/use-format';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
 import {
   type CorrectionFormValues,
   createLocalSpan,
@@ -38,14 +38,14 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
     control,
     name: ['date', 'startTime', 'endTime', 'endsNextDay', 'unpaidBreakMin', 'paidBreakMin'],
   });
-  const fieldClass = useIsLargeText() ? 'w-full' : 'flex-1';
+
   const isNextDayImplied = mustEndNextDay({ startTime, endTime });
 
   function renderPicker(name: 'date' | 'startTime' | 'endTime'): ReactElement {
     const modeProps =
       name === 'date'
         ? ({ mode: 'date', dateStyle: 'weekdayLong', maximumDate: getToday() } as const)
-        : ({ mode: 'time', className: fieldClass } as const);
+        : ({ mode: 'time', className: 'flex-1' } as const);
     return (
       <Controller
         control={control}
@@ -67,10 +67,10 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
     <>
       {renderPicker('date')}
       {isDateLocked(date, lockedThrough) && <LockedDayNotice />}
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow>
         {renderPicker('startTime')}
         {renderPicker('endTime')}
-      </View>
+      </FieldRow>
       {timeZone !== DEVICE_TIME_ZONE && (
         <Text variant="caption" color="secondary">
           {t('corrections.form.zoneHint', { zone: timeZone.replace(/_/g, ' ') })}
@@ -90,7 +90,7 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
           )}
         />
       </View>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow>
         {(['unpaidBreakMin', 'paidBreakMin'] as const).map((name) => (
           <FormTextField
             key={name}
@@ -102,10 +102,10 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
             returnKeyType="done"
             maxLength={4}
             selectTextOnFocus
-            className={fieldClass}
+            className="flex-1"
           />
         ))}
-      </View>
+      </FieldRow>
       {startTime !== '' && endTime !== '' && (
         <NetTimePreview
           span={{ shiftId, ...createLocalSpan({ date, startTime, endTime, endsNextDay }) }}

@@ -17,7 +17,7 @@ export function NameForm({ name, onSaved }: { name: string; onSaved: () => void 
   const updateMe = useUpdateMe();
   const form = useForm({
     defaultValues: { name },
-    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('profile.name.required')) })),
+    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('auth.yourNameRequired')) })),
   });
 
   const submitForm = form.handleSubmit((values) =>
@@ -35,7 +35,7 @@ export function NameForm({ name, onSaved }: { name: string; onSaved: () => void 
       <FormTextField
         control={form.control}
         name="name"
-        label={t('profile.name.label')}
+        label={t('auth.yourName')}
         hint={t('profile.name.hint')}
         {...OWN_NAME_FIELD_PROPS}
         onSubmitEditing={() => void submitForm()}

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder } from '@/components/ui/query-placeholder';
-import { ScrollBody } from '@/components/ui/scroll-body';
-import { SkeletonBlock } from '@/components/ui/skeleton';
-import { StackScreen } from '@/components/ui/stack-screen';
+import { FormPlaceholder } from '@/components/ui/form-placeholder';
 import { useRequest } from '@/hooks/requests/use-request';
 import type { OwnRequestKind, RequestOfKind } from '@/lib/requests/own-request';
 
@@ -28,20 +25,5 @@ export function EditedRequest<Kind extends OwnRequestKind>({
     return renderForm(query.data);
   }
   const titleKey: `requests.${OwnRequestKind}.editTitle` = `requests.${kind}.editTitle`;
-  return (
-    <StackScreen title={t(titleKey)} backIcon="close">
-      <ScrollBody>
-        <QueryPlaceholder
-          query={query}
-          skeleton={
-            <>
-              <SkeletonBlock className="mt-6 h-14 rounded-field" />
-              <SkeletonBlock className="mt-6 h-14 rounded-field" />
-              <SkeletonBlock className="mt-6 h-28 rounded-field" />
-            </>
-          }
-        />
-      </ScrollBody>
-    </StackScreen>
-  );
+  return <FormPlaceholder title={t(titleKey)} query={query} />;
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, Ref } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 
+import { FieldRow } from '@/components/requests/field-row';
 import { OptionTiles } from '@/components/requests/option-tiles';
 import { Chip } from '@/components/ui/chip';
 import { DateTimeField } from '@/components/ui/date-time-field';
@@ -70,7 +71,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow>
         <TextField
           {...total.props}
           ref={totalRef}
@@ -99,7 +100,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
           onChange={currency.enterValue}
           className={currency.props.trailing ? 'grow basis-44' : 'grow basis-28'}
         />
-      </View>
+      </FieldRow>
       <TextField
         {...merchant.props}
         ref={merchantRef}

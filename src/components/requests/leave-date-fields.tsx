@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { LeaveRequestCreate } from '@/api/generated';
+import { FieldRow } from '@/components/requests/field-row';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { Notice } from '@/components/ui/notice';
 import { useMembership } from '@/hooks/account/use-membership';
@@ -33,7 +33,7 @@ export function LeaveDateFields({ control }: LeaveDateFieldsProps): ReactElement
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow>
         <DateTimeField
           label={t('requests.leave.startDate')}
           mode="date"
@@ -56,7 +56,7 @@ export function LeaveDateFields({ control }: LeaveDateFieldsProps): ReactElement
           onChange={end.field.onChange}
           className="grow basis-[152px]"
         />
-      </View>
+      </FieldRow>
       {dayCount !== null && (
         <Notice
           tone={dayCount === 0 ? 'warning' : 'leave'}

@@ -1,14 +1,13 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-
-const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface OptionTilesProps<Value> {
   label: string;
@@ -26,7 +25,7 @@ export function OptionTiles<Value extends string>({
   error,
   onChange,
 }: OptionTilesProps<Value>): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <FieldFrame label={label} error={error}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
@@ -44,7 +43,7 @@ export function OptionTiles<Value extends string>({
               style={SHADOWS.card}
               className={clsx(
                 'min-h-[72px] grow items-center justify-center gap-1.5 rounded-field py-3 active:opacity-70',
-                fontScale > MAX_SINGLE_ROW_FONT_SCALE ? 'basis-2/5' : 'basis-1/5',
+                isLargeText ? 'basis-2/5' : 'basis-1/5',
                 isSelected ? 'bg-foreground' : 'bg-card',
               )}
             >

@@ -18,7 +18,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
   const openForm = useOpenRequestForm();
   const { title: name } = useRequestSummary(request);
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label={t('requests.edit')}
         accessibilityLabel={t('requests.editNamed', { name })}
@@ -27,7 +27,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
         onPress={() => {
           openForm(request.kind, request.id);
         }}
-        className="flex-1"
+        className="min-w-[45%] grow"
       />
       <Button
         label={t('requests.withdrawal.action')}
@@ -37,7 +37,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
         onPress={() => {
           onWithdraw(request.id);
         }}
-        className="flex-1"
+        className="min-w-[45%] grow"
       />
     </View>
   );

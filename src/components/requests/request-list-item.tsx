@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { PendingActions } from '@/components/requests/pending-actions';
+import { RequestHeading } from '@/components/requests/request-heading';
 import { ReviewComment } from '@/components/requests/review-comment';
 import { StatusChip } from '@/components/requests/status-chip';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
 import { useFormat } from '@/hooks/use-format';
@@ -22,7 +22,7 @@ interface RequestListItemProps {
 export function RequestListItem({ request, onWithdraw }: RequestListItemProps): ReactElement {
   const navigation = useNavigation();
   const { formatDate, getDate } = useFormat();
-  const { icon, tone, title, subtitle } = useRequestSummary(request);
+  const summary = useRequestSummary(request);
   const { kind, id: requestId, status, reviewComment, reviewerName, decidedAt } = request;
   return (
     <Card className="gap-3">
@@ -34,20 +34,7 @@ export function RequestListItem({ request, onWithdraw }: RequestListItemProps): 
         }}
         className="gap-3 active:opacity-60"
       >
-        <View className="flex-row items-center gap-3">
-          <IconTile icon={icon} tone={tone} />
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-            <View className="shrink grow basis-32">
-              <Text variant="rowTitle" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="caption" color="secondary" numberOfLines={2}>
-                {subtitle}
-              </Text>
-            </View>
-            <StatusChip status={status} />
-          </View>
-        </View>
+        <RequestHeading {...summary} chip={<StatusChip status={status} />} />
         {request.kind === 'leave' && request.document && (
           <View className="flex-row items-center gap-1">
             <Icon name="attachment" size={16} color="secondary" />

@@ -26,10 +26,10 @@ export function RequestProgress({ request }: { request: RequestLifecycle }): Rea
             tone="neutral"
             title={t('requests.progress.sent')}
             subtitle={formatDateTime(createdAt)}
-            hasNextStep
           />
           <TimelineStep
             {...STATUS_STYLES[status]}
+            isLast
             title={t(`requests.progress.${status}`, { name: reviewerName ?? '' })}
             subtitle={status === 'pending' ? t('requests.progress.pendingHint') : decisionTime}
           />

@@ -1,36 +1,62 @@
-import type { ReactElement } from 'react';
+import { clsx } from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconTile } from '@/components/ui/icon-tile';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { TONE_FILL_CLASSES } from '@/constants/colors';
 import type { TileStyle } from '@/constants/request-styles';
 
 interface TimelineStepProps extends TileStyle {
   title: string;
+  /** Shown at the end of the title's line. */
+  time?: string;
   subtitle: string | null;
-  hasNextStep?: boolean;
+  isLast?: boolean;
+  children?: ReactNode;
 }
 
 export function TimelineStep({
   icon,
   tone,
   title,
+  time,
   subtitle,
-  hasNextStep = false,
+  isLast = false,
+  children,
 }: TimelineStepProps): ReactElement {
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
-        <IconTile icon={icon} tone={tone} isRound />
-        {hasNextStep && <View className="min-h-4 w-0.5 grow bg-border" />}
+        <View
+          className={clsx(
+            'size-9 items-center justify-center rounded-full',
+            TONE_FILL_CLASSES[tone],
+          )}
+        >
+          <Icon name={icon} size={18} color={tone} />
+        </View>
+        {!isLast && <View className="w-0.5 grow bg-border" />}
       </View>
-      <View className="min-h-11 flex-1 justify-center self-start">
-        <Text variant="rowTitle">{title}</Text>
-        {subtitle !== null && (
-          <Text variant="caption" color="secondary">
-            {subtitle}
-          </Text>
-        )}
+      <View className={clsx('flex-1', !isLast && 'pb-4')}>
+        <View accessible className="min-h-9 justify-center">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="rowTitle" className="shrink">
+              {title}
+            </Text>
+            {time !== undefined && (
+              <Text variant="rowTitle" isTabular>
+                {time}
+              </Text>
+            )}
+          </View>
+          {subtitle !== null && (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {children}
       </View>
     </View>
   );

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { CorrectionCreate } from '@/api/generated';
-import { showToast } from '@/components/ui/toast';
 import { useCreateCorrection } from '@/hooks/corrections/use-create-correction';
+import { useCloseSentForm } from '@/hooks/requests/use-close-sent-form';
 import type { FormDraft } from '@/hooks/use-form-draft';
 
 interface CorrectionSubmission {
@@ -15,7 +14,7 @@ interface CorrectionSubmission {
 /** Sends a correction, then deletes `draft` and closes the screen. A failure becomes `error`. */
 export function useCorrectionSubmission(draft: FormDraft): CorrectionSubmission {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeSentForm = useCloseSentForm(draft);
   const { mutateAsync: createCorrection, isPending: isSending, error } = useCreateCorrection();
 
   async function submitCorrection(body: CorrectionCreate): Promise<void> {
@@ -23,12 +22,8 @@ export function useCorrectionSubmission(draft: FormDraft): CorrectionSubmission 
     if (correction === null) {
       return;
     }
-    draft.deleteDraft();
     const isPending = correction.status === 'pending';
-    showToast(t(isPending ? 'requests.form.sent' : 'corrections.form.appliedToast'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeSentForm(t(isPending ? 'requests.form.sent' : 'corrections.form.appliedToast'));
   }
 
   return { submitCorrection, isSending, error };

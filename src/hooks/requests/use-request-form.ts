@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 
 import { showFieldErrors } from '@/api/field-errors';
 import type { RequestBodies } from '@/api/request-operations';
-import { showToast } from '@/components/ui/toast';
+import { useCloseSentForm } from '@/hooks/requests/use-close-sent-form';
 import { useSaveRequest } from '@/hooks/requests/use-save-request';
 import { type FormDraft, useFormDraft } from '@/hooks/use-form-draft';
 import type { OwnRequestKind } from '@/lib/requests/own-request';
@@ -45,10 +44,10 @@ export function useRequestForm<Kind extends OwnRequestKind, Values extends Field
   submission: RequestSubmission;
 } {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
   const draft = useFormDraft(`${kind}:${requestId ?? draftName ?? 'new'}`, form, draftSchema);
   const { mutateAsync: saveRequest, isPending: isSending, error } = useSaveRequest(kind, requestId);
+  const closeSentForm = useCloseSentForm(draft);
   const isEdit = requestId !== undefined;
 
   // Awaited, since the callbacks of `mutate` do not run once the worker has left the screen.
@@ -59,11 +58,7 @@ export function useRequestForm<Kind extends OwnRequestKind, Values extends Field
       showFieldErrors(sendError, form.setError);
       return;
     }
-    draft.deleteDraft();
-    showToast(t(isEdit ? 'requests.form.saved' : 'requests.form.sent'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeSentForm(t(isEdit ? 'requests.form.saved' : 'requests.form.sent'));
   }
 
   const submitForm = form.handleSubmit(sendRequest);

@@ -47,6 +47,8 @@ export const auth: Translation<typeof englishAuth> = {
     askManager: 'اطلب من مديرك أن يدعو {{email}}.',
     checkInvitations: 'التحقق من وصول دعوة',
     noInvitation: 'لم تصل دعوة بعد.',
+    unrecordedTitle: 'لم يُسجَّل بعض وقتك',
+    unrecordedMessage: 'لم تعد ضمن ذلك الفريق. أبلغ مديرك السابق بهذه الأوقات.',
   },
   join: {
     title: 'انضم إلى {{organisation}}',

@@ -10,9 +10,7 @@ export const profile: Translation<typeof source> = {
   },
   name: {
     edit: 'تعديل اسمك',
-    label: 'اسمك',
     hint: 'يرى المديرون هذا الاسم في سجل الساعات والطلبات.',
-    required: 'أدخل اسمك.',
     saved: 'تم حفظ الاسم',
   },
   sharing: {

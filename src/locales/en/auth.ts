@@ -45,6 +45,8 @@ export const auth = {
     askManager: 'Ask your manager to invite {{email}}.',
     checkInvitations: 'Check for an invitation',
     noInvitation: 'No invitation yet.',
+    unrecordedTitle: 'Some of your time wasn’t recorded',
+    unrecordedMessage: 'You’re no longer in that team. Give these times to your former manager.',
   },
   join: {
     title: 'Join {{organisation}}',

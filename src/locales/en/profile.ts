@@ -7,9 +7,7 @@ export const profile = {
   },
   name: {
     edit: 'Edit your name',
-    label: 'Your name',
     hint: 'Managers see this name on timesheets and requests.',
-    required: 'Enter your name.',
     saved: 'Name saved',
   },
   sharing: {

@@ -55,7 +55,7 @@ export const requests = {
     toTime: 'To',
     window: '{{from}} – {{to}}',
     place: 'Place',
-    placeExample: 'A client, a supplier, an address',
+    placeExample: 'Client or address',
     reason: 'Reason',
     reasonExample: 'Why do you need to work there?',
     coverHint:
@@ -119,7 +119,7 @@ export const requests = {
     currency: 'Currency',
     currenciesUnavailable: 'Other currencies need a connection.',
     merchant: 'Merchant',
-    merchantExample: 'Shop, restaurant or company',
+    merchantExample: 'Shop or company',
     date: 'Date',
     category: 'Category',
     categories: { travel: 'Travel', meals: 'Meals', supplies: 'Supplies', other: 'Other' },

@@ -72,12 +72,12 @@ test('a code that could not be sent stays in the boxes', async () => {
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('123456');
 });
 
-test('the wait notice counts down from Retry-After', async () => {
+test('the wait notice rounds Retry-After up to whole minutes', async () => {
   await renderCodeScreen({ [VERIFY_ROUTE]: LOCKED_RESPONSE });
 
   await enterCode('123456');
 
-  expect(await screen.findByText('You can try again in 1:30.')).toBeOnTheScreen();
+  expect(await screen.findByText('You can try again in 2 min.')).toBeOnTheScreen();
 });
 
 test('the boxes return when the wait ends', async () => {

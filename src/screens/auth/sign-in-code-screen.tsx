@@ -12,11 +12,13 @@ import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
 import { useCodeEntry } from '@/hooks/auth/use-code-entry';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useFormat } from '@/hooks/use-format';
 import { formatBase60 } from '@/lib/auth/time-text';
 
 function WaitNotice({ remainingSeconds }: { remainingSeconds: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { formatDuration } = useFormat();
   useAnnouncement(t('auth.code.locked'));
   return (
     <StackScreen title={t('auth.signIn.title')}>
@@ -24,7 +26,9 @@ function WaitNotice({ remainingSeconds }: { remainingSeconds: number }): ReactEl
         <EmptyState
           icon="hourglass"
           title={t('auth.code.locked')}
-          message={t('auth.code.waitTime', { time: formatBase60(remainingSeconds) })}
+          message={t('auth.code.waitTime', {
+            time: formatDuration(Math.ceil(remainingSeconds / 60)),
+          })}
           action={{
             label: t('auth.code.backToSignIn'),
             variant: 'secondary',

@@ -1,10 +1,11 @@
-import { buildMe } from '@test/builders/account';
-import { buildApiError } from '@test/fake-api';
-import { pressButton } from '@test/interactions';
-import { renderApp } from '@test/render';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { InvitationRead } from '@/api/generated';
+import { buildMe } from '@test/builders/account';
+import { buildApiError } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
+import { queuePunches } from '@test/punch-queue';
+import { renderApp } from '@test/render';
 
 const ACCEPT_ROUTE = 'POST /invitations/{id}/accept';
 
@@ -80,6 +81,15 @@ test('checking says when there is still no invitation', async () => {
   await pressButton('Check for an invitation');
 
   expect(await screen.findByText('No invitation yet.')).toBeOnTheScreen();
+});
+
+test('a removed member sees the punches that were never sent', async () => {
+  await renderApp({ me: buildInvitee([]) });
+  await screen.findByText('Welcome to Shiftmark');
+
+  await queuePunches({ kind: 'out', deviceAt: '2027-01-06T12:00:00Z' });
+
+  expect(screen.getByText(/^Clock out · Wed,? 6 Jan/)).toBeOnTheScreen();
 });
 
 test('a user without an organisation can sign out', async () => {

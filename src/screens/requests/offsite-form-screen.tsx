@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import type { OffsiteRequestRead } from '@/api/generated';
 import { EditedRequest } from '@/components/requests/edited-request';
+import { FieldRow } from '@/components/requests/field-row';
 import { RequestFormFrame } from '@/components/requests/request-form-frame';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { FormTextField } from '@/components/ui/form-text-field';
@@ -65,10 +66,10 @@ function OffsiteForm({ offsite, punchAt }: OffsiteFormProps): ReactElement {
   return (
     <RequestFormFrame submission={submission}>
       {renderPicker('date')}
-      <View className="flex-row gap-3">
+      <FieldRow>
         <View className="flex-1">{renderPicker('fromTime')}</View>
         <View className="flex-1">{renderPicker('toTime')}</View>
-      </View>
+      </FieldRow>
       <Text variant="caption" color="secondary">
         {t('requests.offsite.coverHint')}
       </Text>
