@@ -1,4 +1,4 @@
-import { getShift, listShifts } from '@/api/generated';
+import { decideApproval, getShift, listOffsiteRequests, listShifts } from '@/api/generated';
 
 import {
   expect,
@@ -121,4 +121,27 @@ test('setting the clock back while offline does not earn a verified punch', asyn
   await updateSimulation(page, { isOffline: false, clockOffsetMin: 0 });
 
   await expect(page.getByText(/Flagged: Phone restarted or its clock changed/)).toBeVisible();
+});
+
+test('a flagged punch becomes verified on the clock once its off-site request is approved', async ({
+  team,
+  openApp,
+}) => {
+  const page = await openApp(team.worker, { position: 'outside' });
+  await pressButton(page, 'Clock in');
+  await page.getByText(/^Flagged:/).waitFor();
+  await pressButton(page, 'Request off-site');
+  await page.getByLabel('Place').fill('North Clinic');
+  await page.getByLabel('Reason').fill('Covering for a colleague');
+  await pressButton(page, 'Send for approval');
+  await page.getByRole('button', { name: 'View off-site request' }).waitFor();
+  const [request] = (await listOffsiteRequests({ client: team.worker.client })).data.items;
+
+  await decideApproval({
+    client: team.manager.client,
+    path: { id: request?.id ?? '' },
+    body: { decision: 'approve', version: 1 },
+  });
+
+  await expect(page.getByText('Covered by off-site request')).toBeVisible();
 });

@@ -1,6 +1,13 @@
 import { listShifts } from '@/api/generated';
 
-import { expect, expectAccessible, recordPunch, test, updateSimulation } from './support';
+import {
+  expect,
+  expectAccessible,
+  pressButton,
+  recordPunch,
+  test,
+  updateSimulation,
+} from './support';
 import { getLastWeekDate, getLocalInstant, openLastWeek, punchAt } from './support/shifts';
 
 const MONDAY = getLastWeekDate(1);
@@ -39,6 +46,21 @@ test('acceptance check 6: 09:00 to 17:00 with a 30 min unpaid and a 15 min paid 
   await page.getByRole('button', { name: /09:00 – 17:00/ }).click();
   await expect(page.getByTestId('shift-net-time')).toHaveText('7 h 30 min');
   await expectAccessible(page);
+});
+
+test('the detail of a queued shift gets its verdict on reconnection', async ({ team, openApp }) => {
+  const page = await openApp(team.worker);
+  await page.getByRole('button', { name: 'Clock in' }).waitFor();
+  await updateSimulation(page, { isOffline: true });
+  await pressButton(page, 'Clock in');
+  await pressButton(page, 'Clock out');
+  await page.getByRole('tab', { name: 'Timesheet' }).click();
+  await pressButton(page, 'Pending sync');
+  await expectAccessible(page);
+
+  await updateSimulation(page, { isOffline: false });
+
+  await expect(page.getByText('Verified · 40 m from site')).toHaveCount(2);
 });
 
 test.describe('on a phone in another time zone', () => {

@@ -53,13 +53,23 @@ test('an incomplete code is not sent', async () => {
   expect(api.getRequests(VERIFY_ROUTE)).toEqual([]);
 });
 
-test('a wrong code empties the boxes and shows the server’s message', async () => {
-  await renderCodeScreen({ [VERIFY_ROUTE]: buildApiError(422, 'invalid_code', 'Wrong code.') });
+describe('a wrong code', () => {
+  async function enterWrongCode() {
+    await renderCodeScreen({ [VERIFY_ROUTE]: buildApiError(422, 'invalid_code', 'Wrong code.') });
+    await enterCode('123456');
+  }
 
-  await enterCode('123456');
+  test('shows the server’s message', async () => {
+    await enterWrongCode();
 
-  expect(await screen.findByText('Wrong code.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+    expect(await screen.findByText('Wrong code.')).toBeOnTheScreen();
+  });
+
+  test('empties the boxes', async () => {
+    await enterWrongCode();
+
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  });
 });
 
 test('a code that could not be sent stays in the boxes', async () => {

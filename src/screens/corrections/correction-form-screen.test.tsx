@@ -109,13 +109,22 @@ test('a refused clock-out prefills the end of its shift', async () => {
   expect(screen.getByRole('button', { name: 'Start: 09:00' })).toBeOnTheScreen();
 });
 
-test('a refusal is shown and the form keeps its values', async () => {
+test('a refusal is shown', async () => {
   const refusal = buildApiError(409, 'shift_overlap', 'These times overlap another shift.');
   await renderForm({ routes: { 'POST /corrections': refusal } });
 
   await submitWithReason();
 
   expect(await screen.findByText('These times overlap another shift.')).toBeOnTheScreen();
+});
+
+test('a refused form keeps its values', async () => {
+  await renderForm({
+    routes: { 'POST /corrections': buildApiError(409, 'shift_overlap', 'Overlap.') },
+  });
+
+  await submitWithReason();
+
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Late delivery');
 });
 

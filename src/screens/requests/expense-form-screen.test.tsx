@@ -84,7 +84,7 @@ test('correcting an unsure field removes its mark', async () => {
   expect(screen.queryByText('Check this')).toBeNull();
 });
 
-test('a reading is still awaited after 19 s', async () => {
+test('a reading has not timed out after 19 s', async () => {
   await photographReceipt(PENDING_READING);
 
   await advanceTime(18_000);
@@ -92,7 +92,7 @@ test('a reading is still awaited after 19 s', async () => {
   expect(screen.getByText('Reading receipt')).toBeOnTheScreen();
 });
 
-test('a reading is given up after 20 s', async () => {
+test('a reading times out after 20 s', async () => {
   await photographReceipt(PENDING_READING);
 
   await advanceTime(20_000);
