@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { type QueuedPunch, saveQueuedPunch } from '@/stores/punch-queue';
 import { buildQueuedPunch } from '@test/builders/clock';
 

@@ -48,10 +48,7 @@ function QueuedShiftHistory({ shift }: { shift: LocalShift }): ReactElement {
 }
 
 /** Identifies a shift that has no id yet, because its clock-in is queued. */
-export interface QueuedShiftReference {
-  shiftKey: string;
-  date: string;
-}
+export type QueuedShiftReference = Record<'shiftKey' | 'date', string>;
 
 /** Shows a shift from the punch queue, and the server's record of it once that exists. */
 export function QueuedShiftDetail({ shiftKey, date }: QueuedShiftReference): ReactElement {

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { usePunchQueue } from '@/stores/punch-queue';
 import { buildShift } from '@test/builders/clock';
 import { buildPage } from '@test/builders/page';

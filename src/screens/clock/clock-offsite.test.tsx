@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import type { OffsiteRequestRead } from '@/api/generated';
 import { buildFix, buildShift } from '@test/builders/clock';
 import { buildPage } from '@test/builders/page';

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { invalidateOperations } from '@/api/query-client';
 import * as clockView from '@/lib/clock/clock-view';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { QueryState } from '@/api/paging';
 import { CorrectionForm, type CorrectionFormProps } from '@/components/corrections/correction-form';
-import { FormLoader } from '@/components/corrections/form-loader';
 import { FormPlaceholder } from '@/components/ui/form-placeholder';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useClockQuery } from '@/hooks/clock/use-clock';
