@@ -8,7 +8,7 @@ from shiftmark.events.schemas import Topic
 from shiftmark.events.service import publish_event
 from shiftmark.notifications.models import NotificationKind, Subject, SubjectType
 from shiftmark.notifications.service import create_notification
-from shiftmark.shifts.models import Shift
+from shiftmark.shifts.models import Shift, ShiftMixin
 
 
 async def notify_shift_owner(
@@ -29,7 +29,9 @@ async def notify_shift_owner(
     )
 
 
-def publish_shift_change(session: AsyncSession, shift: Shift, *, changes_approvals: bool) -> None:
+def publish_shift_change(
+    session: AsyncSession, shift: ShiftMixin, *, changes_approvals: bool
+) -> None:
     organisation_id = shift.organisation_id
     publish_event(
         session, topic=Topic.SHIFTS, organisation_id=organisation_id, member_id=shift.member_id
