@@ -6,6 +6,8 @@ from uuid import uuid4
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from shiftmark.notifications.models import NotificationKind
+from shiftmark.notifications.service import retract_notifications
 from shiftmark.period_lock.guard import is_date_locked
 from shiftmark.punches.context import PunchContext
 from shiftmark.punches.enums import PunchKind, PunchMethod
@@ -83,6 +85,12 @@ async def continue_shift(
             raise PunchInLockedPeriodError
         await session.execute(delete(Punch).filter_by(shift_id=shift.id, method=PunchMethod.SYSTEM))
         shift.punches = device_punches
+        await retract_notifications(
+            session,
+            member_id=shift.member_id,
+            kind=NotificationKind.AUTO_CLOSED,
+            subject_id=shift.id,
+        )
     return shift
 
 

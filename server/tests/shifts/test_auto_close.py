@@ -60,6 +60,13 @@ async def test_late_break_moves_the_auto_close_to_its_time(phone, services):
     assert shift["endAt"] == format_time("Mon 12:00")
 
 
+@pytest.mark.usefixtures("auto_closed_shift")
+async def test_repair_retracts_the_notification_of_the_auto_close(phone, session, worker):
+    await phone.record_punch("out", "Mon 17:00", sent_at="Wed 08:00")
+
+    assert await list_notification_kinds(session, worker) == []
+
+
 async def test_whole_shifts_synced_days_late_are_complete_and_notify_nobody(phone, session, worker):
     for day in ("Mon", "Tue"):
         await phone.record_punch("in", f"{day} 09:00", sent_at="Fri 08:00")
