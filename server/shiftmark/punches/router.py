@@ -1,6 +1,7 @@
 from datetime import UTC, datetime
+from typing import Annotated
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from shiftmark.auth.dependencies import CurrentLockedMemberId
 from shiftmark.core.dependencies import ClientIpDep, SessionDep
@@ -11,12 +12,21 @@ from shiftmark.shifts.schemas import PunchResult
 router = APIRouter(tags=["punches"])
 
 
+async def get_arrival_time() -> datetime:
+    return datetime.now(UTC)
+
+
 @router.post("/punches")
 async def create_punch(
-    session: SessionDep, member_id: CurrentLockedMemberId, client_ip: ClientIpDep, body: PunchCreate
+    # Resolved first, so that waiting for a connection or the lock does not move the punch.
+    received_at: Annotated[datetime, Depends(get_arrival_time)],
+    session: SessionDep,
+    member_id: CurrentLockedMemberId,
+    client_ip: ClientIpDep,
+    body: PunchCreate,
 ) -> PunchResult:
     """Verify and record a punch. Safe to repeat with the same `localId`."""
     recorded_punch = await service.record_punch(
-        session, body, member_id=member_id, received_at=datetime.now(UTC), client_ip=client_ip
+        session, body, member_id=member_id, received_at=received_at, client_ip=client_ip
     )
     return PunchResult.model_validate(recorded_punch)

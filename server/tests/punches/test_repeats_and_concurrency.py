@@ -1,13 +1,16 @@
 import asyncio
+from datetime import timedelta
 from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
+from shiftmark.members.queries import lock_member
 from shiftmark.punches.models import Punch
 from shiftmark.shifts.models import Shift
-from tests.punches.builders import freeze_time
+from tests.punches.builders import format_time, freeze_time
+from tests.support.locks import wait_for_blocked_statement
 from tests.support.responses import read_json
 
 
@@ -100,3 +103,17 @@ async def test_shift_read_during_punches_agrees_with_its_punches(phone):
         ("open", 1),
         ("on_break", 0),
     }
+
+
+async def test_wait_for_the_lock_does_not_move_the_punch(phone, session, worker):
+    body = phone.build_punch("in", "Mon 09:00")
+    await lock_member(session, worker.id)
+
+    with freeze_time("Mon 09:00") as clock:
+        request = asyncio.create_task(phone.client.post("/punches", json=body))
+        await wait_for_blocked_statement(session)
+        clock.shift(timedelta(minutes=2))
+        await session.commit()
+        punch = read_json(await request)["punch"]
+
+    assert punch["at"] == format_time("Mon 09:00")
