@@ -35,7 +35,7 @@ BOARD_STATEMENT = select(
     Member.name,
     Member.email,
     Member.role,
-    Member.created_at.label("invited_at"),
+    func.coalesce(Member.invited_at, Member.created_at).label("invited_at"),
     PRESENCE,
     select(Site.name).where(Site.id == Shift.site_id).label("shift_site_name"),
     Shift.start_at.label("shift_start_at"),

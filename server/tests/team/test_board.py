@@ -2,6 +2,7 @@ import pytest
 
 from shiftmark.members.models import MemberStatus
 from tests.live_positions.builders import clock_in_with_sharing, punch_now, send_position
+from tests.members.builders import invite_member
 from tests.punches.builders import freeze_time
 from tests.requests.builders import approve_request, create_leave_request
 from tests.support.builders import create_member, create_site
@@ -179,3 +180,12 @@ async def test_page_takes_two_statements_whatever_its_length(
 @pytest.mark.parametrize("path", ["/team", "/team/counts"])
 async def test_worker_cannot_see_the_board(worker_client, path):
     assert (await worker_client.get(path)).status_code == 403
+
+
+async def test_returning_member_has_the_time_of_the_latest_invitation(manager_client, worker):
+    await manager_client.delete(f"/members/{worker.id}")
+
+    with freeze_time("2027-03-08T08:00Z"):
+        await invite_member(manager_client, worker.email)
+
+    assert (await get_worker_row(manager_client))["invitedAt"] == "2027-03-08T08:00:00Z"
