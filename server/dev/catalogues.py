@@ -15,7 +15,7 @@ def extract_messages() -> Catalog:
     template = Catalog()
     for _path, _line_number, message, *_ in extract_from_dir(
         LOCALES_DIRECTORY.parent,
-        keywords={"translate": None, "translate_plural": (1, 2), "mark_translatable": None},
+        keywords={"translate": None, "mark_translatable": None},
     ):
         template.add(message)
     return template

@@ -60,6 +60,10 @@ def check_year(value: DateT) -> DateT:
 PlainText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=NO_NUL_PATTERN)]
 ShortText = Annotated[PlainText, Field(min_length=1, max_length=200)]
 LongText = Annotated[PlainText, Field(min_length=1, max_length=2000)]
+# Blank text becomes None.
+OptionalText = Annotated[
+    Annotated[PlainText, Field(max_length=2000)] | None, AfterValidator(lambda text: text or None)
+]
 SearchText = Annotated[PlainText, Field(max_length=200)]
 Email = Annotated[
     PlainText,
@@ -68,4 +72,6 @@ Email = Annotated[
 ]
 # The bounds keep date arithmetic clear of OverflowError.
 BoundedDate = Annotated[date, AfterValidator(check_year)]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
 OrganisationId = Annotated[UUID, Field(serialization_alias="orgId")]

@@ -56,12 +56,6 @@ def translate(message: str, /, **values: object) -> str:
     return _load_translations(get_language()).gettext(message).format(**values)
 
 
-def translate_plural(singular: str, plural: str, count: int, /, **values: object) -> str:
-    """Translate the form that suits `count`, which also fills the `{count}` placeholder."""
-    message = _load_translations(get_language()).ngettext(singular, plural, count)
-    return message.format(count=count, **values)
-
-
 def mark_translatable(message: str) -> str:
     """Mark a constant for catalogue extraction. Pass it to `translate` when it is shown."""
     return message

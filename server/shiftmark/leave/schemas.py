@@ -1,11 +1,11 @@
 from datetime import date
 from typing import Literal
 
-from shiftmark.core.schemas import BoundedDate, UpdateSchema
+from shiftmark.core.schemas import BoundedDate, OptionalText, UpdateSchema
 from shiftmark.files.schemas import FileKey, FileRead
 from shiftmark.leave.models import LeaveType
 from shiftmark.requests.models import RequestKind
-from shiftmark.requests.schemas import OptionalText, RequestCreate, RequestRead
+from shiftmark.requests.schemas import RequestCreate, RequestRead
 
 
 class LeaveRequestCreate(RequestCreate):

@@ -1,8 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from shiftmark.core.schemas import Schema
-from shiftmark.sites.schemas import Latitude, Longitude
+from shiftmark.core.schemas import Latitude, Longitude, Schema
 
 
 class LivePositionInput(Schema):

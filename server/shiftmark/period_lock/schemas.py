@@ -5,8 +5,7 @@ from uuid import UUID
 from pydantic import AliasPath, Field
 
 from shiftmark.core.pagination import Page
-from shiftmark.core.schemas import BoundedDate, Schema
-from shiftmark.requests.schemas import OptionalText
+from shiftmark.core.schemas import BoundedDate, OptionalText, Schema
 
 
 class PeriodLockUpdate(Schema):

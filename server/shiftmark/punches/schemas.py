@@ -13,7 +13,7 @@ from pydantic import (
 )
 
 from shiftmark.core.field_messages import REQUIRED_MESSAGE, FieldError
-from shiftmark.core.schemas import PlainText, Schema
+from shiftmark.core.schemas import Latitude, Longitude, PlainText, Schema
 from shiftmark.core.translation import translate
 from shiftmark.punches.enums import PunchKind, PunchMethod, PunchReviewStatus, Verdict
 from shiftmark.punches.reason_text import render_reason
@@ -36,8 +36,8 @@ RelatedName = Annotated[str | None, BeforeValidator(lambda row: row and row.name
 
 
 class PunchFix(Schema):
-    lat: float = Field(ge=-90, le=90)
-    lon: float = Field(ge=-180, le=180)
+    lat: Latitude
+    lon: Longitude
     accuracy_m: float | None = Field(
         default=None,
         ge=-MAX_ACCURACY_M,

@@ -3,17 +3,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import Field, ValidationInfo, field_validator
 
 from shiftmark.core.field_messages import FieldError
-from shiftmark.core.schemas import PlainText, Schema
+from shiftmark.core.schemas import OptionalText, Schema
 from shiftmark.core.translation import translate
 from shiftmark.requests.models import ApprovalStatus
-
-# Blank text becomes None.
-OptionalText = Annotated[
-    Annotated[PlainText, Field(max_length=2000)] | None, AfterValidator(lambda text: text or None)
-]
 
 
 class Decision(StrEnum):

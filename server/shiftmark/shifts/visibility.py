@@ -27,7 +27,7 @@ async def get_visible_member(
 async def get_visible_shift(session: AsyncSession, *, viewer: Member, shift_id: UUID) -> Shift:
     shifts = await session.scalars(
         select(Shift)
-        .where(Shift.organisation_id == viewer.organisation_id, Shift.id == shift_id)
+        .where(Shift.id == shift_id)
         .options(
             joinedload(Shift.site),
             joinedload(Shift.member),
@@ -35,6 +35,6 @@ async def get_visible_shift(session: AsyncSession, *, viewer: Member, shift_id: 
         )
     )
     shift = shifts.unique().one_or_none()
-    if shift is None or not (viewer.is_manager or shift.member_id == viewer.id):
+    if shift is None or not viewer.can_view(shift):
         raise NotFoundError
     return shift

@@ -5,7 +5,15 @@ from pydantic import AfterValidator, Field
 
 from shiftmark.core.field_messages import FieldError
 from shiftmark.core.pagination import Page
-from shiftmark.core.schemas import OrganisationId, PlainText, Schema, ShortText, UpdateSchema
+from shiftmark.core.schemas import (
+    Latitude,
+    Longitude,
+    OrganisationId,
+    PlainText,
+    Schema,
+    ShortText,
+    UpdateSchema,
+)
 from shiftmark.core.translation import translate
 from shiftmark.sites.models import MAX_RADIUS_M, MIN_RADIUS_M
 from shiftmark.sites.networks import normalise_network_ip, normalise_wifi_name
@@ -36,8 +44,6 @@ def _remove_duplicates(values: list[str]) -> list[str]:
 
 
 SiteAddress = Annotated[PlainText, Field(min_length=1, max_length=300)]
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
 RadiusM = Annotated[int, Field(ge=MIN_RADIUS_M, le=MAX_RADIUS_M)]
 WifiNames = Annotated[
     list[Annotated[ShortText, AfterValidator(_validate_wifi_name)]],
