@@ -23,6 +23,8 @@ from shiftmark.members.schemas import Invitee
 from shiftmark.sites.assignments import Assignment, insert_assignments
 from shiftmark.sites.models import Site, SiteAssignment
 
+# Preparing a statement blocks the event loop for longer the more rows it has.
+BATCH_SIZE = 500
 LAYOUT = TableLayout(
     required_columns=("email",),
     optional_columns=("name", "employee_number", "sites"),
@@ -120,6 +122,13 @@ def _get_changed_values(member: Member, invitee: Invitee) -> dict[str, str]:
 async def _apply_entries(
     session: AsyncSession, manager: Member, entries: list[MemberEntry]
 ) -> None:
+    for start_index in range(0, len(entries), BATCH_SIZE):
+        await _apply_batch(session, manager, entries[start_index : start_index + BATCH_SIZE])
+    for topic in (Topic.MEMBERS, Topic.SITES):
+        publish_event(session, topic=topic, organisation_id=manager.organisation_id)
+
+
+async def _apply_batch(session: AsyncSession, manager: Member, entries: list[MemberEntry]) -> None:
     invitees = [entry.invitee for entry in entries if entry.existing_member is None]
     invited_members = await invite_members(session, manager=manager, invitees=invitees)
     invited_members_by_email = {member.email: member for member in invited_members}
@@ -130,8 +139,7 @@ async def _apply_entries(
             setattr(member, column, value)
         assignments += (Assignment(site_id, member.id) for site_id in entry.site_ids)
     await insert_assignments(session, assignments)
-    for topic in (Topic.MEMBERS, Topic.SITES):
-        publish_event(session, topic=topic, organisation_id=manager.organisation_id)
+    await session.flush()
 
 
 MEMBER_IMPORTER = Importer(layout=LAYOUT, plan_import=_plan_import, apply_entries=_apply_entries)

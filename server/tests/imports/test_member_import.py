@@ -120,7 +120,7 @@ async def test_site_of_another_organisation_is_unknown(other_admin_client, site)
     assert result["errors"] == [{"row": 2, "message": f"There is no site called “{site.name}”."}]
 
 
-async def test_statement_count_does_not_grow_with_the_rows(manager_client, site, record_statements):
+async def test_statement_count_does_not_grow_within_a_batch(manager_client, site, record_statements):
     lines = [f"worker{index}@example.com,,,{site.name}" for index in range(100)]
     with record_statements() as statements_for_two_rows:
         await import_members(manager_client, *lines[:2])
@@ -129,6 +129,16 @@ async def test_statement_count_does_not_grow_with_the_rows(manager_client, site,
         await import_members(manager_client, *lines[2:])
 
     assert len(statements) == len(statements_for_two_rows)
+
+
+async def test_every_batch_is_stored(manager_client, monkeypatch):
+    monkeypatch.setattr("shiftmark.imports.members.BATCH_SIZE", 2)
+    emails = [f"worker{index}@example.com" for index in range(5)]
+
+    await import_members(manager_client, *emails)
+
+    members = (await manager_client.get("/members", params={"status": "invited"})).json()["items"]
+    assert [member["email"] for member in members] == emails
 
 
 async def test_file_over_10000_rows_is_refused(manager_client):
