@@ -27,7 +27,7 @@ export function ClockPanel({ view, site, onPunch, onLayout }: ClockPanelProps): 
     <View
       onLayout={onLayout}
       style={[SHADOWS.floating, { paddingBottom: tabBarHeight + 14 }]}
-      className="shrink gap-3 rounded-t-panel bg-card px-5 pt-[18px]"
+      className="-mx-px shrink gap-3 rounded-t-panel border-x border-t border-border bg-card px-5 pt-[18px]"
     >
       <ScrollView alwaysBounceVertical={false}>
         <View className="gap-3">

@@ -25,7 +25,7 @@ function ForgottenClockOutNotice({ shift }: { shift: LocalShift }): ReactElement
     };
     return (
       <Notice
-        tone="neutral"
+        tone="info"
         icon="correction"
         title={t('timesheet.status.correctionPending')}
         message={t('corrections.form.stillOpenHint')}

@@ -21,7 +21,7 @@ export function MapPill({ icon, label, onPress }: MapPillProps): ReactElement {
       aria-label={label}
       onPress={onPress}
       style={SHADOWS.floating}
-      className="min-h-11 max-w-full flex-row items-center gap-2 rounded-full bg-card px-4 py-2 active:opacity-80"
+      className="min-h-11 max-w-full flex-row items-center gap-2 rounded-full border border-border bg-card px-4 py-2 active:opacity-80"
     >
       <Icon name={icon} color="info" />
       <Text variant="control" className="shrink" {...FIXED_TEXT_PROPS}>

@@ -20,7 +20,7 @@ export function OutsideZoneNotice({ request, action }: OffsiteCover): ReactEleme
   const state = request ? 'pending' : 'missing';
   return (
     <Notice
-      tone="neutral"
+      tone="info"
       icon="outsideZone"
       title={t(`clock.offsite.${state}.title`)}
       message={t(`clock.offsite.${state}.message`)}

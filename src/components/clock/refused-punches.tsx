@@ -28,7 +28,7 @@ function RefusedShiftNotice({ punches }: { punches: PunchGroup }): ReactElement 
   if (correction) {
     return (
       <Notice
-        tone="neutral"
+        tone="info"
         icon="correction"
         title={t('timesheet.status.correctionPending')}
         actions={[
@@ -41,7 +41,7 @@ function RefusedShiftNotice({ punches }: { punches: PunchGroup }): ReactElement 
           { label: t('clock.refused.dismiss'), onPress: dismissPunches },
         ]}
       >
-        <PunchLines punches={punches} tone="neutral" />
+        <PunchLines punches={punches} tone="info" />
       </Notice>
     );
   }

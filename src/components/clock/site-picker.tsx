@@ -11,7 +11,8 @@ import { SHADOWS } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
 import type { ClockSite } from '@/lib/clock/clock-view';
 
-const CARD_CLASS = 'min-h-14 flex-1 flex-row items-center gap-2 rounded-card bg-card px-4 py-2';
+const CARD_CLASS =
+  'min-h-14 flex-1 flex-row items-center gap-2 rounded-card border border-border bg-card px-4 py-2';
 
 interface SitePickerProps {
   sites: ClockSite[];

@@ -23,7 +23,7 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
         {isPending && !isOwn && (
           <Button
             label={t('timesheet.punch.review')}
-            className="min-w-[45%] grow"
+            className="min-w-[48%] grow"
             onPress={() => {
               navigation.navigate('ApprovalDetail', { itemId: id });
             }}
@@ -33,7 +33,7 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
           <Button
             label={t('corrections.openShift')}
             variant="secondary"
-            className="min-w-[45%] grow"
+            className="min-w-[48%] grow"
             onPress={() => {
               navigation.navigate('ShiftDetail', { shiftId }, { pop: true });
             }}
@@ -43,7 +43,7 @@ export function CorrectionActions({ correction }: { correction: CorrectionRead }
           <Button
             label={t('requests.withdrawal.action')}
             variant="secondary"
-            className="min-w-[45%] grow"
+            className="min-w-[48%] grow"
             onPress={() => {
               setIsWithdrawing(true);
             }}

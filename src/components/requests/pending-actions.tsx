@@ -27,7 +27,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
         onPress={() => {
           openForm(request.kind, request.id);
         }}
-        className="min-w-[45%] grow"
+        className="min-w-[48%] grow"
       />
       <Button
         label={t('requests.withdrawal.action')}
@@ -37,7 +37,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
         onPress={() => {
           onWithdraw(request.id);
         }}
-        className="min-w-[45%] grow"
+        className="min-w-[48%] grow"
       />
     </View>
   );

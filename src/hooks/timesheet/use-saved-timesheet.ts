@@ -12,7 +12,8 @@ import { useClockQuery } from '@/hooks/clock/use-clock';
 export function useSavedTimesheet(): void {
   const queryClient = useQueryClient();
   const { shift, weekStartDate, weekNetMin } = useClockQuery().data ?? {};
-  useQueries({ queries: shift ? [getShiftOptions({ path: { id: shift.id } })] : [] });
+  const runningShifts = shift ? [shift] : [];
+  useQueries({ queries: runningShifts.map(({ id }) => getShiftOptions({ path: { id } })) });
 
   useEffect(() => {
     if (weekStartDate !== undefined) {
