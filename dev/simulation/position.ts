@@ -6,7 +6,7 @@ import type { PositionPreset, Zone } from './types';
 const METRES_PER_LATITUDE_DEGREE = 111_195;
 
 /** Returns the point `distanceM` south-east of `origin`. */
-export function offsetCoordinates(origin: Coordinates, distanceM: number): Coordinates {
+function offsetCoordinates(origin: Coordinates, distanceM: number): Coordinates {
   const latOffset = (distanceM * Math.SQRT1_2) / METRES_PER_LATITUDE_DEGREE;
   return {
     lat: origin.lat - latOffset,

@@ -72,7 +72,7 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
           </View>
         ))}
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row gap-2">
         <Text
           variant="caption"
           color="secondary"

@@ -20,10 +20,11 @@ interface AttachmentThumbnailProps {
 
 export function AttachmentThumbnail({
   file,
-  title = file.name,
+  title,
   className = 'h-16 w-14',
 }: AttachmentThumbnailProps): ReactElement {
   const { t } = useTranslation();
+  const name = title ?? file.name;
   const colors = useColors();
   const { source, isImage, isDownloading, isViewerOpen, openFile, closeViewer } =
     useAttachment(file);
@@ -31,7 +32,7 @@ export function AttachmentThumbnail({
     <>
       <Pressable
         role="button"
-        aria-label={t('files.open', { name: title })}
+        aria-label={t('files.open', { name })}
         aria-busy={isDownloading}
         onPress={openFile}
         className={clsx(
@@ -53,7 +54,7 @@ export function AttachmentThumbnail({
           />
         )}
       </Pressable>
-      {isViewerOpen && <ImageViewer source={source} title={title} onClose={closeViewer} />}
+      {isViewerOpen && <ImageViewer source={source} title={name} onClose={closeViewer} />}
     </>
   );
 }

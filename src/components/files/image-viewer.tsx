@@ -38,7 +38,10 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
         <ColorScope scheme="dark" className="flex-1 justify-center bg-page">
           {status === 'loading' && (
             <View className="absolute inset-0 justify-center">
-              <ActivityIndicator aria-label={t('common.loading')} color={PALETTES.dark.secondary} />
+              <ActivityIndicator
+                accessibilityLabel={t('common.loading')}
+                color={PALETTES.dark.secondary}
+              />
             </View>
           )}
           {status === 'failed' ? (

@@ -86,3 +86,13 @@ test('keeping the pin changes only the address text', async () => {
 
   expect(await saveChanges(api)).toEqual({ address: '12 Wharf Road, Gate B' });
 });
+
+test('picked coordinates suggest typing the street address', async () => {
+  const coordinates = buildSuggestion({ kind: 'coordinates', label: '53.79650, -1.54780' });
+  await renderSiteForm(null, { routes: { 'GET /addresses': buildPage([coordinates]) } });
+  await enterAddress('53.7965, -1.5478');
+
+  await pressButton(/Place the pin here/);
+
+  expect(screen.getByText(/type the street address and keep the pin/)).toBeOnTheScreen();
+});

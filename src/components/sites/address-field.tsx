@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -20,6 +20,7 @@ export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
     control: form.control,
     name: ['address', 'isAddressConfirmed', 'centre'],
   });
+  const [coordinatesLabel, setCoordinatesLabel] = useState<string>();
   const searchText = address.trim();
 
   function editAddress(text: string): void {
@@ -38,6 +39,7 @@ export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
     // A town or street that is only part of the typed address gives the position, not the text.
     const isTypedTextKept = isPartial && (kind === 'town' || kind === 'street');
     form.setValue('address', isTypedTextKept ? searchText : label, AS_EDIT);
+    setCoordinatesLabel(kind === 'coordinates' ? label : undefined);
     form.setValue('addressCentre', { lat, lon });
     form.setValue('centre', { lat, lon }, AS_EDIT);
     confirmAddress();
@@ -50,6 +52,7 @@ export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
         name="address"
         label={t('sites.address.label')}
         placeholder={t('sites.address.placeholder')}
+        hint={address === coordinatesLabel ? t('sites.address.coordinatesHint') : undefined}
         icon="search"
         maxLength={MAX_SEARCH_LENGTH}
         autoComplete="off"

@@ -12,7 +12,6 @@ import { Skeleton, SkeletonRows } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { useAddressSuggestions } from '@/hooks/sites/use-address-suggestions';
-import { isolateText } from '@/lib/bidi';
 
 const KIND_ICONS: Record<SuggestionKind, IconName> = {
   coordinates: 'locate',
@@ -71,10 +70,7 @@ export function AddressSuggestions({ searchText, onPick }: AddressSuggestionsPro
         {suggestions.map((suggestion) => (
           <ListRow
             key={suggestion.label}
-            // Right-to-left text would swap the latitude and the longitude.
-            title={
-              suggestion.kind === 'coordinates' ? isolateText(suggestion.label) : suggestion.label
-            }
+            title={t('sites.address.text', { address: suggestion.label })}
             subtitle={
               suggestion.kind === 'address' ? null : t(`sites.address.kinds.${suggestion.kind}`)
             }

@@ -44,6 +44,7 @@ function SiteChips({ site }: { site: SiteListItem }): ReactElement {
 }
 
 export function SiteCard({ site }: { site: SiteListItem }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Card
@@ -60,7 +61,7 @@ export function SiteCard({ site }: { site: SiteListItem }): ReactElement {
           {site.name}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={2}>
-          {site.address}
+          {t('sites.address.text', { address: site.address })}
         </Text>
         <View className="flex-row flex-wrap gap-1.5 pt-2">
           <SiteChips site={site} />

@@ -38,7 +38,7 @@ export function SitePickerSheet({
       choices={sites.map((site) => ({
         value: site.id,
         label: site.name,
-        subtitle: site.address,
+        subtitle: t('sites.address.text', { address: site.address }),
         leading: <IconTile icon="site" />,
       }))}
       selectedValues={selectedIds}

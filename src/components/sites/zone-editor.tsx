@@ -48,7 +48,10 @@ export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
           accessibilityLabel={t('sites.zone.map', { radius: formatDistance(radiusM) })}
         />
         <View className="pointer-events-none absolute bottom-2.5 end-2.5 start-2.5 flex-row">
-          <View style={SHADOWS.floating} className="shrink rounded-field bg-card px-3 py-1.5">
+          <View
+            style={SHADOWS.floating}
+            className="shrink rounded-field border border-border bg-card px-3 py-1.5"
+          >
             <Text variant="chip" maxFontSizeMultiplier={1.3}>
               {getCaption()}
             </Text>

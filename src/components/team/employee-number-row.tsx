@@ -30,8 +30,7 @@ export function EmployeeNumberRow({ member }: { member: MemberDetailRead }): Rea
           isLabelHidden
           hint={t('team.fields.employeeNumberHint')}
           icon="idCard"
-          // Uncontrolled: a sheet renders through a portal, where a controlled input lags a frame.
-          defaultValue={member.employeeNumber ?? ''}
+          value={editor.value}
           onChangeText={editor.setValue}
           maxLength={MAX_EMPLOYEE_NUMBER_LENGTH}
           autoCapitalize="characters"

@@ -13,7 +13,7 @@ export const approvals: Translation<typeof source> = {
   sent: 'أُرسل {{age}}',
   sentAndEdited: 'أُرسل {{age}} · مُعدَّل',
   openShift: 'يفتح الوردية',
-  autoClosedHint: 'الموافقة تُبقي نهاية الوردية عند آخر تسجيل فيها.',
+  autoClosedHint: 'الموافقة لا تضيف الوقت الناقص.',
   receiptTitle: 'الإيصال · {{total}} · {{merchant}}',
   noShifts: 'لا ورديات بعد',
   onClock: 'في الدوام',
@@ -46,7 +46,8 @@ export const approvals: Translation<typeof source> = {
     title: 'يحتاج إلى مدير آخر',
     message: 'لا يمكنك البتّ في طلباتك وتسجيلاتك.',
     punch: {
-      message: 'لا يمكنك البتّ في تسجيلك. إن كنت المدير الوحيد فأكّد أوقات الوردية بتصحيح.',
+      message:
+        'لا يمكنك البتّ في تسجيلك. إن كنت المدير الوحيد فاستخدم تصحيحًا لتأكيد الوردية أو إزالتها.',
       action: 'تأكيد الأوقات',
     },
     request: {

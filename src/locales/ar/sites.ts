@@ -57,13 +57,15 @@ export const sites: Translation<typeof source> = {
   },
   address: {
     label: 'العنوان',
-    placeholder: 'عنوان أو إحداثيات أو رابط خريطة',
+    text: '{{address}}',
+    placeholder: 'عنوان أو رابط خريطة',
     required: 'أدخل عنوان الموقع.',
     tooLong: 'اختر أحد الاقتراحات أو اختصر العنوان.',
     centreRequired: 'اختر أحد الاقتراحات أو الصق الإحداثيات لتحديد النطاق.',
     unconfirmed: 'اختر أحد الاقتراحات أو أبقِ الدبوس في مكانه.',
     noMatchTitle: 'لم يُعثر على العنوان',
     noMatchMessage: 'أضف اسم المدينة ثم حرّك الدبوس، أو الصق الإحداثيات من تطبيق خرائط.',
+    coordinatesHint: 'يرى الموظفون هذا النص. يمكنك كتابة عنوان الشارع وإبقاء الدبوس في مكانه.',
     keepPin: 'إبقاء الدبوس في مكانه',
     credit: 'بيانات العناوين: {{credit}}',
     kinds: {

@@ -30,7 +30,7 @@ export const team: Translation<typeof source> = {
     },
     alone: {
       title: 'أضف فريقك',
-      message: 'ادعُ الموظفين بالبريد الإلكتروني. وعندما يسجّلون حضورهم سترى هنا من يعمل.',
+      message: 'ادعُ الموظفين بالبريد الإلكتروني. وعندما يسجّلون حضورهم سترى في قسم الفريق من يعمل.',
       invite: 'ادعُ أول موظف',
     },
   },
@@ -40,7 +40,7 @@ export const team: Translation<typeof source> = {
     exportHint: 'الساعات والإجازات والمصروفات بصيغة CSV',
     periodLock: 'قفل الفترة',
     periodLockHint: 'اجعل الورديات السابقة نهائية للرواتب',
-    import: 'استيراد الموظفين',
+    import: 'استيراد الأشخاص',
     importHint: 'ادعُ فريقًا كاملًا من ملف CSV',
     formerMembers: 'الأعضاء السابقون',
     formerMembersHint: 'سجلات دوام من غادروا الفريق',

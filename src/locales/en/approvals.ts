@@ -10,7 +10,7 @@ export const approvals = {
   sent: 'Sent {{age}}',
   sentAndEdited: 'Sent {{age}} · edited',
   openShift: 'Opens the shift',
-  autoClosedHint: 'Approving keeps the shift’s end at its last punch.',
+  autoClosedHint: 'Approving adds no missing time.',
   receiptTitle: 'Receipt · {{total}} · {{merchant}}',
   noShifts: 'No shifts yet',
   onClock: 'On clock',
@@ -40,7 +40,7 @@ export const approvals = {
     message: 'You can’t decide your own requests and punches.',
     punch: {
       message:
-        'You can’t decide your own punch. If you’re the only manager, confirm the shift’s times with a correction.',
+        'You can’t decide your own punch. If you’re the only manager, use a correction to confirm or remove the shift.',
       action: 'Confirm the times',
     },
     request: {

@@ -46,7 +46,9 @@ export const sites = {
   },
   address: {
     label: 'Address',
-    placeholder: 'Address, coordinates or map link',
+    // Interpolation isolates the address, so that right-to-left text does not reorder its numbers.
+    text: '{{address}}',
+    placeholder: 'Address or map link',
     required: 'Enter the site’s address.',
     tooLong: 'Pick a suggestion, or shorten the address.',
     centreRequired: 'Pick a suggestion or paste coordinates to place the zone.',
@@ -54,6 +56,7 @@ export const sites = {
     noMatchTitle: 'No address found',
     noMatchMessage:
       'Add the town’s name and move the pin from there, or paste coordinates from a map app.',
+    coordinatesHint: 'Workers see this. You can type the street address and keep the pin.',
     keepPin: 'Keep the pin where it is',
     credit: 'Address data: {{credit}}',
     kinds: {

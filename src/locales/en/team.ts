@@ -27,7 +27,7 @@ export const team = {
     },
     alone: {
       title: 'Bring your team in',
-      message: 'Invite people by e-mail. Once they clock in, you’ll see here who is working.',
+      message: 'Invite people by e-mail. Once they clock in, Team shows who is working.',
       invite: 'Invite your first worker',
     },
   },
