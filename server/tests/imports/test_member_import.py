@@ -120,7 +120,9 @@ async def test_site_of_another_organisation_is_unknown(other_admin_client, site)
     assert result["errors"] == [{"row": 2, "message": f"There is no site called “{site.name}”."}]
 
 
-async def test_statement_count_does_not_grow_within_a_batch(manager_client, site, record_statements):
+async def test_statement_count_does_not_grow_within_a_batch(
+    manager_client, site, record_statements
+):
     lines = [f"worker{index}@example.com,,,{site.name}" for index in range(100)]
     with record_statements() as statements_for_two_rows:
         await import_members(manager_client, *lines[:2])
