@@ -15,9 +15,13 @@ from shiftmark.receipts.extraction.layout import TextBox
 MAX_IMAGE_SIDE_PX = 2000
 MIN_IMAGE_SIDE_PX = 1000
 DETECTION_SIDE_PX = 1440
+# Text that spans less than this fraction of the photo's longer side is cropped and detected again.
+MIN_TEXT_COVERAGE = 0.5
+ZOOM_MARGIN = 0.15
 MAX_BOX_COUNT = 400
 ORIENTATION_SAMPLE_COUNT = 12
 MIN_TEXT_SCORE = 0.6
+MIN_UPRIGHT_SCORE = 0.8
 THREAD_COUNT = 2
 
 MODEL_DIRECTORY = files("rapidocr") / "models"
@@ -47,19 +51,54 @@ class TextRecogniser:
         self._engine = RapidOCR(params=ENGINE_PARAMETERS)
 
     def recognise_text(self, image: bytes) -> list[TextBox]:
-        pixels = _decode_image(image)
-        detection = self._engine(pixels, use_cls=False, use_rec=False)
-        if not isinstance(detection, TextDetOutput) or detection.boxes is None:
+        pixels, boxes = self._locate_text(Image.open(BytesIO(image)))
+        if boxes is None:
             return []
-        boxes = self._orient_boxes(pixels, detection.boxes[:MAX_BOX_COUNT].astype(np.float32))
+        boxes = self._orient_boxes(pixels, boxes)
+        text_boxes, mean_score = self._read_boxes(pixels, boxes)
+        if mean_score >= MIN_UPRIGHT_SCORE:
+            return text_boxes
+        # The classifier misjudges some till fonts, and inverted text is read with low scores.
+        inverted_boxes, inverted_score = self._read_boxes(pixels, np.roll(boxes, 2, axis=1))
+        return inverted_boxes if inverted_score > mean_score else text_boxes
+
+    def _read_boxes(self, pixels: Pixels, boxes: Quadrilaterals) -> tuple[list[TextBox], float]:
+        """Return the legible text of `boxes`, and the mean recognition score of all of them."""
         recognition = self._engine.recognize_txt(self._engine.crop_text_regions(pixels, boxes))
-        return [
+        text_boxes = [
             _build_text_box(text.strip(), corners)
             for text, score, corners in zip(
                 recognition.txts or (), recognition.scores, boxes, strict=True
             )
             if text.strip() and score >= MIN_TEXT_SCORE
         ]
+        return text_boxes, float(np.mean(recognition.scores))
+
+    def _locate_text(self, photo: Image.Image) -> tuple[Pixels, Quadrilaterals | None]:
+        """Return the pixels to read and their text boxes, zooming in on a distant receipt.
+
+        The detector merges or misses lines that are only a few pixels high.
+        """
+        pixels = _scale_image(photo)
+        boxes = self._detect_boxes(pixels)
+        if boxes is None:
+            return pixels, None
+        corners = boxes.reshape(-1, 2) * photo.width / pixels.shape[1]
+        text_side_px = np.ptp(corners, axis=0).max()
+        if text_side_px >= MIN_TEXT_COVERAGE * max(photo.size):
+            return pixels, boxes
+        margin_px = ZOOM_MARGIN * text_side_px
+        left, top = np.maximum(corners.min(axis=0) - margin_px, 0).tolist()
+        right, bottom = np.minimum(corners.max(axis=0) + margin_px, photo.size).tolist()
+        pixels = _scale_image(photo.crop((left, top, right, bottom)))
+        return pixels, self._detect_boxes(pixels)
+
+    def _detect_boxes(self, pixels: Pixels) -> Quadrilaterals | None:
+        detection = self._engine(pixels, use_cls=False, use_rec=False)
+        if not isinstance(detection, TextDetOutput) or detection.boxes is None:
+            return None
+        boxes: Quadrilaterals = detection.boxes[:MAX_BOX_COUNT].astype(np.float32)
+        return boxes
 
     def _orient_boxes(self, pixels: Pixels, boxes: Quadrilaterals) -> Quadrilaterals:
         """Reorder the corners of `boxes` to follow the text of a sideways or inverted photo.
@@ -78,11 +117,10 @@ class TextRecogniser:
         return np.roll(boxes, 2, axis=1) if inverted_probability > 0.5 else boxes
 
 
-def _decode_image(image: bytes) -> Pixels:
+def _scale_image(image: Image.Image) -> Pixels:
     """Return BGR pixels, with the longer side scaled into the range that the models read well."""
-    decoded = Image.open(BytesIO(image))
-    side_px = min(max(*decoded.size, MIN_IMAGE_SIDE_PX), MAX_IMAGE_SIDE_PX)
-    scaled = ImageOps.contain(decoded.convert("RGB"), (side_px, side_px))
+    side_px = min(max(*image.size, MIN_IMAGE_SIDE_PX), MAX_IMAGE_SIDE_PX)
+    scaled = ImageOps.contain(image.convert("RGB"), (side_px, side_px))
     return np.ascontiguousarray(np.asarray(scaled)[:, :, ::-1])
 
 

@@ -8,6 +8,8 @@ from tests.receipts.printed_text import read_lines
     [
         ("£9.00", "GBP"),
         ("CHF 9.00", "CHF"),
+        ("Fr. 9.00", "CHF"),
+        ("9,00 TL", "TRY"),
         ("9,00 zł", "PLN"),
         ("9,00 Kč", "CZK"),
         ("RM9.00", "MYR"),
@@ -52,6 +54,9 @@ def test_country_on_the_receipt_settles_a_shared_symbol():
         ("Austin, TX 78701", "USD"),
         ("DIC CZ12345678", "CZK"),
         ("MVA 25%", "NOK"),
+        ("VAT No. 123 4567 89", "GBP"),
+        ("617.555.0188", "USD"),
+        ("Gallons 10", "USD"),
     ],
 )
 def test_country_on_the_receipt_gives_an_unprinted_currency(clue, expected):
@@ -72,3 +77,12 @@ def test_currency_from_the_home_country_alone_is_unsure():
 
 def test_currency_is_empty_without_any_clue():
     assert read_lines("Total | 9.00", home_country=None).currency is None
+
+
+@pytest.mark.parametrize(("home_country", "expected"), [("ES", "USD"), ("EG", "EGP")])
+def test_plain_tax_line_suggests_dollars_only_to_a_european_organisation(home_country, expected):
+    assert read_lines("Tax | 1.00", "Total | 9.00", home_country=home_country).currency == expected
+
+
+def test_currency_from_a_plain_tax_line_is_unsure():
+    assert "currency" in read_lines("Tax | 1.00", "Total | 9.00").unsure_fields

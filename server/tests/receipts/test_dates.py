@@ -30,7 +30,12 @@ TOTAL_LINE = "Total | 9.00"
         "18.03.2711:23",
         "18.03.27-11:23",
         "#000418/03/2027",
+        "18/03/2027771916",
         "Date: 1803/2027",
+        "Date: 18-03/27",
+        "Mar1827 12:07PM",
+        "20270318 11:23",
+        "18/O3/2O27",
     ],
 )
 def test_date_format_is_parsed(printed):
@@ -38,7 +43,8 @@ def test_date_format_is_parsed(printed):
 
 
 @pytest.mark.parametrize(
-    ("home_country", "expected"), [("ES", date(2027, 4, 3)), ("US", date(2027, 3, 4))]
+    ("home_country", "expected"),
+    [("ES", date(2027, 4, 3)), ("US", date(2027, 3, 4)), ("CA", date(2027, 3, 4))],
 )
 def test_home_country_orders_an_ambiguous_date(home_country, expected):
     assert read_lines("03/04/2027", TOTAL_LINE, home_country=home_country).date == expected
@@ -79,3 +85,33 @@ def test_date_beside_a_time_is_preferred():
 )
 def test_other_number_is_not_a_date(printed):
     assert read_lines(printed, TOTAL_LINE).date is None
+
+
+@pytest.mark.parametrize(("printed", "month"), [("Ju1", 7), ("0ct", 10), ("N0V", 11)])
+def test_month_name_with_a_misread_letter_is_parsed(printed, month):
+    assert read_lines(f"18 {printed} 2026", TOTAL_LINE).date == date(2026, month, 18)
+
+
+def test_month_and_year_are_not_a_date():
+    assert read_lines("Mar 2027", TOTAL_LINE).date is None
+
+
+@pytest.mark.parametrize("printed", ["27-03-18", "18-03-27"])
+def test_most_recent_reading_wins_where_the_year_may_come_first(printed):
+    assert read_lines(printed, TOTAL_LINE, home_country="SE").date == date(2027, 3, 18)
+
+
+def test_short_year_comes_last_in_other_countries():
+    assert read_lines("27-03-18", TOTAL_LINE, home_country="ES").date == date(2018, 3, 27)
+
+
+def test_date_with_a_full_year_is_preferred():
+    assert read_lines("Unit 12-1-15", "18/03/2027", TOTAL_LINE).date == date(2027, 3, 18)
+
+
+def test_hotel_bill_is_dated_by_the_departure():
+    fields = read_lines(
+        "Departure 18/03/27", "17/03/27 | Room | 9.00", "17/03/27 | Wifi | 0.00", TOTAL_LINE
+    )
+
+    assert fields.date == date(2027, 3, 18)

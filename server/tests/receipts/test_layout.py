@@ -17,3 +17,15 @@ def test_lines_follow_the_direction_of_the_text(degrees):
     ]
 
     assert [line.text for line in group_lines(boxes)] == ["Tea  4.00", "Total  9.00"]
+
+
+def test_lines_follow_a_slope_that_changes_down_the_receipt():
+    def apply_perspective(point):
+        return point + 1j * point.real * point.imag / 4000
+
+    boxes = [
+        replace(box, start=apply_perspective(box.start), end=apply_perspective(box.end))
+        for box in build_boxes(*["Green tea | 4.00"] * 20)
+    ]
+
+    assert [line.text for line in group_lines(boxes)] == ["Green tea  4.00"] * 20

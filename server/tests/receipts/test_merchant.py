@@ -1,6 +1,8 @@
 import pytest
 
-from tests.receipts.printed_text import read_lines
+from shiftmark.receipts.extraction.fields import extract_fields
+from shiftmark.receipts.extraction.layout import TextBox
+from tests.receipts.printed_text import TODAY, build_boxes, read_lines
 
 BODY_LINES = ("12 Wharf Road", "18/03/2027", "Tea | 4.00", "Cake | 5.00", "Total | 9.00")
 
@@ -19,6 +21,12 @@ def read_merchant(*header_lines):
         "PAID",
         "# Xq",
         "jo smith",
+        "TAX INV0ICE",
+        "R E C E I P T",
+        "Table 12",
+        "Store 613",
+        "Buy one get one free",
+        "Qty Amt Inc. Tax",
     ],
 )
 def test_line_that_is_no_name_is_skipped(first_line):
@@ -27,7 +35,14 @@ def test_line_that_is_no_name_is_skipped(first_line):
 
 @pytest.mark.parametrize(
     "printed",
-    ["Welcome to Blue Heron", "** Blue Heron **", "Blue Heron #1042", "Blue Heron (728515-M)"],
+    [
+        "Welcome to Blue Heron",
+        "** Blue Heron **",
+        "Blue Heron #1042",
+        "Blue Heron (728515-M)",
+        "Blue Heron | 31802016",
+        "Blue Heron 617-555-0188",
+    ],
 )
 def test_text_around_the_name_is_dropped(printed):
     assert read_merchant(printed) == "Blue Heron"
@@ -48,6 +63,14 @@ def test_wrapped_name_is_joined(lines, expected):
     assert read_merchant(*lines) == expected
 
 
+def test_introduced_name_is_preferred_to_the_first_line():
+    assert read_merchant("Open all hours", "Welcome to", "Blue Heron") == "Blue Heron"
+
+
+def test_trade_alone_is_not_the_name():
+    assert read_merchant("# Hardware", "Receipt", "Blue Heron") == "Blue Heron"
+
+
 def test_slogan_is_not_joined_to_the_name():
     assert read_merchant("Blue Heron", "Fresh every morning") == "Blue Heron"
 
@@ -56,8 +79,17 @@ def test_slogan_that_names_a_trade_does_not_replace_the_name():
     assert read_merchant("Blue Heron", "Authentic Thai cuisine") == "Blue Heron"
 
 
-def test_company_name_is_preferred_to_a_logo():
-    assert read_merchant("# BHrn", "Blue Heron GmbH") == "Blue Heron GmbH"
+@pytest.mark.parametrize("logo", ["# HERQN", "# BHrn"])
+def test_printed_name_is_preferred_to_a_misread_logo(logo):
+    assert read_merchant(logo, "Blue Heron GmbH") == "Blue Heron GmbH"
+
+
+def test_trade_name_is_preferred_to_its_operator():
+    assert read_merchant("Blue Heron", "Inversiones Norte S.L.") == "Blue Heron"
+
+
+def test_registered_name_is_preferred_in_malaysia():
+    assert read_merchant("# Blue Heron", "Bangau Biru Sdn Bhd") == "Bangau Biru Sdn Bhd"
 
 
 def test_operator_below_the_address_does_not_replace_the_name():
@@ -72,5 +104,31 @@ def test_receipt_without_a_name_has_no_merchant():
     assert read_merchant() is None
 
 
-def test_town_of_an_address_is_not_the_merchant():
-    assert read_merchant("3 Mill Lane", "Northbridge") is None
+@pytest.mark.parametrize(
+    "street",
+    ["3 Mill Lane", "219 South Court", "San Telmo, 2", "No. 7, Simpang Lima", "C/ Mayor 3"],
+)
+def test_town_of_an_address_is_not_the_merchant(street):
+    assert read_merchant(street, "Northbridge") is None
+
+
+@pytest.mark.parametrize(
+    "name", ["5th Street Grill", "The Farm Table", "Bill's Diner", "Just For You Ltd"]
+)
+def test_name_may_contain_a_word_of_another_kind_of_line(name):
+    assert read_merchant(name) == name
+
+
+def test_name_below_a_long_offer_is_found():
+    assert read_merchant(*["Tell us about your visit"] * 12, "Blue Heron") == "Blue Heron"
+
+
+def test_large_note_in_the_top_margin_is_skipped():
+    note = TextBox("Site lunch", start=-100j, end=120 - 100j, height=50)
+    boxes = [note, *build_boxes("Blue Heron", *BODY_LINES)]
+
+    assert extract_fields(boxes, home_country="ES", today=TODAY).merchant == "Blue Heron"
+
+
+def test_large_left_aligned_name_is_no_margin_note():
+    assert read_merchant("# Blue Heron", "Fresh every morning") == "Blue Heron"

@@ -2,13 +2,17 @@ from datetime import date
 from decimal import Decimal
 from io import BytesIO
 
+import numpy as np
 import pytest
-from PIL import Image
+from PIL import Image, ImageOps
 
 from dev.receipt_images import draw_receipt
 from shiftmark.core.receipt_reader import ReceiptFields
 from shiftmark.receipts.ocr_reader import OcrReceiptReader
+from shiftmark.receipts.text_recogniser import TextRecogniser
 from tests.files.builders import build_image
+
+EXPECTED_FIELDS = ReceiptFields("Cafe Central", date(2025, 3, 18), Decimal("42.50"), "EUR")
 
 
 @pytest.fixture(scope="module")
@@ -16,20 +20,41 @@ def reader():
     return OcrReceiptReader()
 
 
-def rotate_image(image, degrees):
+@pytest.fixture(scope="module")
+def photo():
+    items = [("Lunch menu", Decimal("38.00")), ("Coffee", Decimal("4.50"))]
+    image = draw_receipt(merchant="Cafe Central", spent_on=date(2025, 3, 18), items=items)
+    return Image.open(BytesIO(image))
+
+
+def encode_image(image):
     output = BytesIO()
-    Image.open(BytesIO(image)).rotate(degrees, expand=True).save(output, "JPEG")
+    image.save(output, "JPEG")
     return output.getvalue()
 
 
 @pytest.mark.parametrize("degrees", [0, 90, 180, 270])
-def test_photographed_receipt_is_read_at_any_rotation(reader, degrees):
-    items = [("Lunch menu", Decimal("38.00")), ("Coffee", Decimal("4.50"))]
-    image = draw_receipt(merchant="Cafe Central", spent_on=date(2025, 3, 18), items=items)
+def test_photographed_receipt_is_read_at_any_rotation(reader, photo, degrees):
+    image = encode_image(photo.rotate(degrees, expand=True))
 
-    fields = reader.read_receipt(rotate_image(image, degrees), home_country="GB")
+    assert reader.read_receipt(image, home_country="GB") == EXPECTED_FIELDS
 
-    assert fields == ReceiptFields("Cafe Central", date(2025, 3, 18), Decimal("42.50"), "EUR")
+
+def test_distant_receipt_is_enlarged(photo):
+    receipt = photo.reduce(2)
+    image = encode_image(ImageOps.expand(receipt, border=800, fill="grey"))
+
+    boxes = TextRecogniser().recognise_text(image)
+
+    assert boxes[-1].centre.imag - boxes[0].centre.imag > receipt.height
+
+
+def test_receipt_is_read_when_the_classifier_inverts_it(reader, photo, monkeypatch):
+    monkeypatch.setattr(
+        TextRecogniser, "_orient_boxes", lambda _self, _pixels, boxes: np.roll(boxes, 2, axis=1)
+    )
+
+    assert reader.read_receipt(encode_image(photo), home_country="GB") == EXPECTED_FIELDS
 
 
 @pytest.mark.parametrize("size", [(600, 800), (1, 1), (3000, 1)])

@@ -27,6 +27,10 @@ from tests.receipts.printed_text import read_lines
         "TOTAL FOR 3 ITEMS",
         "TOTALAMOUNT",
         "ΣΥΝΟΛΟ",
+        "Due",
+        "Rechnungssumme",
+        "S U M M E",
+        "Total T.T.C.",
     ],
 )
 def test_total_label_is_recognised(label):
@@ -34,7 +38,18 @@ def test_total_label_is_recognised(label):
 
 
 @pytest.mark.parametrize(
-    "printed", ["1,234.50", "1.234,50", "1 234,50", "1'234.50", "1234,50 €", "$1234. 50", "1234.5O"]
+    "printed",
+    [
+        "1,234.50",
+        "1.234,50",
+        "1 234,50",
+        "1'234.50",
+        "1234,50 €",
+        "$1234. 50",
+        "1234.5O",
+        "1234€50",
+        "1234'50",
+    ],
 )
 def test_number_format_is_parsed(printed):
     assert read_lines(f"Total | {printed}").total == Decimal("1234.50")
@@ -73,7 +88,10 @@ def test_total_before_tax_is_not_the_total():
     assert read_lines("Total | 40.00", "Tax | 2.50", "Amount | 42.50").total == Decimal("42.50")
 
 
-@pytest.mark.parametrize("label", ["Total VAT", "Total savings", "Total qty", "Total excl. VAT"])
+@pytest.mark.parametrize(
+    "label",
+    ["Total VAT", "Total savings", "Total qty", "Total excl. VAT", "Total H.T.", "Total base"],
+)
 def test_other_sum_is_not_the_total(label):
     assert read_lines("Total | 12.00", f"{label} | 20.00").total == Decimal("12.00")
 
@@ -144,3 +162,51 @@ def test_total_that_agrees_with_another_sum_is_confirmed(lines):
 
 def test_total_that_agrees_with_nothing_is_unsure():
     assert "total" in read_lines("Tea | 4.00", "Cake | 5.00", "Total | 8.00").unsure_fields
+
+
+def test_tax_with_an_unknown_label_is_added():
+    fields = read_lines("Steak | 50.00", "Food total | 50.00", "State | 4.13", "Total | 54.13")
+
+    assert fields.total == Decimal("54.13")
+
+
+def test_negative_amount_is_a_discount():
+    fields = read_lines("Shirt | 50.00", "Total | 50.00", "Member | -5.00", "Total | 45.00")
+
+    assert fields.total == Decimal("45.00")
+
+
+def test_subtotal_plus_tax_identifies_a_total_with_a_torn_label():
+    assert read_lines("Subtotal | 39.00", "Tax | 3.90", "al: | 42.90").total == Decimal("42.90")
+
+
+def test_sum_of_the_items_identifies_a_total_without_a_label():
+    fields = read_lines("18/03/2027", "Tea | 4.00", "Cake | 5.00", "Eat in | 9.00")
+
+    assert fields.total == Decimal("9.00")
+
+
+def test_total_without_a_label_is_unsure():
+    fields = read_lines("18/03/2027", "Tea | 4.00", "Cake | 5.00", "Eat in | 9.00")
+
+    assert "total" in fields.unsure_fields
+
+
+def test_item_named_like_rounding_is_not_the_total():
+    assert read_lines("Round steak | 13.00", "Tea | 4.00", "Cash | 17.00").total == Decimal(17)
+
+
+def test_item_count_is_not_a_whole_total():
+    assert read_lines("Paint | 49.80", "Total (3)", "Visa | 49.80").total == Decimal("49.80")
+
+
+@pytest.mark.parametrize(
+    "tip_lines",
+    [("18%: 7.20 Total 47.20",), ("Suggested gratuity", "18% | 7.20", "Total with 18% | 47.20")],
+)
+def test_suggested_tip_without_a_tip_label_is_not_included(tip_lines):
+    assert read_lines("Total | 40.00", *tip_lines).total == Decimal("40.00")
+
+
+def test_request_for_suggestions_is_no_tip_heading():
+    assert read_lines("Suggestions welcome", "Total incl. 20% VAT | 9.00").total == Decimal(9)

@@ -8,7 +8,8 @@ from decimal import Decimal
 from babel.core import get_global
 from price_parser import Price
 
-from shiftmark.receipts.extraction.labels import Role, classify_label
+from shiftmark.receipts.extraction.keywords import compile_keywords
+from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role, classify_label
 from shiftmark.receipts.extraction.layout import Line
 
 # An amount is not part of a longer number, a date, a time or a percentage.
@@ -17,8 +18,14 @@ OMITTED_ZERO = r"(?<=[ $\-])(?=\.\d)"
 AMOUNT_END = r"(?!\d|[.,/:\-]\d| ?%)"
 WHOLE_AMOUNT = rf"{INTEGER_PART}{AMOUNT_END}(?=\D{{0,6}}$)"
 MISREAD_ZERO_PATTERN = re.compile(r"O(?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[.,]\d)[OoU]\b")
+# "7€50" in France and "7'50" in Spain.
+LOCAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[€'](?=\d\d(?![\d.,]))")
+MINUS_PATTERN = re.compile(r"(?<![\w\-])-[$£€]?$")
 COLUMN_END_PATTERN = re.compile(r"\d {2}")
 WORD_PATTERN = re.compile(r"[^\W\d_]{4}")
+TIP_HEADING_PATTERN = compile_keywords(
+    "suggested, suggestion, suggestions, tip guide, gratuity guide, quick guide, your convenience"
+)
 
 
 @dataclass(frozen=True)
@@ -40,28 +47,39 @@ def find_amounts(lines: Sequence[Line], *, currency: str | None) -> list[Amount]
     decimal_amount = f"(?:{INTEGER_PART}|{OMITTED_ZERO}){fraction}{AMOUNT_END}"
     decimal_amounts = list(_match_lines(lines, decimal_amount))
     all_amounts = list(_match_lines(lines, f"{decimal_amount}|{WHOLE_AMOUNT}"))
-    allows_whole_amounts = cash_digit_count == 0 or not _has_total(decimal_amounts)
-    return all_amounts if allows_whole_amounts and _has_total(all_amounts) else decimal_amounts
+    whole_total = _get_largest_value(all_amounts, *TOTAL_ROLES)
+    if cash_digit_count == 0 and whole_total:
+        return all_amounts
+    # A whole number below an item's price is a count, as in "Total (3)".
+    is_plausible = whole_total and whole_total >= _get_largest_value(decimal_amounts, Role.ITEM)
+    has_decimal_total = _get_largest_value(decimal_amounts, *TOTAL_ROLES) > 0
+    return all_amounts if is_plausible and not has_decimal_total else decimal_amounts
 
 
-def _has_total(amounts: Sequence[Amount]) -> bool:
-    return any(amount.role in (Role.TOTAL, Role.AMOUNT_DUE) for amount in amounts)
+def _get_largest_value(amounts: Sequence[Amount], *roles: Role) -> Decimal:
+    return max((amount.value for amount in amounts if amount.role in roles), default=Decimal(0))
 
 
 def _match_lines(lines: Sequence[Line], pattern: str) -> Iterator[Amount]:
     previous_label = ""
+    has_amounts = is_below_tip_heading = False
     for line_index, line in enumerate(lines):
         amounts = list(_match_line(line, line_index, pattern))
+        if has_amounts and TIP_HEADING_PATTERN.search(line.normalised_text):
+            is_below_tip_heading = True
+        has_amounts |= bool(amounts)
+        if "%" in line.text and (is_below_tip_heading or _is_tip_with_total(amounts)):
+            continue
         if [each.role for each in amounts] == [Role.ITEM] and not WORD_PATTERN.search(line.text):
             # An amount alone on its line belongs to the label above it.
             yield replace(amounts[0], role=classify_label(previous_label))
-        elif not _is_tip_suggestion(line, amounts):
+        else:
             yield from amounts
         previous_label = "" if amounts else line.text
 
 
 def _match_line(line: Line, line_index: int, pattern: str) -> Iterator[Amount]:
-    text = MISREAD_ZERO_PATTERN.sub("0", line.text)
+    text = LOCAL_SEPARATOR_PATTERN.sub(",", MISREAD_ZERO_PATTERN.sub("0", line.text))
     label_start = 0
     for match in re.finditer(pattern, text):
         price = Price.fromstring(re.sub("[' ]", "", match[0]), decimal_separator=match["separator"])
@@ -73,8 +91,13 @@ def _match_line(line: Line, line_index: int, pattern: str) -> Iterator[Amount]:
 def _find_role(preceding_text: str) -> Role:
     """Return the role of the nearest label: "Total" and not "Qty" in "Qty 4  Total"."""
     roles = map(classify_label, reversed(COLUMN_END_PATTERN.split(preceding_text)))
-    return next((role for role in roles if role is not Role.ITEM), Role.ITEM)
+    default_role = Role.DISCOUNT if MINUS_PATTERN.search(preceding_text) else Role.ITEM
+    return next((role for role in roles if role is not Role.ITEM), default_role)
 
 
-def _is_tip_suggestion(line: Line, amounts: Sequence[Amount]) -> bool:
-    return "%" in line.text and len(amounts) > 1 and amounts[0].role is Role.SURCHARGE
+def _is_tip_with_total(amounts: Sequence[Amount]) -> bool:
+    match [amount.role for amount in amounts]:
+        case [Role.SURCHARGE, _, *_] | [Role.ITEM, Role.TOTAL]:
+            return True
+        case _:
+            return False

@@ -36,17 +36,22 @@ KEYWORDS_BY_COUNTRIES = {
     "SA": "riyadh, jeddah, saudi arabia",
     "SG": "pte ltd",
     "TR": "kdv, topkdv",
-    "US": "sales tax",
+    "US": "sales tax, gallons, price/gal",
     "JP": "消費税, 領収書, 領収証",
 }
 US_STATES = """AL AK AZ AR CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME MI MN MO MS MT NC
     ND NE NH NJ NM NV NY OH OK OR PA RI SC SD TN TX UT VA VT WA WI WV WY"""
-# Postal codes and telephone numbers with a national format.
+# Postal codes, VAT numbers and telephone numbers with a national format.
 FORMAT_BY_COUNTRIES = {
-    "US": re.compile(rf"[A-Za-z]{{4}}[, ]+(?:{'|'.join(US_STATES.split())})[., ]+\d{{5}}\b"),
+    "US": re.compile(rf"[A-Za-z]{{4}}[, ]+(?:{'|'.join(US_STATES.split())})[.,\s]+\d{{5}}\b"),
     "CA": re.compile(r"\b[A-Z]\d[A-Z] \d[A-Z]\d\b"),
-    "GB": re.compile(r"\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$", re.MULTILINE),
-    "US CA": re.compile(r"(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d-)[2-9]\d\d ?- ?\d{4}(?![\d-])"),
+    "GB": re.compile(
+        r"\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$|VAT\D{0,16}\b\d{3} ?\d{3} ?\d ?\d\d$",
+        re.MULTILINE,
+    ),
+    "US CA": re.compile(
+        r"(?<![\d-])(?:\([2-9]\d\d\) ?|[2-9]\d\d[.-])[2-9]\d\d ?[.-] ?\d{4}(?![\d-])"
+    ),
 }
 COUNTRY_BY_CALLING_CODE = {
     "20": "EG", "27": "ZA", "30": "GR", "31": "NL", "32": "BE", "33": "FR", "34": "ES", "36": "HU",
@@ -72,15 +77,22 @@ DOMAIN_PATTERN = re.compile(
 VAT_NUMBER_PATTERN = re.compile(
     r"\b(AT|BE|CH|CZ|DE|DK|FR|GB|IE|IT|NL|PL|SE|SK)[UE]?[ \-]?[\d .]{8}"
 )
+# European receipts name their value-added tax. A plain "Tax" line there suggests a US receipt.
+EUROPEAN_COUNTRIES = """AT BE BG CH CY CZ DE DK EE ES FI FR GB GR HR HU IE IS IT LI LT LU LV MT NL
+    NO PL PT RO SE SI SK"""
+PLAIN_TAX_PATTERN = re.compile(r"tax\W+\d+\.\d\d")
 
 
 def find_country(lines: Sequence[Line], *, home_country: str | None) -> Finding[str] | None:
     """Return the country with the most clues. `home_country` only breaks a tie."""
     votes = Counter(_find_clues(lines))
-    if not votes:
-        return Finding(home_country, is_confirmed=False) if home_country else None
-    country = max(votes, key=lambda country: (votes[country], country == home_country))
-    return Finding(country, is_confirmed=True)
+    if votes:
+        country = max(votes, key=lambda country: (votes[country], country == home_country))
+        return Finding(country, is_confirmed=True)
+    has_plain_tax = any(PLAIN_TAX_PATTERN.fullmatch(line.normalised_text) for line in lines)
+    if has_plain_tax and home_country in EUROPEAN_COUNTRIES.split():
+        return Finding("US", is_confirmed=False)
+    return Finding(home_country, is_confirmed=False) if home_country else None
 
 
 def _find_clues(lines: Sequence[Line]) -> Iterator[str]:

@@ -9,7 +9,7 @@ from babel.core import get_global
 from babel.numbers import get_territory_currencies
 
 from shiftmark.receipts.extraction.finding import Finding
-from shiftmark.receipts.extraction.labels import Role, classify_label
+from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role, classify_label
 from shiftmark.receipts.extraction.layout import Line
 
 # The likeliest currency of a shared symbol comes first.
@@ -21,7 +21,8 @@ CURRENCIES_BY_SYMBOL = {
     "rs": "INR PKR LKR NPR MUR",
     "€": "EUR", "eur": "EUR", "euro": "EUR", "euros": "EUR", "us$": "USD", "a$": "AUD",
     "c$": "CAD", "s$": "SGD", "hk$": "HKD", "nz$": "NZD", "nt$": "TWD", "r$": "BRL", "zł": "PLN",
-    "kč": "CZK", "ft": "HUF", "lei": "RON", "sfr": "CHF", "₺": "TRY", "rm": "MYR", "rp": "IDR",
+    "kč": "CZK", "ft": "HUF", "lei": "RON", "fr": "CHF", "sfr": "CHF", "₺": "TRY", "tl": "TRY",
+    "rm": "MYR", "rp": "IDR",
     "₹": "INR", "円": "JPY", "元": "CNY", "₩": "KRW", "฿": "THB", "₱": "PHP", "₪": "ILS",
 }  # fmt: skip
 CURRENCY_CODES = frozenset(
@@ -41,7 +42,7 @@ def find_currency(
     weights = Counter[tuple[str, ...]]()
     for line in lines:
         role = classify_label(line.text)
-        is_total_line = role in (Role.AMOUNT_DUE, Role.TOTAL, Role.PAYMENT)
+        is_total_line = role in (*TOTAL_ROLES, Role.PAYMENT)
         for currencies in dict.fromkeys(_find_markers(line, role)):
             weights[currencies] += TOTAL_LINE_WEIGHT if is_total_line else 1
 

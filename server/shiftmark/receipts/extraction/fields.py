@@ -8,7 +8,7 @@ from shiftmark.receipts.extraction.currency import find_currency
 from shiftmark.receipts.extraction.dates import find_date
 from shiftmark.receipts.extraction.layout import TextBox, group_lines
 from shiftmark.receipts.extraction.merchant import find_merchant
-from shiftmark.receipts.extraction.total import find_total
+from shiftmark.receipts.extraction.total import find_total, has_payment_label
 
 
 def extract_fields(
@@ -19,12 +19,12 @@ def extract_fields(
     country = find_country(lines, home_country=home_country)
     currency = find_currency(lines, country=country, today=today)
     amounts = find_amounts(lines, currency=currency.value if currency else None)
-    total = find_total(amounts)
     purchase_date = find_date(lines, country=country, currency=currency, today=today)
-    if total is None and not (amounts and purchase_date):
+    if not has_payment_label(amounts) and not (amounts and purchase_date):
         return ReceiptFields()
 
-    merchant = find_merchant(lines)
+    total = find_total(amounts)
+    merchant = find_merchant(lines, country=country.value if country else None)
     findings = zip(ReceiptField, (merchant, purchase_date, total, currency), strict=True)
     return ReceiptFields(
         merchant=merchant.value if merchant else None,

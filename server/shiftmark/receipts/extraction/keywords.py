@@ -2,6 +2,10 @@ import re
 
 from shiftmark.receipts.extraction.layout import normalise_text
 
+SPACED_WORD_PATTERN = re.compile(
+    r"(?<![a-z\d'])[a-z](?:(?:[ \-][a-z]){2,}|(?:\.[a-z])+)(?![a-z\d])"
+)
+
 
 def split_keywords(keywords: str) -> list[str]:
     """Return the normalised phrases of the comma-separated `keywords`, longest first."""
@@ -17,3 +21,8 @@ def compile_keywords(keywords: str) -> re.Pattern[str]:
         r"[ .\-]*".join(map(re.escape, phrase.split())) for phrase in split_keywords(keywords)
     )
     return re.compile(rf"(?<![a-z])(?:{'|'.join(phrases)})(?![a-z])", re.IGNORECASE)
+
+
+def join_spaced_letters(text: str) -> str:
+    """Return normalised `text` with "t o t a l" as "total" and "t.v.a" as "tva"."""
+    return SPACED_WORD_PATTERN.sub(lambda match: match[0][::2], text)

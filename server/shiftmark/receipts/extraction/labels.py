@@ -6,12 +6,16 @@ from enum import Enum, auto
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
-from shiftmark.receipts.extraction.keywords import compile_keywords, split_keywords
+from shiftmark.receipts.extraction.keywords import (
+    compile_keywords,
+    join_spaced_letters,
+    split_keywords,
+)
 from shiftmark.receipts.extraction.layout import normalise_text
 
 
 class Role(Enum):
-    COUNT = auto()
+    UNRELATED = auto()
     AMOUNT_DUE = auto()
     CHANGE = auto()
     ROUNDING = auto()
@@ -25,45 +29,51 @@ class Role(Enum):
     ITEM = auto()
 
 
+TOTAL_ROLES = (Role.AMOUNT_DUE, Role.TOTAL)
+
 # The first role that matches wins, so "total tax" is a tax and "change due" is change.
 KEYWORDS_BY_ROLE = {
-    Role.COUNT: """qty, quantity, item count, total item, total items, points, punkte, puntos,
-        punti, anzahl, aantal, remaining balance, card balance, new balance, suggested""",
+    Role.UNRELATED: """qty, quantity, item count, total item, total items, points, punkte, puntos,
+        punti, anzahl, aantal, remaining balance, card balance, new balance, available balance,
+        previous balance, saldo, guthaben, suggested""",
     Role.AMOUNT_DUE: """grand total, final total, rounded total, total rounded, after rounding,
-        after adj, after adjustment, nett total, total due, amount due, balance due,
-        total payable, amount payable, amt payable, payable amount, net payable, πληρωτέο,
-        to pay, zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, à payer, à régler,
-        total ttc, a pagar, importe total, totale complessivo, da pagare, te betalen, do zapłaty,
-        k úhradě, k platbě, na úhradu, att betala, at betale, å betale, maksettava, fizetendő,
-        de plată, za platiti, za plačilo, genel toplam""",
+        after adj, after adjustment, nett total, total due, amount due, balance due, amt due,
+        bal due, please pay, total payable, amount payable, amt payable, payable amount,
+        net payable, πληρωτέο, to pay, zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag,
+        à payer, à régler, total ttc, a pagar, importe total, totale complessivo, da pagare,
+        te betalen, do zapłaty, k úhradě, k platbě, na úhradu, att betala, at betale, å betale,
+        maksettava, fizetendő, de plată, za platiti, za plačilo, genel toplam""",
     Role.CHANGE: """change, rückgeld, wechselgeld, zurück, restgeld, retour, rendu, monnaie, cambio,
         devolución, resto, troco, wisselgeld, terug, reszta, vráceno, vrátit, tillbaka, växel,
         byttepenge, tilbake, takaisin, visszajáró, para üstü, baki, kembali, お釣り, お釣, 找零""",
     Role.ROUNDING: """rounding, round, rnd, adj, adjustment, rundung, arrondi, redondeo,
         arrotondamento, afronding, zaokrouhlení, avrundning, öresavrundning, kerekítés""",
     Role.DISCOUNT: """discount, disc, saving, savings, saved, coupon, rabatt, rabat, nachlass,
-        ersparnis, remise, descuento, ahorro, desconto, sconto, korting, sleva""",
-    Role.SUBTOTAL: """sub total, subtotal, subttl, taxable, zwischensumme, netto, nettobetrag,
-        nettoumsatz, sous total, ht, base imponible, base imp, imponibile, subtotale, subtotaal,
-        mezisoučet, delsumma, opodatkowana, ara toplam, 小計, 小计""",
+        ersparnis, remise, descuento, ahorro, desconto, sconto, korting, voordeel, sleva, opust""",
+    Role.SUBTOTAL: """sub total, sub ttl, sub/ttl, sub tot, subtl, taxable, zwischensumme, netto,
+        nettobetrag, nettoumsatz, sous total, ht, base, total líquido, základ, imponibile,
+        subtotale, subtotaal, mezisoučet, delsumma, opodatkowana, ara toplam, 小計, 小计""",
     Role.TAX: """tax, taxes, vat, gst, sst, hst, pst, cgst, sgst, mwst, ust, steuer, tva, tps, tvq,
-        iva, i v a, btw, ptu, dph, moms, mva, alv, áfa, pdv, ddv, kdv, topkdv, 消費税""",
+        iva, igic, impuesto, impuestos, cuota, mehrwertsteuer, umsatzsteuer, btw, ptu, dph, moms,
+        mva, alv, áfa, pdv, ddv, kdv, topkdv, 消費税""",
     Role.SURCHARGE: """tip, gratuity, grat, service, svc, srv, surcharge, trinkgeld, pourboire,
         propina, servicio, servizio, coperto, gorjeta, fooi, dricks""",
-    Role.CASH: """cash, tender, tendered, received, bar, bargeld, barzahlung, gegeben, espèces,
-        efectivo, entregado, contanti, contante, dinheiro, numerário, contant, gotówka, hotovost,
-        kontant, käteinen, készpénz, numerar, nakit, tunai, お預り, 現金, 现金""",
+    Role.CASH: """cash, tender, tendered, received, accepted, bar, bargeld, barzahlung, gegeben,
+        espèces, efectivo, entregado, contanti, contante, dinheiro, numerário, contant, gotówka,
+        hotovost, kontant, käteinen, készpénz, numerar, nakit, tunai, お預り, 現金, 现金""",
     Role.PAYMENT: """paid, payment, card, credit, debit, visa, mastercard, master, maestro, amex,
-        contactless, eftpos, girocard, karte, kreditkarte, kartenzahlung, carte, cb, paiement,
-        tarjeta, pagado, carta, bancomat, pagato, pagamento, cartão, multibanco, pin, pinnen,
-        betaald, karta, kort, bankkort, kortti, bankkártya""",
-    Role.TOTAL: """total, totl, ttl, amount, amt, balance, summe, gesamt, gesamtbetrag,
-        gesamtsumme, betrag, brutto, montant, importe, totale, importo, totaal, bedrag, suma, razem,
-        celkem, spolu, celkom, totalt, summa, sum, i alt, belopp, yhteensä, összesen, ukupno,
-        skupaj, kokku, toplam, jumlah, σύνολο, 合計, 合计, 总计, total amount,
-        total sales, net total, total eur""",
+        contactless, cashless, discover, american express, eftpos, ec, dankort, swish, girocard,
+        karte, kreditkarte, kartenzahlung, carte, cb, paiement, tarjeta, pagado, carta, bancomat,
+        pagato, pagamento, cartão, multibanco, pin, pinnen, betaald, karta, kort, bankkort, kortti,
+        bankkártya""",
+    Role.TOTAL: """total, totl, ttl, amount, amt, balance, due, summe, gesamt, betrag, brutto,
+        montant, importe, totale, importo, totaal, bedrag, suma, razem, celkem, spolu, celkom,
+        totalt, summa, sum, i alt, belopp, yhteensä, összesen, ukupno, skupaj, kokku, toplam,
+        jumlah, σύνολο, 合計, 合计, 总计, total amount, total sales, net total, total eur""",
 }
 PATTERN_BY_ROLE = {role: compile_keywords(keywords) for role, keywords in KEYWORDS_BY_ROLE.items()}
+# German joins words, as in "Rechnungssumme".
+COMPOUND_TOTAL_PATTERN = re.compile(r"(?:gesamt|kauf|rechnungs|brutto|bon)(?:summe|betrag|preis)")
 
 INCLUDING_KEYWORDS = """incl, inc, including, includes, included, inclusive, with, after, inkl,
     inklusive, incluido, inclusa, inclus, inclusief, con, mit, včetně"""
@@ -89,9 +99,9 @@ KNOWN_WORDS = sorted(
 
 
 def classify_label(label: str) -> Role:
-    text = re.sub(r"[a-z01]{5,}", _correct_word, normalise_text(label))
+    text = re.sub(r"[a-z01]{5,}", _correct_word, join_spaced_letters(normalise_text(label)))
     roles = (role for role, pattern in PATTERN_BY_ROLE.items() if pattern.search(text))
-    role = next(roles, Role.ITEM)
+    role = next(roles, Role.TOTAL if COMPOUND_TOTAL_PATTERN.search(text) else Role.ITEM)
     if role not in (Role.TAX, Role.SURCHARGE, Role.DISCOUNT, Role.TOTAL):
         return role
     total_match = PATTERN_BY_ROLE[Role.TOTAL].search(text)

@@ -1,6 +1,7 @@
 """Groups recognised text boxes into the printed lines of a receipt."""
 
 import cmath
+import math
 import re
 import unicodedata
 from collections.abc import Sequence
@@ -12,6 +13,8 @@ from anyascii import anyascii
 
 # Two boxes share a line when their centres are within this fraction of the text height.
 LINE_TOLERANCE = 0.5
+# The slope of a line is estimated from the boxes within about this many text heights.
+SLOPE_WINDOW = 3
 
 
 @dataclass(frozen=True)
@@ -23,9 +26,14 @@ class TextBox:
     end: complex
     height: float
 
-    @property
+    @cached_property
     def centre(self) -> complex:
         return (self.start + self.end) / 2
+
+    @cached_property
+    def weighted_direction(self) -> complex:
+        # Long boxes weigh more: the detector measures their angle more precisely.
+        return (self.end - self.start) * abs(self.end - self.start)
 
 
 @dataclass(frozen=True)
@@ -47,6 +55,14 @@ class Line:
     def height(self) -> float:
         return median(box.height for box in self.boxes)
 
+    @property
+    def width(self) -> float:
+        return (self.boxes[-1].end - self.boxes[0].start).real
+
+    @property
+    def centre(self) -> complex:
+        return (self.boxes[0].start + self.boxes[-1].end) / 2
+
 
 def normalise_text(text: str) -> str:
     """Return `text` in lower-case ASCII with single spaces, for keyword matching."""
@@ -56,7 +72,7 @@ def normalise_text(text: str) -> str:
 def group_lines(boxes: Sequence[TextBox]) -> list[Line]:
     """Return the lines from top to bottom, whatever the rotation of the photo."""
     rows: list[list[TextBox]] = []
-    for box in sorted(_rotate_upright(boxes), key=lambda box: box.centre.imag):
+    for box in sorted(_straighten_lines(_rotate_upright(boxes)), key=lambda box: box.centre.imag):
         if rows and all(_is_on_same_line(box, other) for other in rows[-1]):
             rows[-1].append(box)
         else:
@@ -65,10 +81,29 @@ def group_lines(boxes: Sequence[TextBox]) -> list[Line]:
 
 
 def _rotate_upright(boxes: Sequence[TextBox]) -> list[TextBox]:
-    # Long boxes weigh more: the detector measures their angle more precisely.
-    direction = sum((box.end - box.start) * abs(box.end - box.start) for box in boxes)
-    rotation = cmath.rect(1, -cmath.phase(direction))
+    rotation = cmath.rect(1, -cmath.phase(sum(box.weighted_direction for box in boxes)))
     return [replace(box, start=box.start * rotation, end=box.end * rotation) for box in boxes]
+
+
+def _straighten_lines(boxes: Sequence[TextBox]) -> list[TextBox]:
+    """Undo the slope that perspective and curled paper give each part of the receipt."""
+    if not boxes:
+        return []
+    middle_x = median(box.centre.real for box in boxes)
+    shifts = (1j * _estimate_slope(box, boxes) * (middle_x - box.centre.real) for box in boxes)
+    return [
+        replace(box, start=box.start + shift, end=box.end + shift)
+        for box, shift in zip(boxes, shifts, strict=True)
+    ]
+
+
+def _estimate_slope(box: TextBox, boxes: Sequence[TextBox]) -> float:
+    window = SLOPE_WINDOW * box.height
+    direction = sum(
+        other.weighted_direction * math.exp(-(((other.centre - box.centre).imag / window) ** 2))
+        for other in boxes
+    )
+    return math.tan(cmath.phase(direction))
 
 
 def _is_on_same_line(first: TextBox, second: TextBox) -> bool:

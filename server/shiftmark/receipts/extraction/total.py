@@ -1,13 +1,14 @@
 """Chooses the amount that was paid, by its labels and by the sums that agree with it."""
 
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
 from decimal import Decimal
-from itertools import accumulate, pairwise, takewhile
+from itertools import accumulate, chain, pairwise, takewhile
 
 from shiftmark.receipts.extraction.amounts import Amount
 from shiftmark.receipts.extraction.finding import Finding
-from shiftmark.receipts.extraction.labels import Role
+from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role
 
 SCORE_BY_ROLE = {
     Role.AMOUNT_DUE: 5,
@@ -22,47 +23,66 @@ MAX_ROUNDING = Decimal("0.5")
 MAX_TAX_RATE = Decimal("0.3")
 MAX_ADJUSTMENT_COUNT = 6
 
-TOTAL_ROLES = (Role.AMOUNT_DUE, Role.TOTAL)
 PAYMENT_ROLES = (Role.CASH, Role.PAYMENT)
 
 
 def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
-    amounts = [_relabel_rounded_total(amount) for amount in amounts]
-    net_payments = _compute_net_payments(amounts)
+    amounts = [
+        replace(amount, role=Role.TOTAL) if _is_mislabelled_total(amount, amounts) else amount
+        for amount in amounts
+    ]
+    labelled_values = _get_values(amounts, *SCORE_BY_ROLE)
+    check_counts = _count_checks(amounts)
     candidates = {
         amount.value
         for amount in amounts
-        if amount.value > 0 and (amount.role in SCORE_BY_ROLE or amount.value in net_payments)
+        if amount.value > 0 and (amount.value in labelled_values or check_counts[amount.value])
     }
     if not candidates:
         return None
-    total = max(candidates, key=lambda value: (_score_candidate(value, amounts), value))
-    return Finding(total, is_confirmed=_count_checks(total, amounts) > 0)
+    total = max(
+        candidates,
+        key=lambda value: (_score_label(value, amounts) + CHECK_SCORE * check_counts[value], value),
+    )
+    evidence_count = (total in labelled_values) + check_counts[total]
+    return Finding(total, is_confirmed=evidence_count > 1)
 
 
-def _relabel_rounded_total(amount: Amount) -> Amount:
-    """Some tills print the rounded total, and not the difference, beside "Rounding"."""
-    is_total = amount.role is Role.ROUNDING and amount.value > MAX_ROUNDING
-    return replace(amount, role=Role.TOTAL) if is_total else amount
+def has_payment_label(amounts: Sequence[Amount]) -> bool:
+    return any(amount.value > 0 and amount.role in SCORE_BY_ROLE for amount in amounts)
 
 
-def _score_candidate(value: Decimal, amounts: Sequence[Amount]) -> int:
+def _is_mislabelled_total(amount: Amount, amounts: Sequence[Amount]) -> bool:
+    earlier = [each for each in amounts if each.line_index < amount.line_index]
+    if amount.role is Role.ROUNDING:
+        # Some tills print the rounded total, and not the difference, beside "Rounding".
+        sums = _get_values(earlier, *TOTAL_ROLES, Role.SUBTOTAL)
+        return any(abs(value - amount.value) <= MAX_ROUNDING < amount.value for value in sums)
+    # The label is torn off or misread, but an earlier sum and its adjustments add up to it.
+    return amount.role is Role.ITEM and any(
+        amount.value in _compute_adjusted_sums(base, earlier) for base in earlier
+    )
+
+
+def _score_label(value: Decimal, amounts: Sequence[Amount]) -> int:
     label_score = max(SCORE_BY_ROLE.get(each.role, 0) for each in amounts if each.value == value)
     penalty = PARTIAL_SUM_PENALTY if _is_partial_sum(value, amounts) else 0
-    return label_score + CHECK_SCORE * _count_checks(value, amounts) - penalty
+    return label_score - penalty
 
 
-def _count_checks(value: Decimal, amounts: Sequence[Amount]) -> int:
-    """Return how many independent calculations on the receipt arrive at `value`."""
-    is_labelled_sum = value in _get_values(amounts, *TOTAL_ROLES, Role.SUBTOTAL)
+def _count_checks(amounts: Sequence[Amount]) -> Counter[Decimal]:
+    """Return how many independent calculations on the receipt arrive at each value."""
+    labelled_sums = _get_values(amounts, *TOTAL_ROLES, Role.SUBTOTAL)
     has_change = any(_get_values(amounts, Role.CHANGE))
-    return sum(
-        (
-            value in _compute_net_payments(amounts),
-            is_labelled_sum and not has_change and value in _get_values(amounts, *PAYMENT_ROLES),
-            any(value in _compute_adjusted_sums(base, amounts) for base in amounts),
-            is_labelled_sum and value in _compute_item_sums(amounts),
-            value in _compute_tax_row_sums(amounts),
+    item_sums = _compute_item_sums(amounts)
+    return Counter(
+        chain(
+            _compute_net_payments(amounts),
+            () if has_change else labelled_sums & _get_values(amounts, *PAYMENT_ROLES),
+            {value for base in amounts for value in _compute_adjusted_sums(base, amounts)},
+            # The first running sum is only the first item, unless a label repeats it.
+            labelled_sums.intersection(item_sums).union(item_sums[1:]),
+            _compute_tax_row_sums(amounts),
         )
     )
 
@@ -100,13 +120,16 @@ def _compute_adjusted_sums(base: Amount, amounts: Sequence[Amount]) -> set[Decim
     sums = {base.value}
     for amount in list(adjustments)[:MAX_ADJUSTMENT_COUNT]:
         # Each adjustment is optional: a printed tax or discount may be in `base` already.
-        sums |= {value + change for value in sums for change in _get_signed_values(amount)}
+        sums |= {value + change for value in sums for change in _get_signed_values(amount, base)}
     return sums - {base.value}
 
 
-def _get_signed_values(adjustment: Amount) -> tuple[Decimal, ...]:
+def _get_signed_values(adjustment: Amount, base: Amount) -> tuple[Decimal, ...]:
     match adjustment.role:
         case Role.TAX | Role.SURCHARGE:
+            return (adjustment.value,)
+        case Role.ITEM if adjustment.value <= base.value * MAX_TAX_RATE:
+            # A tax or fee whose label is unknown or misread.
             return (adjustment.value,)
         case Role.DISCOUNT:
             return (-adjustment.value,)
@@ -117,13 +140,13 @@ def _get_signed_values(adjustment: Amount) -> tuple[Decimal, ...]:
             return ()
 
 
-def _compute_item_sums(amounts: Sequence[Amount]) -> set[Decimal]:
+def _compute_item_sums(amounts: Sequence[Amount]) -> list[Decimal]:
     """Return the running sums of the last amount of each line above the first total."""
     items = takewhile(lambda amount: amount.role not in (*TOTAL_ROLES, Role.SUBTOTAL), amounts)
     value_by_line = {
         item.line_index: -item.value if item.role is Role.DISCOUNT else item.value for item in items
     }
-    return set(accumulate(value_by_line.values()))
+    return list(accumulate(value_by_line.values()))
 
 
 def _compute_tax_row_sums(amounts: Sequence[Amount]) -> set[Decimal]:
