@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +8,8 @@ import { ZoneRings } from '@/components/ui/zone-rings';
 import type { IconName } from '@/constants/icons';
 
 const MAX_TITLE_WIDTH = 288;
+/** In a shorter window the action would start out under the tab bar. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -16,10 +19,11 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
+  const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
-    <View className="items-center gap-2 px-3 pb-6 pt-12">
-      <ZoneRings icon={icon} />
+    <View className={clsx('items-center gap-2 px-3 pb-6', isCompact ? 'pt-2' : 'pt-12')}>
+      <ZoneRings icon={icon} isCompact={isCompact} />
       <Text
         role="heading"
         variant="heading"

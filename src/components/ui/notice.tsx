@@ -1,12 +1,14 @@
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { type Tone, TONE_FILL_CLASSES } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-announcement';
+
+const ICON_SIZE = 22;
 
 interface NoticeProps {
   tone: Tone;
@@ -28,13 +30,16 @@ export function Notice({
   isAnnounced = false,
   children,
 }: NoticeProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={isAnnounced ? 'alert' : undefined}
       className={clsx('flex-row gap-3 rounded-field px-3.5 py-3', TONE_FILL_CLASSES[tone])}
     >
-      <Icon name={icon} size={22} color={tone} />
+      <View className="justify-center" style={{ height: ICON_SIZE * Math.min(fontScale, 2) }}>
+        <Icon name={icon} size={ICON_SIZE} color={tone} />
+      </View>
       <View className="flex-1">
         <Text variant="rowTitle" color={tone}>
           {title}
