@@ -9,6 +9,7 @@ import { SelectSheet } from '@/components/ui/select-sheet';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
+import { isolateText } from '@/lib/bidi';
 import type { ClockSite } from '@/lib/clock/clock-view';
 
 const CARD_CLASS =
@@ -68,7 +69,7 @@ export function SitePicker({ sites, site, siteName, onSelect }: SitePickerProps)
         choices={sites.map(({ id, name, address }) => ({
           value: id,
           label: name,
-          subtitle: address,
+          subtitle: isolateText(address),
           leading: <IconTile icon="site" />,
         }))}
         selectedValues={site ? [site.id] : []}

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { queryClient } from '@/api/query-client';
 import { REQUEST_OPERATIONS, type RequestBodies } from '@/api/request-operations';
 import { invalidateRequests } from '@/hooks/requests/invalidate-requests';
-import { useLocalId } from '@/hooks/requests/use-local-id';
+import { sendWithLocalId } from '@/hooks/requests/send-with-local-id';
 import type { OwnRequestKind, RequestOfKind } from '@/lib/requests/own-request';
 
 /** Sends a new request, or the edit of the request with `requestId`. */
@@ -12,11 +12,10 @@ export function useSaveRequest<Kind extends OwnRequestKind>(
   requestId: string | undefined,
 ): UseMutationResult<RequestOfKind<Kind>, Error, RequestBodies[Kind]> {
   const { createRequest, updateRequest, getRequestKey } = REQUEST_OPERATIONS[kind];
-  const getLocalId = useLocalId();
   return useMutation({
     mutationFn: async (body) => {
       const response = await (requestId === undefined
-        ? createRequest({ body: { ...body, localId: getLocalId(body) } })
+        ? sendWithLocalId(kind, body, (localId) => createRequest({ body: { ...body, localId } }))
         : updateRequest({ path: { id: requestId }, body }));
       return response.data;
     },

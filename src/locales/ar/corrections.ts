@@ -15,7 +15,7 @@ export const corrections: Translation<typeof source> = {
   selfCorrected: 'تصحيح ذاتي',
   applied: 'مطبَّق',
   view: 'عرض التصحيح',
-  openShift: 'فتح الوردية',
+  openShift: 'عرض الوردية',
   action: { edit: 'تغيير الأوقات', add: 'وردية ناقصة', void: 'حذف وردية' },
   request: 'طلب تصحيح',
   correct: 'تصحيح الوردية',

@@ -6,10 +6,14 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { OffsiteRequestCreate } from '@/api/generated';
 
-async function openFilledForm(answer: ApiAnswer = buildOffsiteRequest()) {
-  const phone = await renderScreen('OffsiteForm', {}, { routes: { 'POST /offsite': answer } });
+async function fillForm() {
   await userEvent.paste(await screen.findByLabelText('Place'), 'North Clinic');
   await userEvent.paste(screen.getByLabelText('Reason'), 'Covering for a colleague');
+}
+
+async function openFilledForm(answer: ApiAnswer = buildOffsiteRequest()) {
+  const phone = await renderScreen('OffsiteForm', {}, { routes: { 'POST /offsite': answer } });
+  await fillForm();
   return {
     ...phone,
     getSentBodies: () =>
@@ -119,6 +123,29 @@ test('a repeated send has the same local id', async () => {
   const [first, second] = getSentBodies();
   expect(first?.localId).toEqual(expect.any(String));
   expect(second?.localId).toBe(first?.localId);
+});
+
+test('a restored draft is sent with the local id of its failed send', async () => {
+  const { getSentBodies, reopenForm } = await openFilledForm(failConnection);
+  await pressButton('Send for approval');
+  await pressButton('Back');
+  await reopenForm();
+
+  await pressButton('Send for approval');
+
+  const [first, second] = getSentBodies();
+  expect(second).toMatchObject({ localId: first?.localId });
+});
+
+test('the same values get a new local id after a successful send', async () => {
+  const { getSentBodies, reopenForm } = await openFilledForm();
+  await pressButton('Send for approval');
+  await reopenForm();
+  await fillForm();
+
+  await pressButton('Send for approval');
+
+  expect(new Set(getSentBodies().map(({ localId }) => localId)).size).toBe(2);
 });
 
 test('a send with changed values has a new local id', async () => {
