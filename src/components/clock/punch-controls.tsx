@@ -6,6 +6,7 @@ import { PUNCH_ICONS } from '@/components/clock/punch-icons';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useTapLock } from '@/hooks/clock/use-tap-lock';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { LocalShift } from '@/lib/clock/local-shifts';
 import type { PunchIntent } from '@/stores/punch-recording';
 
@@ -17,6 +18,7 @@ interface PunchControlsProps {
 export function PunchControls({ state, onPunch }: PunchControlsProps): ReactElement {
   const { t } = useTranslation();
   const [breakType, setBreakType] = useState<'unpaid' | 'paid'>('unpaid');
+  const isLargeText = useIsLargeText();
   const { isLocked, lockControls } = useTapLock(state);
 
   function getButtonProps(kind: PunchIntent['kind']): ButtonProps {
@@ -42,11 +44,12 @@ export function PunchControls({ state, onPunch }: PunchControlsProps): ReactElem
             <Button
               size="small"
               variant="secondary"
-              className="grow-[8]"
+              className="grow"
               {...getButtonProps('break_start')}
             />
             <SegmentedControl
-              className="grow"
+              // Yoga gives a row of growing children no content width, so it needs a basis.
+              className={isLargeText ? 'basis-full' : 'grow basis-[136px]'}
               label={t('clock.break.type')}
               value={breakType}
               onChange={setBreakType}

@@ -66,7 +66,7 @@ export function CorrectionForm({
     >
       <DraftNotices draft={draft} />
       {shift ? <CorrectionSubject shift={shift} /> : <SiteField control={form.control} />}
-      <TimeFields control={form.control} shiftId={shift?.id} />
+      <TimeFields control={form.control} shiftId={shift?.id} submitError={error} />
       <FormTextField
         control={form.control}
         name="reason"

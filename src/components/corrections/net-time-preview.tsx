@@ -14,6 +14,8 @@ interface NetTimePreviewProps {
   span: GetCorrectionDurationData['query'];
   unpaidBreakMin: number;
   paidBreakMin: number;
+  /** The error that the form shows already, which the preview does not repeat. */
+  submitError: unknown;
 }
 
 /** The net time that the form's values give, or why they give none. Absent while offline. */
@@ -21,12 +23,16 @@ export function NetTimePreview({
   span,
   unpaidBreakMin,
   paidBreakMin,
+  submitError,
 }: NetTimePreviewProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDuration } = useFormat();
   const { data: duration, error } = useCorrectionDuration(span);
   if (error) {
-    return getRefusal(error) ? <ErrorNotice error={error} /> : null;
+    const refusal = getRefusal(error);
+    return refusal && refusal.code !== getRefusal(submitError)?.code ? (
+      <ErrorNotice error={error} />
+    ) : null;
   }
   if (duration && unpaidBreakMin + paidBreakMin > duration.elapsedMin) {
     return (

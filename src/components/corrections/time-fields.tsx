@@ -27,10 +27,11 @@ export type CorrectionControl = Control<CorrectionFormValues, unknown, Correctio
 interface TimeFieldsProps {
   control: CorrectionControl;
   shiftId: string | undefined;
+  submitError: unknown;
 }
 
 /** The day, start, end and breaks of a correction, with the net time that they give. */
-export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement {
+export function TimeFields({ control, shiftId, submitError }: TimeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone, lockedThrough } = useMembership().organisation;
   const { getToday } = useFormat();
@@ -108,6 +109,7 @@ export function TimeFields({ control, shiftId }: TimeFieldsProps): ReactElement 
       </FieldRow>
       {startTime !== '' && endTime !== '' && (
         <NetTimePreview
+          submitError={submitError}
           span={{ shiftId, ...createLocalSpan({ date, startTime, endTime, endsNextDay }) }}
           unpaidBreakMin={parseMinutes(unpaidBreakText) ?? 0}
           paidBreakMin={parseMinutes(paidBreakText) ?? 0}

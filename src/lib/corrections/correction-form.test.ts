@@ -11,6 +11,14 @@ test.each([
   expect(span.localEndAt).toBe(expected);
 });
 
+test('a shift that starts and ends in one minute opens with no end time', () => {
+  const times = { startAt: '2027-03-01T08:00:05Z', endAt: '2027-03-01T08:00:50Z' };
+
+  const values = createFormValues({ site: null, date: '2027-03-01', ...times }, 'Europe/Madrid');
+
+  expect(values.endTime).toBe('');
+});
+
 test('a shift of over 24 hours keeps its length in the form', () => {
   const times = { startAt: '2027-03-01T08:00:00Z', endAt: '2027-03-02T08:15:00Z' };
 

@@ -3,6 +3,7 @@ import { z, type ZodType } from 'zod';
 
 import type { CorrectionCreate } from '@/api/generated';
 import { addCalendarDays } from '@/lib/calendar';
+import { countMinutes } from '@/lib/clock/local-shifts';
 import { getZonedDate, getZonedTime } from '@/lib/date-format';
 import { toLatinDigits } from '@/lib/digits';
 
@@ -34,7 +35,9 @@ export function createFormValues(
   timeZone: string,
 ): CorrectionFormValues {
   const startTime = startAt ? getZonedTime(startAt, timeZone) : '';
-  const endTime = endAt ? getZonedTime(endAt, timeZone) : '';
+  // The form reads equal times as 24 hours, so a shift of under a minute opens with no end.
+  const isZeroLength = startAt && endAt && countMinutes(startAt, endAt) === 0;
+  const endTime = endAt && !isZeroLength ? getZonedTime(endAt, timeZone) : '';
   const endDate = endAt ? getZonedDate(endAt, timeZone) : date;
   return {
     site,

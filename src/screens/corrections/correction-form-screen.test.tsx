@@ -118,6 +118,17 @@ test('a refusal is shown', async () => {
   expect(await screen.findByText('These times overlap another shift.')).toBeOnTheScreen();
 });
 
+test('times that both the preview and the submission refuse give one message', async () => {
+  const refusal = buildApiError(422, 'invalid_input', 'The shift can’t end in the future.');
+  await renderForm({
+    routes: { 'GET /corrections/duration': refusal, 'POST /corrections': refusal },
+  });
+
+  await submitWithReason();
+
+  expect(screen.getAllByText('The shift can’t end in the future.')).toHaveLength(1);
+});
+
 test('a refused form keeps its values', async () => {
   await renderForm({
     routes: { 'POST /corrections': buildApiError(409, 'shift_overlap', 'Overlap.') },
