@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
 import type { LocalShift } from '@/lib/clock/local-shifts';
-import { joinDetails } from '@/lib/details';
+import { joinDetails, preventWrap } from '@/lib/details';
 
 export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
   return (
     <>
       <Text role="heading" variant="title">
-        {t('clock.summary.title', { duration: formatDuration(shift.netMin ?? 0) })}
+        {t('clock.summary.title', { duration: preventWrap(formatDuration(shift.netMin ?? 0)) })}
       </Text>
       <Text variant="paragraph" color="secondary">
         {joinDetails(...details)}

@@ -29,7 +29,7 @@ export function IdentityCard(): ReactElement {
         </View>
         <View>
           <Text variant="heading">{member.name}</Text>
-          <Text variant="paragraph">{email}</Text>
+          <Text variant="caption">{email}</Text>
         </View>
         <View className="flex-row items-center gap-2 border-t border-onAccent/10 pt-3">
           <Icon name="organisation" size={18} />

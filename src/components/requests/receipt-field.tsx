@@ -8,10 +8,9 @@ import { AttachButton } from '@/components/requests/attach-button';
 import { AttachmentUpload } from '@/components/requests/attachment-upload';
 import { InlineAction } from '@/components/requests/inline-action';
 import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
+import { Chip, type ChipProps } from '@/components/ui/chip';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Text } from '@/components/ui/text';
-import type { TileStyle } from '@/constants/request-styles';
 import type { Receipt } from '@/hooks/requests/use-receipt';
 import type { ReceiptStatus } from '@/hooks/requests/use-receipt-reading';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -20,9 +19,9 @@ import { isUploaded } from '@/lib/requests/attachments';
 
 const PHOTO_SIZE_CLASS = 'h-[120px] w-[92px]';
 
-const STATUS_CHIPS: Record<ReceiptStatus, TileStyle> = {
+const STATUS_CHIPS: Record<ReceiptStatus, Pick<ChipProps, 'tone' | 'icon'>> = {
   idle: { tone: 'neutral', icon: 'attachment' },
-  reading: { tone: 'info', icon: 'receipt' },
+  reading: { tone: 'info' },
   read: { tone: 'success', icon: 'checkCircle' },
   failed: { tone: 'warning', icon: 'warning' },
 };
@@ -34,7 +33,7 @@ function ReadingStatus({ status }: { status: ReceiptStatus }): ReactElement {
   useAnnouncement(label);
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-1">
         <Chip {...STATUS_CHIPS[status]} label={label} />
         {status === 'reading' && <ActivityIndicator aria-hidden color={colors.info} />}
       </View>

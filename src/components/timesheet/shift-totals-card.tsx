@@ -26,24 +26,12 @@ const SEGMENT_CLASSES: Record<ShiftSegment['type'], string> = {
   unpaidBreak: 'bg-secondary/60',
 };
 
-interface FigureProps {
-  label: string;
-  value: string;
-  /** Marks the label with the colour that this type has in the bar. */
-  segmentType?: ShiftSegment['type'];
-}
-
-function Figure({ label, value, segmentType }: FigureProps): ReactElement {
+function Figure({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <View accessible>
-      <View className="flex-row items-center gap-1">
-        {segmentType && (
-          <View className={clsx('size-2 rounded-full', SEGMENT_CLASSES[segmentType])} />
-        )}
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-      </View>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
       <Text variant="rowTitle">{value}</Text>
     </View>
   );
@@ -119,12 +107,10 @@ export function ShiftTotalsCard({
           value={formatDuration(sumField(segments, 'durationMin'))}
         />
         <Figure
-          segmentType="paidBreak"
           label={t('timesheet.detail.paidBreak')}
           value={formatDuration(sumMinutes('paidBreak'))}
         />
         <Figure
-          segmentType="unpaidBreak"
           label={t('timesheet.detail.unpaidBreak')}
           value={
             unpaidMin > 0

@@ -6,7 +6,7 @@ import {
   OFFSITE_STYLE,
   type TileStyle,
 } from '@/constants/request-styles';
-import { joinDetails } from '@/lib/details';
+import { joinDetails, preventWrap } from '@/lib/details';
 import type { Format } from '@/lib/format';
 import type { OwnRequest } from '@/lib/requests/own-request';
 
@@ -15,10 +15,6 @@ export interface RequestSummary extends TileStyle {
   subtitle: string;
   /** The rows of the detail screen. */
   facts: { label: string; value: string }[];
-}
-
-function preventWrap(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
 }
 
 export function summariseRequest(

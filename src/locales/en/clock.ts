@@ -63,7 +63,7 @@ export const clock = {
   },
   privacy: {
     idle: 'Your location is not being read',
-    checking: 'Shown only on your phone, for one minute',
+    checking: 'Only on your phone, for one minute',
     punching: 'Reading your location for this punch',
   },
   sharing: {

@@ -17,7 +17,7 @@ import { useSelectedSite } from '@/hooks/clock/use-selected-site';
 function ClockSkeleton(): ReactElement {
   return (
     <>
-      <SkeletonBlock className="aspect-[5/6] rounded-panel" />
+      <SkeletonBlock className="aspect-square rounded-panel" />
       <SkeletonBlock className="h-8 w-3/5 rounded-full" />
       <SkeletonBlock className="h-4 w-2/5 rounded-full" />
       <SkeletonBlock className="h-[68px] rounded-hero" />
