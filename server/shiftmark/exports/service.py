@@ -9,9 +9,10 @@ from codecs import BOM_UTF8
 from collections import deque
 from collections.abc import AsyncIterator, Iterable
 from itertools import islice
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import QueuePool, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.core.services import Services
@@ -30,6 +31,8 @@ from shiftmark.members.models import Member
 BATCH_ROW_COUNT = 1000
 # Formatting blocks the event loop, so other requests get a turn after each slice.
 SLICE_ROW_COUNT = 25
+# A request needs many turns, so the export pauses while another one holds a connection.
+BUSY_PAUSE_S = 0.005
 # PostgreSQL reads one batch while Python formats another.
 CONCURRENT_BATCH_COUNT = 2
 
@@ -76,27 +79,29 @@ async def _plan_batches(
 async def _stream_batches(
     services: Services, report: Report, scope: ExportScope, batches: list[list[UUID]]
 ) -> AsyncIterator[bytes]:
+    pool = cast(QueuePool, services.engine.pool)
+    tasks: deque[asyncio.Task[Iterable[Row]]] = deque()
+
     async def fetch_batch(member_ids: list[UUID]) -> Iterable[Row]:
         async with open_transaction(services) as session:
             return await report.fetch_rows(session, scope, member_ids)
 
+    async def encode_batch(rows: Iterable[Row]) -> bytes:
+        remaining_rows, chunks = iter(rows), []
+        while row_slice := list(islice(remaining_rows, SLICE_ROW_COUNT)):
+            chunks.append(encode_rows(report.header, row_slice))
+            own_connection_count = sum(not task.done() for task in tasks)
+            await asyncio.sleep(BUSY_PAUSE_S if pool.checkedout() > own_connection_count else 0)
+        return b"".join(chunks)
+
     yield BOM_UTF8 + encode_rows(report.header, [report.header])
-    tasks: deque[asyncio.Task[Iterable[Row]]] = deque()
     try:
         for member_ids in batches:
             tasks.append(asyncio.create_task(fetch_batch(member_ids)))
             if len(tasks) == CONCURRENT_BATCH_COUNT:
-                yield await _encode_batch(report, await tasks.popleft())
+                yield await encode_batch(await tasks.popleft())
         while tasks:
-            yield await _encode_batch(report, await tasks.popleft())
+            yield await encode_batch(await tasks.popleft())
     finally:
         for task in tasks:
             task.cancel()
-
-
-async def _encode_batch(report: Report, rows: Iterable[Row]) -> bytes:
-    remaining_rows, chunks = iter(rows), []
-    while row_slice := list(islice(remaining_rows, SLICE_ROW_COUNT)):
-        chunks.append(encode_rows(report.header, row_slice))
-        await asyncio.sleep(0)
-    return b"".join(chunks)

@@ -1,5 +1,6 @@
 """One row per approved expense, by the day of the purchase and in its own currency."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, select
@@ -13,6 +14,8 @@ from shiftmark.exports.reports.requests import (
     build_request_row,
     fetch_requests,
 )
+
+COLUMNS = (Expense.merchant, Expense.spent_on, Expense.total, Expense.currency, Expense.category)
 
 
 def _build_filter(scope: ExportScope) -> ColumnElement[bool]:
@@ -28,10 +31,10 @@ def _select_member_ids(scope: ExportScope) -> Select[UUID]:
 
 async def _fetch_rows(
     session: AsyncSession, scope: ExportScope, member_ids: list[UUID]
-) -> list[Row]:
-    statement = select(Expense).where(_build_filter(scope))
+) -> Iterable[Row]:
+    statement = select(*COLUMNS).select_from(Expense).where(_build_filter(scope))
     expenses = await fetch_requests(session, statement, member_ids, order_by=Expense.spent_on)
-    return [
+    return (
         build_request_row(
             scope,
             expense,
@@ -42,7 +45,7 @@ async def _fetch_rows(
             expense.category,
         )
         for expense in expenses
-    ]
+    )
 
 
 EXPENSES_REPORT = Report(

@@ -1,6 +1,6 @@
 """One row per approved leave request that overlaps the range."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, select
@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from shiftmark.exports.csv_format import Row
 from shiftmark.exports.report import ExportScope, Report, build_approved_request_filter
 from shiftmark.exports.reports.requests import (
+    RequestValues,
     build_request_header,
     build_request_row,
     fetch_requests,
@@ -16,18 +17,26 @@ from shiftmark.exports.reports.requests import (
 from shiftmark.leave.models import LeaveRequest
 from shiftmark.leave.working_days import count_working_days
 
+COLUMNS = (
+    LeaveRequest.type,
+    LeaveRequest.start_date,
+    LeaveRequest.end_date,
+    LeaveRequest.days,
+    LeaveRequest.note,
+)
+
 
 async def fetch_approved_leave(
     session: AsyncSession, scope: ExportScope, member_ids: list[UUID]
-) -> Sequence[LeaveRequest]:
-    statement = select(LeaveRequest).where(_build_filter(scope))
+) -> Sequence[RequestValues]:
+    statement = select(*COLUMNS).select_from(LeaveRequest).where(_build_filter(scope))
     return await fetch_requests(session, statement, member_ids, order_by=LeaveRequest.start_date)
 
 
-def count_days_in_range(leave: LeaveRequest, scope: ExportScope) -> float:
+def count_days_in_range(leave: RequestValues, scope: ExportScope) -> float:
     # The stored count is the one on screen, even if the working days have changed since.
     if scope.start_date <= leave.start_date and leave.end_date <= scope.end_date:
-        return leave.days
+        return float(leave.days)
     return count_working_days(
         max(leave.start_date, scope.start_date),
         min(leave.end_date, scope.end_date),
@@ -50,8 +59,8 @@ def _select_member_ids(scope: ExportScope) -> Select[UUID]:
 
 async def _fetch_rows(
     session: AsyncSession, scope: ExportScope, member_ids: list[UUID]
-) -> list[Row]:
-    return [
+) -> Iterable[Row]:
+    return (
         build_request_row(
             scope,
             leave,
@@ -63,7 +72,7 @@ async def _fetch_rows(
             leave.note,
         )
         for leave in await fetch_approved_leave(session, scope, member_ids)
-    ]
+    )
 
 
 LEAVE_REPORT = Report(
