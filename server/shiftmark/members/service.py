@@ -32,6 +32,9 @@ async def list_members(
         Member.organisation_id == manager.organisation_id,
         Member.status == status if status else Member.status != MemberStatus.REMOVED,
     )
+    if status == MemberStatus.REMOVED:
+        # Leaves out revoked invitations. A purged member has no user either, but also no address.
+        statement = statement.where(Member.user_id.is_not(None) | (Member.email == ""))
     if query:
         statement = statement.where(build_member_search_filter(query))
     return await fetch_page(session, statement, page_params, order_by=[Member.name, Member.id])

@@ -43,6 +43,14 @@ async def test_removed_members_are_listed_only_on_request(
     assert await list_names(manager_client, **params) == expected_names
 
 
+async def test_revoked_invitation_is_not_listed_as_a_removed_member(manager_client):
+    invitation = read_json(await manager_client.post("/members", json={"email": "jon@example.com"}))
+
+    await manager_client.delete(f"/members/{invitation['id']}")
+
+    assert await list_names(manager_client, status="removed") == []
+
+
 async def test_null_clears_the_employee_number(manager_client, worker):
     await patch_member(manager_client, worker, employeeNumber="007")
 
