@@ -6,7 +6,7 @@ import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -23,6 +23,9 @@ const TABS = {
 } as const;
 
 const MIN_BOTTOM_MARGIN = 12;
+
+// Below this window width, five labels need the room of the side margins.
+const NARROW_WIDTH = 360;
 
 interface TabButtonProps {
   name: keyof typeof TABS;
@@ -85,10 +88,11 @@ function ContentFade(): ReactElement {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const approvalCount = useApprovalCount();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-0 bottom-0 px-4"
+      className={clsx('absolute inset-x-0 bottom-0', isNarrow ? 'px-1.5' : 'px-4')}
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
