@@ -35,7 +35,6 @@ export const ICONS = {
   error: { ios: 'exclamationmark.circle.fill', android: 'error' },
   filter: { ios: 'line.3.horizontal.decrease', android: 'filter_list' },
   flag: { ios: 'flag.fill', android: 'flag' },
-  forward: { ios: 'arrow.right', android: 'arrow_forward' },
   gallery: { ios: 'photo.fill', android: 'image' },
   globe: { ios: 'globe', android: 'public' },
   history: { ios: 'clock.arrow.circlepath', android: 'history' },
@@ -76,7 +75,6 @@ export const ICONS = {
   role: { ios: 'person.badge.shield.checkmark.fill', android: 'admin_panel_settings' },
   search: { ios: 'magnifyingglass', android: 'search' },
   send: { ios: 'paperplane.fill', android: 'send' },
-  settings: { ios: 'gearshape.fill', android: 'settings' },
   share: { ios: 'square.and.arrow.up', android: 'ios_share' },
   sick: { ios: 'cross.case.fill', android: 'medical_services' },
   signOut: { ios: 'rectangle.portrait.and.arrow.right', android: 'logout' },
@@ -108,7 +106,6 @@ export type IconName = keyof typeof ICONS;
  */
 export const DIRECTIONAL_ICONS: readonly IconName[] = [
   'back',
-  'forward',
   'chevronStart',
   'chevronEnd',
   'send',
