@@ -44,8 +44,12 @@ export default defineConfig<ProjectOptions>({
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'light', testDir: SCREENSHOT_DIRECTORY },
-    { name: 'dark', testDir: SCREENSHOT_DIRECTORY, use: { colorScheme: 'dark' } },
+    { name: 'light', testDir: SCREENSHOT_DIRECTORY, use: { isAccessibilityChecked: true } },
+    {
+      name: 'dark',
+      testDir: SCREENSHOT_DIRECTORY,
+      use: { colorScheme: 'dark', isAccessibilityChecked: true },
+    },
     { name: 'arabic', testDir: SCREENSHOT_DIRECTORY, use: { locale: 'ar-AE' } },
     {
       name: 'narrow',
@@ -56,6 +60,11 @@ export default defineConfig<ProjectOptions>({
       name: 'large-text',
       testDir: SCREENSHOT_DIRECTORY,
       use: { viewport: { width: 430, height: 932 }, fontScale: 2 },
+    },
+    {
+      name: 'narrow-large-text',
+      testDir: SCREENSHOT_DIRECTORY,
+      use: { viewport: { width: 320, height: 680 }, fontScale: 2 },
     },
   ],
   webServer: [

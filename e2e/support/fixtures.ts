@@ -8,18 +8,22 @@ import { en } from '@/locales/en';
 
 import { SETTINGS_STORAGE_KEY, TOKEN_STORAGE_KEY } from '../../dev/simulation/storage-keys';
 import type { SimulationSettings } from '../../dev/simulation/types';
+import { findAccessibilityFaults } from './accessibility';
 import type { User } from './accounts';
 import { API_URL, PREVIEW_URL } from './environment';
+import { findLayoutFaults } from './layout-faults';
+import { saveScreen } from './screen-capture';
 import { createTeam, type Team } from './team';
-
-const TRANSITION_DURATION_MS = 600;
 
 interface OpenAppOptions extends Partial<SimulationSettings> {
   /** Runs before the app loads, to intercept its first requests. */
   preparePage?: (page: Page) => Promise<unknown>;
 }
 
-export type ProjectOptions = Pick<SimulationSettings, 'fontScale'>;
+export interface ProjectOptions extends Pick<SimulationSettings, 'fontScale'> {
+  /** Has `captureScreen` run axe too. */
+  isAccessibilityChecked: boolean;
+}
 
 interface Fixtures extends ProjectOptions {
   team: Team;
@@ -27,7 +31,7 @@ interface Fixtures extends ProjectOptions {
   openApp: (user: User | null, options?: OpenAppOptions) => Promise<Page>;
   /** Translates into the project's language. */
   t: TFunction;
-  /** Saves `screenshots/<spec file>/<name>.<project>.png`. */
+  /** Saves `screenshots/<spec file>/<name>.<project>.png`, and checks the screen for faults. */
   captureScreen: (page: Page, name: string) => Promise<void>;
 }
 
@@ -53,6 +57,7 @@ function buildStorageState(user: User | null, settings: Partial<SimulationSettin
 
 export const test = base.extend<Fixtures>({
   fontScale: [1, { option: true }],
+  isAccessibilityChecked: [false, { option: true }],
 
   team: async ({}, provide) => provide(await createTeam()),
 
@@ -91,14 +96,14 @@ export const test = base.extend<Fixtures>({
     );
   },
 
-  async captureScreen({}, provide, { file, project }) {
+  async captureScreen({ isAccessibilityChecked }, provide, { file, project }) {
     const outputDirectory = path.join('screenshots', path.basename(file, '.spec.ts'));
     await provide(async (page, name) => {
-      await page.waitForTimeout(TRANSITION_DURATION_MS);
-      await page.screenshot({
-        path: path.join(outputDirectory, `${name}.${project.name}.png`),
-        style: '[popovertarget] { display: none }',
-      });
+      const basePath = path.join(outputDirectory, `${name}.${project.name}`);
+      await saveScreen(page, basePath);
+      const faults = await findLayoutFaults(page);
+      if (isAccessibilityChecked) faults.push(...(await findAccessibilityFaults(page)));
+      expect.soft(faults, basePath).toEqual([]);
     });
   },
 });

@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export { expectAccessible } from './accessibility';
 export * from './accounts';
 export { API_URL } from './environment';
 export * from './fixtures';

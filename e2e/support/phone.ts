@@ -1,5 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { SimulationSettings } from '../../dev/simulation/types';
 
@@ -35,20 +34,4 @@ export async function addVirtualAuthenticator(page: Page) {
       isUserVerified: true,
     },
   });
-}
-
-/** Checks the current screen against WCAG 2.2 AA, retrying while a transition runs. */
-export async function expectAccessible(page: Page) {
-  await expect(async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-      // Keyboard scrolling is a browser concern: a phone's screen reader scrolls by itself.
-      .disableRules(['scrollable-region-focusable'])
-      .setLegacyMode()
-      .analyze();
-    const failures = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
-    );
-    expect(failures).toEqual([]);
-  }).toPass({ intervals: [1000, 10_000], timeout: 30_000 });
 }

@@ -1,0 +1,38 @@
+import type { Page } from '@playwright/test';
+
+const TRANSITION_DURATION_MS = 600;
+const LIST_RENDER_DURATION_MS = 200;
+const MIN_SCROLL_DISTANCE = 60;
+
+function saveScreenshot(page: Page, path: string) {
+  return page.screenshot({ path, style: '[popovertarget] { display: none }' });
+}
+
+/** Returns the frontmost scroll view that has content below its visible part. */
+function findScrollView(page: Page) {
+  return page.evaluateHandle(
+    (minDistance) =>
+      [...document.querySelectorAll('#root div')].findLast((element) => {
+        const { scrollHeight, scrollTop, clientHeight } = element;
+        if (scrollHeight - scrollTop - clientHeight < minDistance) return false;
+        const { x, y, width, height } = element.getBoundingClientRect();
+        const frontElement = document.elementFromPoint(x + width / 2, y + height / 2);
+        return getComputedStyle(element).overflowY === 'auto' && element.contains(frontElement);
+      }),
+    MIN_SCROLL_DISTANCE,
+  );
+}
+
+/** Saves `<basePath>.png`, and the end of a screen that scrolls as `<basePath>.end.png`. */
+export async function saveScreen(page: Page, basePath: string) {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await saveScreenshot(page, `${basePath}.png`);
+
+  const scrollView = (await findScrollView(page)).asElement();
+  if (!scrollView) return;
+  const initialTop = await scrollView.evaluate((element) => element.scrollTop);
+  await scrollView.evaluate((element) => (element.scrollTop = element.scrollHeight));
+  await page.waitForTimeout(LIST_RENDER_DURATION_MS);
+  await saveScreenshot(page, `${basePath}.end.png`);
+  await scrollView.evaluate((element, top) => (element.scrollTop = top), initialTop);
+}
