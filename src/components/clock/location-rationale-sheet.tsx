@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
+import type { RationalePurpose } from '@/hooks/clock/use-location-rationale';
 
 const ROWS = [
   { key: 'when', icon: 'clock', tone: 'info' },
@@ -15,6 +16,7 @@ const ROWS = [
 
 interface LocationRationaleSheetProps {
   isOpen: boolean;
+  purpose: RationalePurpose;
   onClose: () => void;
   onContinue: () => void;
 }
@@ -22,6 +24,7 @@ interface LocationRationaleSheetProps {
 /** Explains why location is needed, before the system prompt. */
 export function LocationRationaleSheet({
   isOpen,
+  purpose,
   onClose,
   onContinue,
 }: LocationRationaleSheetProps): ReactElement {
@@ -31,7 +34,7 @@ export function LocationRationaleSheet({
       isOpen={isOpen}
       onClose={onClose}
       title={t('clock.rationale.title')}
-      message={t('clock.rationale.message')}
+      message={t(`clock.rationale.messages.${purpose}`)}
     >
       <View>
         {ROWS.map(({ key, icon, tone }) => (

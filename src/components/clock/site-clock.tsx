@@ -11,6 +11,7 @@ import { MapActions } from '@/components/clock/map-actions';
 import { SitePicker } from '@/components/clock/site-picker';
 import { InboxButton } from '@/components/inbox/inbox-button';
 import { Chip } from '@/components/ui/chip';
+import { useLocationAccess } from '@/hooks/clock/use-location-access';
 import { useLocationRationale } from '@/hooks/clock/use-location-rationale';
 import { usePositionWatch } from '@/hooks/clock/use-position-watch';
 import { useRecordPunch } from '@/hooks/clock/use-record-punch';
@@ -38,19 +39,18 @@ export function SiteClock({
   const isOnline = useIsOnline();
   const [headerHeight, setHeaderHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
-  const recordPunch = useRecordPunch();
+  const { access } = useLocationAccess();
+  const { showRationale, sheetProps } = useLocationRationale();
+  const recordPunch = useRecordPunch(() => showRationale('clockIn'));
   const checkPosition = usePositionWatch(view.runningShift);
-  const { runAfterPrompt, sheetProps } = useLocationRationale();
 
   function handlePunch(kind: PunchKind, breakPaid: boolean | null): void {
-    const intent = { kind, breakPaid, siteId, siteName };
-    // Only a clock-in waits for the rationale: a sheet that is left open must not lose a clock-out.
-    if (kind === 'in') {
-      runAfterPrompt(() => {
-        recordPunch(intent);
-      });
-    } else {
-      recordPunch(intent);
+    recordPunch({ kind, breakPaid, siteId, siteName });
+  }
+
+  async function handleCheckPosition(): Promise<void> {
+    if (access !== 'undetermined' || (await showRationale('positionCheck'))) {
+      checkPosition();
     }
   }
 
@@ -83,9 +83,7 @@ export function SiteClock({
           sites={sites}
           site={site}
           onSelectSite={selectSite}
-          onCheckPosition={() => {
-            runAfterPrompt(checkPosition);
-          }}
+          onCheckPosition={() => void handleCheckPosition()}
         />
       </View>
       <ClockPanel

@@ -2,44 +2,53 @@ import { useRef, useState } from 'react';
 
 import { useLocationAccess } from '@/hooks/clock/use-location-access';
 
+export type RationalePurpose = 'clockIn' | 'positionCheck';
+
 interface LocationRationale {
-  /** Runs `action` at once, or after the rationale and the system prompt, whatever its answer. */
-  runAfterPrompt: (action: () => void) => void;
-  sheetProps: { isOpen: boolean; onClose: () => void; onContinue: () => void };
+  /** Resolves to true once the system prompt is answered, or to false if the sheet is closed instead. */
+  showRationale: (purpose: RationalePurpose) => Promise<boolean>;
+  sheetProps: {
+    isOpen: boolean;
+    purpose: RationalePurpose;
+    onClose: () => void;
+    onContinue: () => void;
+  };
 }
 
 export function useLocationRationale(): LocationRationale {
-  const { access, requestAccess } = useLocationAccess();
+  const { requestAccess } = useLocationAccess();
   const [isOpen, setIsOpen] = useState(false);
-  const pendingActionRef = useRef<(() => void) | null>(null);
+  const [purpose, setPurpose] = useState<RationalePurpose>('positionCheck');
+  const resolveRef = useRef<((wasPrompted: boolean) => void) | null>(null);
 
-  function runAfterPrompt(action: () => void): void {
-    if (access === 'undetermined') {
-      pendingActionRef.current = action;
-      setIsOpen(true);
-    } else {
-      action();
-    }
+  function showRationale(newPurpose: RationalePurpose): Promise<boolean> {
+    setPurpose(newPurpose);
+    setIsOpen(true);
+    return new Promise((resolve) => {
+      resolveRef.current = resolve;
+    });
+  }
+
+  function closeSheet(): void {
+    setIsOpen(false);
+    resolveRef.current?.(false);
+    resolveRef.current = null;
   }
 
   function showPrompt(): void {
-    // The button stays pressable while the sheet closes, and the action must run once.
-    const action = pendingActionRef.current;
-    pendingActionRef.current = null;
+    // The button stays pressable while the sheet closes, and the prompt must be requested once.
+    const resolve = resolveRef.current;
+    resolveRef.current = null;
     setIsOpen(false);
-    if (action) {
-      void requestAccess().finally(action);
+    if (resolve) {
+      void requestAccess().finally(() => {
+        resolve(true);
+      });
     }
   }
 
   return {
-    runAfterPrompt,
-    sheetProps: {
-      isOpen,
-      onClose: () => {
-        setIsOpen(false);
-      },
-      onContinue: showPrompt,
-    },
+    showRationale,
+    sheetProps: { isOpen, purpose, onClose: closeSheet, onContinue: showPrompt },
   };
 }

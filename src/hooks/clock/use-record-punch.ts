@@ -7,16 +7,20 @@ import { useLocationAccess } from '@/hooks/clock/use-location-access';
 import { useAdapters } from '@/hooks/use-adapters';
 import { type PunchIntent, recordPunch } from '@/stores/punch-recording';
 
-export function useRecordPunch(): (intent: PunchIntent) => void {
+/** A punch is stored before any prompt. `showRationale` leads to the system prompt for a clock-in. */
+export function useRecordPunch(
+  showRationale: () => Promise<unknown>,
+): (intent: PunchIntent) => void {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const { email } = useMembership();
   const { access, requestAccess } = useLocationAccess();
   return (intent) => {
-    // "Allow Once" expires during a shift. A clock-in has had its rationale and prompt already.
-    const needsPrompt = access === 'undetermined' && intent.kind !== 'in';
+    // A later punch needs the prompt again when "Allow Once" has expired during the shift.
+    const showPrompt = intent.kind === 'in' ? showRationale : requestAccess;
+    const needsPrompt = access === 'undetermined';
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
-    recordPunch(adapters, email, intent, needsPrompt ? requestAccess : undefined).catch(() => {
+    recordPunch(adapters, email, intent, needsPrompt ? showPrompt : undefined).catch(() => {
       showToast(t('clock.storageFailed'), 'danger');
     });
   };

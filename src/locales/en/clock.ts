@@ -121,8 +121,12 @@ export const clock = {
   },
   rationale: {
     title: 'Confirm you’re on site',
-    message:
-      'Shiftmark checks each punch against the site’s zone. Your phone will ask for precise location next.',
+    messages: {
+      clockIn:
+        'Your clock-in time is saved. Your phone will ask for precise location next. With no location within 30 seconds, a manager reviews this punch.',
+      positionCheck:
+        'Shiftmark checks each punch against the site’s zone. Your phone will ask for precise location next.',
+    },
     when: {
       title: 'Only when you work',
       text: 'Read when you punch and while you’re on the clock.',

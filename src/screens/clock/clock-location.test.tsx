@@ -188,7 +188,54 @@ describe('location permission', () => {
     expect(adapters.location.requestAccess).not.toHaveBeenCalled();
   });
 
-  test('the punch follows the system prompt', async () => {
+  test('the rationale of a clock-in says that its time is saved', async () => {
+    await renderClockScreen({ locationAccess: 'undetermined' });
+
+    await pressPunchButton('Clock in');
+
+    expect(screen.getByText(/Your clock-in time is saved/)).toBeOnTheScreen();
+  });
+
+  test('a clock-in keeps the time of the tap while the rationale is read', async () => {
+    const { api } = await renderClockScreen({ locationAccess: 'undetermined' });
+    const tapAtMs = Date.now();
+    await pressPunchButton('Clock in');
+
+    await advanceTime(120_000);
+    await pressPunchButton('Continue');
+
+    expect(Date.parse(getSentPunches(api)[0]?.deviceAt ?? '') - tapAtMs).toBeLessThan(1000);
+  });
+
+  test('a permission granted over 30 seconds after the tap adds no fix', async () => {
+    const { api } = await renderClockScreen({ locationAccess: 'undetermined' });
+    await pressPunchButton('Clock in');
+
+    await advanceTime(30_000);
+    await pressPunchButton('Continue');
+
+    expect(getSentPunches(api)).toMatchObject([{ kind: 'in', fix: null }]);
+  });
+
+  test('closing the rationale sends the clock-in without a fix', async () => {
+    const { api } = await renderClockScreen({ locationAccess: 'undetermined' });
+    await pressPunchButton('Clock in');
+
+    await pressPunchButton('Close');
+
+    expect(getSentPunches(api)).toMatchObject([{ kind: 'in', fix: null }]);
+  });
+
+  test('a position check starts after the system prompt', async () => {
+    await renderClockScreen({ locationAccess: 'undetermined' });
+    await checkPosition();
+
+    await pressPunchButton('Continue');
+
+    expect(screen.getByText('In zone')).toBeOnTheScreen();
+  });
+
+  test('a clock-in gets its fix after the system prompt', async () => {
     const { api } = await renderClockScreen({ locationAccess: 'undetermined' });
     await pressPunchButton('Clock in');
 

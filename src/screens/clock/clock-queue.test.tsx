@@ -29,6 +29,14 @@ test('a punch is stored before its fix arrives', async () => {
   expect(await readStoredPunches()).toMatchObject([{ kind: 'in', fix: null }]);
 });
 
+test('a first clock-in is stored before the rationale is answered', async () => {
+  await renderClockScreen({ locationAccess: 'undetermined' });
+
+  await pressPunchButton('Clock in');
+
+  expect(await readStoredPunches()).toMatchObject([{ kind: 'in', fix: null }]);
+});
+
 test('a punch that cannot be stored is reported and leaves the worker off the clock', async () => {
   await renderClockScreen();
   await advanceTime(1000);
