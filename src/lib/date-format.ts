@@ -1,3 +1,5 @@
+import { TIME_ZONE_FALLBACKS } from '@/lib/time-zone-fallbacks';
+
 /** An RFC 3339 string or epoch milliseconds. */
 export type Instant = string | number;
 
@@ -24,18 +26,6 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** Hermes knows only the zone names of the phone's system, which can predate the server's. */
-const FORMER_TIME_ZONES: Record<string, string> = {
-  'America/Ciudad_Juarez': 'America/Denver',
-  'America/Coyhaique': 'America/Punta_Arenas',
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Asia/Qostanay': 'Asia/Aqtobe',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-  'Pacific/Kanton': 'Pacific/Enderbury',
-};
-
 /** Falls back to the phone's own zone last: an unknown name must not crash the Clock screen. */
 function createDateTimeFormat(
   locale: string,
@@ -49,7 +39,7 @@ function createDateTimeFormat(
     }
     return createDateTimeFormat(locale, {
       ...options,
-      timeZone: FORMER_TIME_ZONES[options.timeZone],
+      timeZone: TIME_ZONE_FALLBACKS[options.timeZone],
     });
   }
 }
