@@ -54,3 +54,9 @@ test('Arabic uses its dual form without Intl.PluralRules', () => {
 
   expect(format.formatAge('2027-01-07T06:00:00Z', Date.now())).toBe('قبل ساعتين');
 });
+
+test("an Arabic amount has Latin digits when the engine ignores the locale's numbering system", () => {
+  const format = createFormat(i18n.getFixedT('ar'), 'ar-u-nu-arab', 'UTC');
+
+  expect(format.formatMoney('1234.50', 'EUR')).toContain('1,234.50');
+});

@@ -7,6 +7,7 @@ import {
   getZonedTime,
   type Instant,
 } from '@/lib/date-format';
+import { toLatinDigits } from '@/lib/digits';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/durations';
 
 /** Formatters for one language and one time zone. A `date` parameter is `YYYY-MM-DD`. */
@@ -29,6 +30,13 @@ export interface Format {
   /** 312 m, 5 km */
   formatDistance: (distanceM: number) => string;
   formatMoney: (amount: string, currency: string) => string;
+}
+
+/** Hermes on iOS ignores the `nu-latn` of `locale` for numbers, and uses Arabic digits and separators. */
+function formatNumber(value: number, locale: string, options: Intl.NumberFormatOptions): string {
+  return toLatinDigits(value.toLocaleString(locale, options))
+    .replace('\u066b', '.')
+    .replaceAll('\u066c', ',');
 }
 
 export function createFormat(t: TFunction, locale: string, timeZone: string): Format {
@@ -97,10 +105,10 @@ export function createFormat(t: TFunction, locale: string, timeZone: string): Fo
       Math.round(distanceM) < 1000
         ? t('common.distance.metres', { metres: Math.round(distanceM) })
         : t('common.distance.kilometres', {
-            kilometres: (distanceM / 1000).toLocaleString(locale, { maximumFractionDigits: 1 }),
+            kilometres: formatNumber(distanceM / 1000, locale, { maximumFractionDigits: 1 }),
           }),
 
     formatMoney: (amount, currency) =>
-      Number(amount).toLocaleString(locale, { style: 'currency', currency }),
+      formatNumber(Number(amount), locale, { style: 'currency', currency }),
   };
 }
