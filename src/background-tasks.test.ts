@@ -71,6 +71,18 @@ describe('the periodic task', () => {
     expect(getSentPunches(api)).toHaveLength(2);
   });
 
+  test('sets deviceSentAt after a slow keychain read', async () => {
+    const { adapters, api, runPeriodicTask } = await launchHeadless(SHIFT_END);
+    adapters.tokenStorage.readToken.mockImplementationOnce(async () => {
+      jest.setSystemTime(new Date('2027-01-07T08:03:00Z'));
+      return 'session-token';
+    });
+
+    await runPeriodicTask();
+
+    expect(getSentPunches(api)[0]?.deviceSentAt).toBe('2027-01-07T08:03:00.000Z');
+  });
+
   test('sends every punch when the disk is too full to save a response', async () => {
     const { api, runPeriodicTask } = await launchHeadless(SHIFT_END);
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));

@@ -1,4 +1,9 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import {
+  AxiosError,
+  type AxiosResponse,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import { FakeSocket } from './fake-socket';
 
@@ -54,6 +59,12 @@ function parseRequest(config: InternalAxiosRequestConfig): ApiRequest {
   };
 }
 
+function rejectOnAbort({ signal }: InternalAxiosRequestConfig) {
+  return new Promise<never>((_resolve, reject) => {
+    signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+  });
+}
+
 export class FakeApi {
   readonly sockets: FakeSocket[] = [];
   private readonly requests: ApiRequest[] = [];
@@ -77,7 +88,10 @@ export class FakeApi {
   async sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const request = parseRequest(config);
     this.requests.push(request);
-    const { status, body, headers } = await this.resolveResponse(request);
+    const { status, body, headers } = await Promise.race([
+      this.resolveResponse(request),
+      rejectOnAbort(config),
+    ]);
     const response = {
       config,
       status,

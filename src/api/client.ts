@@ -6,7 +6,7 @@ import { client } from '@/api/generated/client.gen';
 import { invalidateOperations } from '@/api/query-client';
 import { i18n } from '@/locales/i18n';
 
-const REQUEST_TIMEOUT_MS = 20_000;
+export const REQUEST_TIMEOUT_MS = 20_000;
 
 interface SessionAccess {
   getToken: () => Promise<string | null>;

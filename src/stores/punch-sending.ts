@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters';
+import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { getRefusal } from '@/api/errors';
 import { createPunch, type PunchCreate, type PunchResult } from '@/api/generated';
 import { getClockOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -14,7 +15,7 @@ import {
   saveQueuedPunch,
   usePunchQueue,
 } from '@/stores/punch-queue';
-import { useSession } from '@/stores/session';
+import { loadSessionToken, useSession } from '@/stores/session';
 
 const MAX_CLOCK_DRIFT_MS = MINUTE_MS;
 
@@ -37,6 +38,21 @@ function createPunchBody(punch: QueuedPunch, uptimeMs: number): PunchCreate {
     wifiName,
     onWifi,
   };
+}
+
+/** The server adds a delay of over 60 s after `deviceSentAt` to the punch's time, so none may occur here. */
+async function postPunch(adapters: Adapters, punch: QueuedPunch): Promise<PunchResult> {
+  // Otherwise the request would wait for the keychain with `deviceSentAt` already set.
+  await loadSessionToken(adapters.tokenStorage);
+  // On iOS, axios's timeout limits only idle time. This timer also fires when a suspended app resumes.
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const body = createPunchBody(punch, adapters.system.getUptimeMs());
+    return (await createPunch({ body, signal: controller.signal })).data;
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
 /** Returns the server's message when sending the same punch again cannot succeed. */
@@ -70,10 +86,7 @@ async function acceptResult(
 /** Resolves once the server has stored or refused `punch`, and rejects when it must be sent again. */
 async function sendPunch(adapters: Adapters, punch: QueuedPunch): Promise<void> {
   try {
-    const response = await createPunch({
-      body: createPunchBody(punch, adapters.system.getUptimeMs()),
-    });
-    await acceptResult(adapters, punch, response.data);
+    await acceptResult(adapters, punch, await postPunch(adapters, punch));
   } catch (error) {
     const refusalMessage = getFinalRefusalMessage(error);
     if (refusalMessage === null) {

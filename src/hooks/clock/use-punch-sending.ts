@@ -27,7 +27,14 @@ export function usePunchSending(): void {
 
   useEffect(() => {
     void sendQueuedPunches(adapters);
-  }, [adapters, isForeground, isOnline]);
+  }, [adapters, isOnline]);
+
+  useEffect(() => {
+    // A request that starts as the app is left can be suspended with its `deviceSentAt` set.
+    if (isForeground) {
+      void sendQueuedPunches(adapters);
+    }
+  }, [adapters, isForeground]);
 
   useEffect(() => {
     if (failureCount === 0) {

@@ -8,7 +8,9 @@ import {
   renderClockScreen,
 } from '@test/clock-screen';
 import { ApiResponse, buildApiError, failConnection } from '@test/fake-api';
+import { queuePunches } from '@test/punch-queue';
 import { advanceTime } from '@test/render';
+import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { startSession } from '@/stores/session-lifecycle';
@@ -107,6 +109,41 @@ test('a failed punch is retried on a timer with the same localId', async () => {
     localId: firstAttempt?.localId,
     deviceAt: firstAttempt?.deviceAt,
   });
+});
+
+test('an attempt is replaced by one with a new deviceSentAt after 20 seconds', async () => {
+  const { api } = await renderClockScreen({
+    routes: { 'POST /punches': () => new Promise(() => {}) },
+  });
+  await pressPunchButton('Clock in');
+
+  await advanceTime(20_000);
+  await advanceTime(2000);
+
+  expect(getSentPunches(api).map((punch) => punch.deviceSentAt)).toEqual([
+    expect.stringContaining('T08:00:0'),
+    expect.stringContaining('T08:00:2'),
+  ]);
+});
+
+test('leaving the app starts no attempt that a suspension could delay', async () => {
+  const { api } = await renderClockScreen({ routes: { 'POST /punches': failConnection } });
+  await pressPunchButton('Clock in');
+  const attemptCount = getSentPunches(api).length;
+
+  await act(async () => focusManager.setFocused(false));
+
+  expect(getSentPunches(api)).toHaveLength(attemptCount);
+});
+
+test('returning to the app sends the queue', async () => {
+  const { api } = await renderClockScreen();
+  await act(async () => focusManager.setFocused(false));
+  await queuePunches({ kind: 'in' });
+
+  await act(async () => focusManager.setFocused(true));
+
+  expect(getSentPunches(api)).toHaveLength(1);
 });
 
 test('time that passes offline does not set clockChanged', async () => {
