@@ -18,27 +18,15 @@ from shiftmark.sites.models import Site, SiteAssignment
 
 
 async def get_clock(session: AsyncSession, *, member: Member) -> ClockRead:
-    shift = await find_open_shift(session, member.id)
-    sites = await session.scalars(
-        select(Site)
-        .join(SiteAssignment)
-        .where(SiteAssignment.member_id == member.id, ~Site.archived)
-        .order_by(Site.name, Site.id)
-    )
-    days = await _sum_days(session, member.id, _list_week_dates(member, None))
-    last_punch_local_id = await session.scalar(
-        select(Punch.local_id)
-        .where(Punch.member_id == member.id, Punch.local_id.is_not(None))
-        .order_by(Punch.sequence_number.desc())
-        .limit(1)
-    )
-    return ClockRead(
-        shift=shift,
-        sites=sites.all(),
-        week_start_date=days[0].date,
-        week_net_min=sum(day.net_min for day in days),
-        last_punch_local_id=last_punch_local_id,
-    )
+    """Return a state that counts exactly the punches up to its `last_punch_local_id`.
+
+    The app fetches it while sending its queue, so a punch can commit between two statements.
+    Reading again in that case is cheaper than the member's lock, which is a write.
+    """
+    while True:
+        clock = await _read_clock(session, member)
+        if clock.last_punch_local_id == await _find_last_punch_local_id(session, member.id):
+            return clock
 
 
 async def get_timesheet(
@@ -86,6 +74,34 @@ async def get_shift_detail(session: AsyncSession, *, viewer: Member, shift_id: U
         member_name=shift.member.name,
         punches=shift.punches,
         corrections=corrections.all(),
+    )
+
+
+async def _read_clock(session: AsyncSession, member: Member) -> ClockRead:
+    last_punch_local_id = await _find_last_punch_local_id(session, member.id)
+    shift = await find_open_shift(session, member.id)
+    sites = await session.scalars(
+        select(Site)
+        .join(SiteAssignment)
+        .where(SiteAssignment.member_id == member.id, ~Site.archived)
+        .order_by(Site.name, Site.id)
+    )
+    days = await _sum_days(session, member.id, _list_week_dates(member, None))
+    return ClockRead(
+        shift=shift,
+        sites=sites.all(),
+        week_start_date=days[0].date,
+        week_net_min=sum(day.net_min for day in days),
+        last_punch_local_id=last_punch_local_id,
+    )
+
+
+async def _find_last_punch_local_id(session: AsyncSession, member_id: UUID) -> UUID | None:
+    return await session.scalar(
+        select(Punch.local_id)
+        .where(Punch.member_id == member_id, Punch.local_id.is_not(None))
+        .order_by(Punch.sequence_number.desc())
+        .limit(1)
     )
 
 

@@ -1,3 +1,5 @@
+import asyncio
+
 from tests.punches.builders import format_time
 from tests.support.builders import create_site
 
@@ -53,3 +55,26 @@ async def test_clock_sums_the_closed_shifts_of_this_week(phone):
     clock = await phone.get_clock("Tue 15:00")
 
     assert (clock["weekStartDate"], clock["weekNetMin"]) == ("2027-03-01", 180)
+
+
+async def test_clock_read_during_punches_counts_exactly_the_punches_up_to_its_last(phone):
+    expected_by_local_id = {None: (False, 0)}
+
+    async def record_one_hour_shifts():
+        for hour in range(10):
+            clock_in = await phone.record_punch("in", f"Mon {hour:02}:00", sent_at="Mon 12:00")
+            clock_out = await phone.record_punch(
+                "out", f"Mon {hour + 1:02}:00", sent_at="Mon 12:00"
+            )
+            expected_by_local_id[clock_in["localId"]] = (True, hour * 60)
+            expected_by_local_id[clock_out["localId"]] = (False, (hour + 1) * 60)
+
+    clocks = []
+    async with asyncio.TaskGroup() as task_group:
+        punching = task_group.create_task(record_one_hour_shifts())
+        while not punching.done():
+            clocks.append(await phone.get_clock("Mon 12:00"))
+
+    assert [(clock["shift"] is not None, clock["weekNetMin"]) for clock in clocks] == [
+        expected_by_local_id[clock["lastPunchLocalId"]] for clock in clocks
+    ]
