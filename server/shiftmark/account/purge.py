@@ -12,10 +12,11 @@ from shiftmark.core.services import Services
 from shiftmark.core.translation import Language, translate, use_language
 from shiftmark.corrections.erasure import erase_correction_text
 from shiftmark.files.service import delete_member_files
-from shiftmark.members.models import IS_ACTIVE_ADMIN, Member
+from shiftmark.members.models import IS_ACTIVE_ADMIN, InvitationMail, Member
 from shiftmark.members.queries import build_own_members_filter
 from shiftmark.members.service import mark_member_removed
 from shiftmark.notifications.service import purge_notifications
+from shiftmark.organisations.erasure import erase_orphaned_organisation
 from shiftmark.period_lock.service import erase_period_lock_text
 from shiftmark.punches.erasure import erase_punch_text
 from shiftmark.requests.models import ApprovalStatus, Request, RequestKind
@@ -33,16 +34,33 @@ async def purge_next_account(session: AsyncSession, services: Services) -> None:
     if user is None:
         return
     members = await session.scalars(
-        select(Member).where(build_own_members_filter(user)).with_for_update(key_share=True)
+        select(Member)
+        .where(build_own_members_filter(user))
+        # Concurrent purges lock their organisations in one order.
+        .order_by(Member.organisation_id)
+        .with_for_update(key_share=True)
     )
     for member in members:
-        await _delete_personal_rows(session, services, member)
-        await _erase_free_text(session, member)
-        with use_language(await _find_admin_language(session, member.organisation_id)):
-            _anonymise_member(member)
         await mark_member_removed(session, member=member)
+        if member.user_id is None:
+            await _delete_invitation(session, member)
+        else:
+            await _purge_membership(session, services, member)
     await session.delete(user)
     enqueue_job(session, purge_next_account)
+
+
+async def _delete_invitation(session: AsyncSession, invitee: Member) -> None:
+    await session.execute(delete(InvitationMail).where(InvitationMail.member_id == invitee.id))
+    await session.delete(invitee)
+
+
+async def _purge_membership(session: AsyncSession, services: Services, member: Member) -> None:
+    await _delete_personal_rows(session, services, member)
+    await _erase_free_text(session, member)
+    with use_language(await _find_admin_language(session, member.organisation_id)):
+        _anonymise_member(member)
+    await erase_orphaned_organisation(session, organisation_id=member.organisation_id)
 
 
 async def _delete_personal_rows(session: AsyncSession, services: Services, member: Member) -> None:

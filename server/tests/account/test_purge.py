@@ -1,22 +1,12 @@
 import csv
-from datetime import datetime, timedelta
+from datetime import timedelta
 
-from shiftmark.account.purge import purge_next_account
-from shiftmark.core.jobs import run_job
+from tests.account.builders import request_deletion, run_purge
 from tests.account.history import PERSONAL_MARKER
 from tests.files.builders import upload_file
-from tests.punches.builders import freeze_time
+from tests.members.builders import invite_member
 from tests.support.database_search import find_tables_containing
 from tests.support.responses import read_json
-
-
-async def request_deletion(client):
-    return datetime.fromisoformat(read_json(await client.delete("/me"))["purgeAt"])
-
-
-async def run_purge(services, now):
-    with freeze_time(now):
-        await run_job(services, purge_next_account)
 
 
 async def export_minutes_by_name(client):
@@ -86,3 +76,13 @@ async def test_placeholder_name_does_not_reveal_their_language(
     await run_purge(services, await request_deletion(worker_client))
 
     assert read_json(await admin_client.get(f"/members/{worker.id}"))["name"] == "Former member"
+
+
+async def test_purged_invitee_does_not_become_a_former_member(
+    services, manager_client, non_member, non_member_client
+):
+    await invite_member(manager_client, non_member.email)
+
+    await run_purge(services, await request_deletion(non_member_client))
+
+    assert read_json(await manager_client.get("/members?status=removed"))["items"] == []
