@@ -64,5 +64,5 @@ async def revoke_auth_session(
         raise NotFoundError
     if caller.member is not None:
         member = await lock_member(session, caller.member.id)
-        await delete_live_position(session, member=member)
+        await delete_live_position(session, member_id=member.id)
         close_revoked_sockets(session, organisation_id=member.organisation_id, member_id=member.id)

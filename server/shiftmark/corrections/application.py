@@ -58,7 +58,7 @@ async def apply_correction(
     else:
         correction.record_before(shift)
         if shift.is_open:
-            await delete_live_position(session, member=member)
+            await delete_live_position(session, member_id=member.id)
 
     _set_corrected_values(shift, correction)
     for punch in shift.punches:

@@ -20,7 +20,8 @@ async def update_live_position(
 
 @router.delete("/live-position", status_code=204)
 async def delete_live_position(session: SessionDep, member: CurrentMember) -> None:
-    await deletion.delete_live_position(session, member=await lock_member(session, member.id))
+    await lock_member(session, member.id)
+    await deletion.delete_live_position(session, member_id=member.id)
 
 
 @router.get("/live-positions")

@@ -24,7 +24,7 @@ async def offboard_member(session: AsyncSession, *, member: Member) -> None:
 async def stop_location_sharing(session: AsyncSession, *, member: Member) -> None:
     """Turn sharing off and erase every coordinate that it stored. Lock the member first."""
     member.share_live_location = False
-    await delete_live_position(session, member=member)
+    await delete_live_position(session, member_id=member.id)
     await erase_punch_coordinates(session, member_id=member.id)
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -10,22 +10,21 @@ from shiftmark.auth.models import User
 from shiftmark.core.errors import NotFoundError
 from shiftmark.members.models import HAS_EMAIL, IS_ACTIVE_ADMIN, Member, MemberStatus, Role
 
-# Built once: every punch runs it.
-LOCK_MEMBER_STATEMENT = (
-    select(Member)
-    .options(joinedload(Member.organisation, innerjoin=True))
-    .where(Member.id == bindparam("member_id"))
-    .with_for_update(of=Member, key_share=True)
-    .execution_options(populate_existing=True)
-)
-
 
 async def lock_member(session: AsyncSession, member_id: UUID) -> Member:
     """Serialise writes for one member until the transaction ends.
 
     Returns the member as committed by the previous lock holder, with its organisation loaded.
+    `key_share=True` renders FOR NO KEY UPDATE, which lets other transactions refer to the row.
     """
-    return (await session.scalars(LOCK_MEMBER_STATEMENT, {"member_id": member_id})).one()
+    members = await session.scalars(
+        select(Member)
+        .options(joinedload(Member.organisation, innerjoin=True))
+        .where(Member.id == member_id)
+        .with_for_update(of=Member, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return members.one()
 
 
 async def get_member(session: AsyncSession, *, organisation_id: UUID, member_id: UUID) -> Member:

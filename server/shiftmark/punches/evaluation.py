@@ -49,6 +49,7 @@ def evaluate_punch(
         clock_in_at=shift.start_at if report.kind == PunchKind.OUT else None,
     )
     shared_position = fix.position if fix and context.is_sharing_location else None
+    previous_punch = context.previous_punch
     return PunchRecord(
         id=uuid4(),
         created_at=received_at,
@@ -56,6 +57,7 @@ def evaluate_punch(
         member_id=shift.member_id,
         shift_id=shift.id,
         local_id=report.local_id,
+        sequence_number=previous_punch.sequence_number + 1 if previous_punch else 1,
         kind=report.kind,
         break_paid=report.break_paid,
         at=at,

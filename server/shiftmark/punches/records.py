@@ -1,4 +1,8 @@
-"""Plain objects for recording a punch. ORM instances would cost much of its throughput."""
+"""Plain objects for recording a punch. ORM instances would cost much of its throughput.
+
+A record has its model's attributes and methods through their shared mixin, so the same rules and
+response schemas accept both. No session tracks it: only `store_punch` saves its changes.
+"""
 
 from datetime import datetime
 from typing import NamedTuple
@@ -20,7 +24,11 @@ class SiteRecord(NamedTuple):
 
 
 class Record:
-    """A subclass lists its columns in `__slots__`, so that reading an unset column raises."""
+    """Holds only the values that it is given. Column defaults do not apply.
+
+    A subclass lists its columns in `__slots__`. They hide the mixin's `mapped_column` attributes,
+    so that reading an unset column raises AttributeError.
+    """
 
     def __init__(self, **values: object) -> None:
         for key, value in values.items():
@@ -33,6 +41,7 @@ class PunchRecord(PunchMixin, Record):
     id: UUID
     created_at: datetime
     site: SiteRecord
+    # Read by `PunchRead`. A new punch has no review.
     reviewer = None
 
 

@@ -5,9 +5,8 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.live_positions.deletion import delete_live_position
-from shiftmark.members.models import Member
 from shiftmark.offsite.cover import find_offsite_cover
-from shiftmark.punches.context import PunchContext, load_punch_context
+from shiftmark.punches.context import load_punch_context
 from shiftmark.punches.cover import cover_punch
 from shiftmark.punches.enums import PunchKind
 from shiftmark.punches.evaluation import evaluate_punch
@@ -46,23 +45,32 @@ async def record_punch(
     lock would return a stale shift.
     """
     context = await load_punch_context(session, report, member_id=member_id)
-    latest_shift = context.shift
-    if latest_shift and report.local_id in latest_shift.punch_local_ids:
-        return await _load_stored_punch(session, latest_shift.id, report.local_id)
+    if context.repeated_punch_shift_id is not None:
+        return await _load_stored_punch(session, context.repeated_punch_shift_id, report.local_id)
 
     at = compute_punch_time(
         device_at=report.device_at, device_sent_at=report.device_sent_at, received_at=received_at
     )
-    if latest_shift and latest_shift.is_auto_close_due(received_at):
-        # An auto-close that this punch would repair at once is skipped, with its notification.
-        continues_shift = report.kind != PunchKind.IN and latest_shift.can_continue_at(at)
-        if not continues_shift:
-            await auto_close_shift(session, latest_shift.id)
-            context = await load_punch_context(session, report, member_id=member_id)
+    latest_shift = context.latest_shift
+    if latest_shift and _needs_auto_close(latest_shift, report.kind, at=at, now=received_at):
+        await auto_close_shift(session, latest_shift.id)
+        context = await load_punch_context(session, report, member_id=member_id)
+    if previous_punch := context.previous_punch:
+        at = enforce_punch_order(at, previous_punch_at=previous_punch.at)
 
-    return await _record_new_punch(
-        session, report, context, at=at, received_at=received_at, client_ip=client_ip
+    if report.kind == PunchKind.IN:
+        shift = await start_shift(session, context, at=at)
+    else:
+        shift = await continue_shift(session, context, kind=report.kind, at=at)
+    punch = evaluate_punch(
+        report, context, shift=shift, at=at, received_at=received_at, client_ip=client_ip
     )
+    await _apply_offsite_cover(session, punch, shift)
+    await _add_punch(session, punch, shift)
+
+    if context.is_sharing_location and shift.state != ShiftState.OPEN:
+        await delete_live_position(session, member_id=member_id)
+    return RecordedPunch(punch, shift)
 
 
 async def _load_stored_punch(
@@ -75,35 +83,10 @@ async def _load_stored_punch(
     return RecordedPunch(punch, shift)
 
 
-async def _record_new_punch(
-    session: AsyncSession,
-    report: PunchCreate,
-    context: PunchContext,
-    *,
-    at: datetime,
-    received_at: datetime,
-    client_ip: str | None,
-) -> RecordedPunch:
-    sequence_number = 1
-    if context.shift:
-        previous_punch = context.shift.punches[-1]
-        at = enforce_punch_order(at, previous_punch_at=previous_punch.at)
-        sequence_number = previous_punch.sequence_number + 1
-
-    if report.kind == PunchKind.IN:
-        shift = await start_shift(session, context, at=at)
-    else:
-        shift = await continue_shift(session, context, kind=report.kind, at=at)
-
-    punch = evaluate_punch(
-        report, context, shift=shift, at=at, received_at=received_at, client_ip=client_ip
-    )
-    punch.sequence_number = sequence_number
-    await _apply_offsite_cover(session, punch, shift)
-    await _add_punch(session, punch, shift)
-    if context.is_sharing_location and shift.state != ShiftState.OPEN:
-        await delete_live_position(session, member=await session.get_one(Member, shift.member_id))
-    return RecordedPunch(punch, shift)
+def _needs_auto_close(shift: ShiftRecord, kind: PunchKind, *, at: datetime, now: datetime) -> bool:
+    """An auto-close that the punch would repair at once is skipped, with its notification."""
+    continues_shift = kind != PunchKind.IN and shift.can_continue_at(at)
+    return shift.is_auto_close_due(now) and not continues_shift
 
 
 async def _apply_offsite_cover(

@@ -30,7 +30,7 @@ ONE_MINUTE = timedelta(minutes=1)
 
 async def start_shift(session: AsyncSession, context: PunchContext, *, at: datetime) -> ShiftRecord:
     """Return a new shift for a clock-in at `at`. It is not stored yet."""
-    if context.shift is not None and context.shift.is_open:
+    if context.latest_shift is not None and context.latest_shift.is_open:
         raise ShiftAlreadyOpenError
     if context.named_site is None:
         raise SiteUnavailableError
@@ -63,12 +63,12 @@ async def continue_shift(
     session: AsyncSession, context: PunchContext, *, kind: PunchKind, at: datetime
 ) -> ShiftRecord:
     """Return the shift for a break or clock-out at `at`, without its auto-close if it had one."""
-    shift = context.shift
+    shift = context.latest_shift
     if shift is None or not shift.can_continue_at(at):
         raise NoOpenShiftError
 
-    device_punches = shift.punches[:-1] if shift.auto_closed else shift.punches
-    is_on_break = device_punches[-1].kind == PunchKind.BREAK_START
+    last_device_punch = shift.punches[-2] if shift.auto_closed else shift.punches[-1]
+    is_on_break = last_device_punch.kind == PunchKind.BREAK_START
     if kind == PunchKind.BREAK_START and is_on_break:
         raise AlreadyOnBreakError
     if kind == PunchKind.BREAK_END and not is_on_break:
@@ -81,17 +81,18 @@ async def continue_shift(
         raise PunchOverlapError
 
     if shift.auto_closed:
-        if await is_date_locked(session, organisation=shift.organisation, day=shift.date):
-            raise PunchInLockedPeriodError
-        await session.execute(delete(Punch).filter_by(shift_id=shift.id, method=PunchMethod.SYSTEM))
-        shift.punches = device_punches
-        await retract_notifications(
-            session,
-            member_id=shift.member_id,
-            kind=NotificationKind.AUTO_CLOSED,
-            subject_id=shift.id,
-        )
+        await _undo_auto_close(session, shift)
     return shift
+
+
+async def _undo_auto_close(session: AsyncSession, shift: ShiftRecord) -> None:
+    if await is_date_locked(session, organisation=shift.organisation, day=shift.date):
+        raise PunchInLockedPeriodError
+    await session.execute(delete(Punch).filter_by(shift_id=shift.id, method=PunchMethod.SYSTEM))
+    shift.punches.pop()
+    await retract_notifications(
+        session, member_id=shift.member_id, kind=NotificationKind.AUTO_CLOSED, subject_id=shift.id
+    )
 
 
 async def _overlaps_corrected_shift(

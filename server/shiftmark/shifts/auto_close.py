@@ -18,7 +18,7 @@ from shiftmark.shifts.queries import find_open_shift, load_shift
 async def auto_close_shift(session: AsyncSession, shift_id: UUID) -> None:
     """Close a shift at its last punch and tell its member, whose lock the caller holds."""
     shift = await load_shift(session, shift_id)
-    await _close_and_notify(session, shift, member=await session.get_one(Member, shift.member_id))
+    await _close_and_notify(session, shift)
     await session.flush()
 
 
@@ -26,21 +26,21 @@ async def auto_close_overdue_shift(session: AsyncSession, *, member: Member) -> 
     """Apply the auto-close that is due for `member`, if any. The caller holds their lock."""
     shift = await find_open_shift(session, member.id)
     if shift is not None and shift.is_auto_close_due(datetime.now(UTC)):
-        await _close_and_notify(session, shift, member=member)
+        await _close_and_notify(session, shift)
 
 
 async def auto_close_open_shift(session: AsyncSession, *, member: Member) -> None:
     """Close the open shift of a `member` who is leaving. The caller holds their lock."""
     if shift := await find_open_shift(session, member.id):
-        await _add_system_punch(session, shift, member=member)
+        await _add_system_punch(session, shift)
 
 
-async def _close_and_notify(session: AsyncSession, shift: Shift, *, member: Member) -> None:
-    await _add_system_punch(session, shift, member=member)
+async def _close_and_notify(session: AsyncSession, shift: Shift) -> None:
+    await _add_system_punch(session, shift)
     await notify_shift_owner(session, shift, NotificationKind.AUTO_CLOSED)
 
 
-async def _add_system_punch(session: AsyncSession, shift: Shift, *, member: Member) -> None:
+async def _add_system_punch(session: AsyncSession, shift: Shift) -> None:
     last_punch = shift.punches[-1]
     shift.punches.append(
         Punch(
@@ -62,5 +62,5 @@ async def _add_system_punch(session: AsyncSession, shift: Shift, *, member: Memb
         )
     )
     derive_shift(shift)
-    await delete_live_position(session, member=member)
+    await delete_live_position(session, member_id=shift.member_id)
     publish_shift_change(session, shift, changes_approvals=True)
