@@ -48,7 +48,9 @@ function findSmallTargets(page: Page) {
   return locateDisplayed(page, CONTROL_SELECTOR).evaluateAll(
     (elements, minSize) =>
       elements.flatMap((element) => {
-        const { offsetWidth, offsetHeight, ariaLabel, textContent } = element as HTMLElement;
+        // A switch's target is the pressable row around it.
+        const target = element.closest<HTMLElement>('[tabindex]') ?? (element as HTMLElement);
+        const { offsetWidth, offsetHeight, ariaLabel, textContent } = target;
         return element.isConnected && Math.min(offsetWidth, offsetHeight) < minSize
           ? [`"${ariaLabel ?? textContent}" is a target of ${offsetWidth} x ${offsetHeight} pt`]
           : [];

@@ -6,7 +6,3 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   // Unless isolated, a Latin name pulls the number after it out of an Arabic date.
   return (texts.some(hasArabicLetters) ? texts.map(isolateText) : texts).join(' · ');
 }
-
-export function preventWrap(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
-}

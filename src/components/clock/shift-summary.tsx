@@ -5,7 +5,8 @@ import { Text } from '@/components/ui/text';
 import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
 import type { LocalShift } from '@/lib/clock/local-shifts';
-import { joinDetails, preventWrap } from '@/lib/details';
+import { joinDetails } from '@/lib/details';
+import { preventWrap } from '@/lib/line-breaks';
 
 export function ShiftSummary({ shift }: { shift: LocalShift }): ReactElement {
   const { t } = useTranslation();

@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { useColors } from '@/hooks/use-colors';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 const VARIANTS = {
   primary: { fillClass: 'bg-accent', color: 'onAccent' },
@@ -47,6 +48,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const hasShortLines = useHasShortLines();
   const { fillClass, color } = VARIANTS[variant];
   const { boxClass, textVariant } = SIZES[size];
   return (
@@ -67,7 +69,9 @@ export function Button({
       )}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} color={color} size={size === 'large' ? 24 : 20} />}
+      {!isBusy && !hasShortLines && icon && (
+        <Icon name={icon} color={color} size={size === 'large' ? 24 : 20} />
+      )}
       <Text variant={textVariant} color={color} className="shrink text-center">
         {label}
       </Text>

@@ -6,6 +6,7 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { ZoneRings } from '@/components/ui/zone-rings';
 import type { IconName } from '@/constants/icons';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 const MAX_TITLE_WIDTH = 288;
 /** In a shorter window the action would start out under the tab bar. */
@@ -20,10 +21,11 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
   const { fontScale, height } = useWindowDimensions();
+  const hasShortLines = useHasShortLines();
   const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
   return (
     <View className={clsx('items-center gap-2 px-3 pb-6', isCompact ? 'pt-2' : 'pt-12')}>
-      <ZoneRings icon={icon} isCompact={isCompact} />
+      {!hasShortLines && <ZoneRings icon={icon} isCompact={isCompact} />}
       <Text
         role="heading"
         variant="heading"

@@ -4,6 +4,7 @@ import { Pressable, type PressableProps, View } from 'react-native';
 import { Chip, type ChipProps } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-3';
@@ -11,12 +12,13 @@ const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-3';
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string | null;
-  /** An `IconTile` or `Initials`. */
+  /** An `IconTile` or `Initials`. It is left out where the text needs the whole width. */
   leading?: ReactNode;
   /** Replaces the chevron that a row with `onPress` ends with. */
   trailing?: ReactNode;
   /** Replaces the chevron too. At a large text size it moves under the subtitle. */
   chip?: ChipProps;
+  /** At a large text size it moves under the subtitle. */
   value?: string;
   isDestructive?: boolean;
   onPress?: () => void;
@@ -35,9 +37,10 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const hasShortLines = useHasShortLines();
   const content = (
     <>
-      {leading}
+      {!hasShortLines && leading}
       <View className="flex-1">
         <Text variant="rowTitle" color={isDestructive ? 'danger' : 'foreground'}>
           {title}
@@ -47,9 +50,14 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value !== undefined && isLargeText && (
+          <Text variant="paragraph" color="secondary">
+            {value}
+          </Text>
+        )}
         {chip && isLargeText && <Chip {...chip} className="mt-1 self-start" />}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text variant="paragraph" color="secondary" numberOfLines={2} className="max-w-[40%]">
           {value}
         </Text>

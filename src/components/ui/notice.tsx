@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { type Tone, TONE_FILL_CLASSES } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 const ICON_SIZE = 22;
 
@@ -31,15 +32,18 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasShortLines = useHasShortLines();
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={isAnnounced ? 'alert' : undefined}
       className={clsx('flex-row gap-3 rounded-field px-3.5 py-3', TONE_FILL_CLASSES[tone])}
     >
-      <View className="justify-center" style={{ height: ICON_SIZE * Math.min(fontScale, 2) }}>
-        <Icon name={icon} size={ICON_SIZE} color={tone} />
-      </View>
+      {!hasShortLines && (
+        <View className="justify-center" style={{ height: ICON_SIZE * Math.min(fontScale, 2) }}>
+          <Icon name={icon} size={ICON_SIZE} color={tone} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="rowTitle" color={tone}>
           {title}

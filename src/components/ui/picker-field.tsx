@@ -6,6 +6,7 @@ import { FIELD_BOX_CLASS, FieldFrame, type FieldFrameProps } from '@/components/
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 export interface PickerFieldProps extends FieldFrameProps {
   /** The chosen value as the user reads it. */
@@ -28,6 +29,7 @@ export function PickerField({
   onPress,
   ...frameProps
 }: PickerFieldProps): ReactElement {
+  const hasShortLines = useHasShortLines();
   return (
     <FieldFrame {...frameProps}>
       <Pressable
@@ -44,7 +46,7 @@ export function PickerField({
           frameProps.error ? 'border-danger' : 'border-border',
         )}
       >
-        {icon && <Icon name={icon} color="secondary" />}
+        {icon && !hasShortLines && <Icon name={icon} color="secondary" />}
         <Text color={text === undefined ? 'secondary' : 'foreground'} className="flex-1">
           {text ?? placeholder}
         </Text>

@@ -5,6 +5,7 @@ import type { ColorName } from '@/constants/colors';
 import { getTextStyle, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 import { useLanguage } from '@/hooks/use-language';
+import { adjustLineBreaks } from '@/lib/line-breaks';
 
 // Text that is large already grows less, as the platforms' own type scales do.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
@@ -26,10 +27,13 @@ export function Text({
   color = 'foreground',
   isTabular = false,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
   const language = useLanguage();
+  // Text that can be copied must not gain invisible characters.
+  const isAdjustable = typeof children === 'string' && !props.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
@@ -41,6 +45,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {isAdjustable ? adjustLineBreaks(children) : children}
+    </NativeText>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, Switch } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { PALETTES } from '@/constants/colors';
@@ -11,6 +11,7 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
   onChange: (isOn: boolean) => void;
 }
 
+/** A switch is lower than 44 pt, so the whole row toggles it. Screen readers get only the switch. */
 export function ToggleRow({
   isOn,
   isDisabled,
@@ -19,21 +20,29 @@ export function ToggleRow({
 }: ToggleRowProps): ReactElement {
   const colors = useColors();
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          // Unlike a View, a Switch ignores `aria-label`.
-          accessibilityLabel={rowProps.title}
-          value={isOn}
-          disabled={isDisabled}
-          onValueChange={onChange}
-          hitSlop={12}
-          ios_backgroundColor={colors.secondary}
-          thumbColor={PALETTES.light.card}
-          trackColor={{ false: colors.secondary, true: PALETTES.light.zone }}
-        />
-      }
-    />
+    <Pressable
+      accessible={false}
+      importantForAccessibility="no"
+      onPress={() => {
+        if (!isDisabled) onChange(!isOn);
+      }}
+      className="active:opacity-60"
+    >
+      <ListRow
+        {...rowProps}
+        trailing={
+          <Switch
+            // Unlike a View, a Switch ignores `aria-label`.
+            accessibilityLabel={rowProps.title}
+            value={isOn}
+            disabled={isDisabled}
+            onValueChange={onChange}
+            ios_backgroundColor={colors.secondary}
+            thumbColor={PALETTES.light.card}
+            trackColor={{ false: colors.secondary, true: PALETTES.light.zone }}
+          />
+        }
+      />
+    </Pressable>
   );
 }

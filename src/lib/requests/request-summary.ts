@@ -6,7 +6,8 @@ import {
   OFFSITE_STYLE,
   type TileStyle,
 } from '@/constants/request-styles';
-import { joinDetails, preventWrap } from '@/lib/details';
+import { joinDetails } from '@/lib/details';
+import { preventWrap } from '@/lib/line-breaks';
 import type { Format } from '@/lib/format';
 import type { OwnRequest } from '@/lib/requests/own-request';
 

@@ -1,0 +1,29 @@
+import { adjustLineBreaks } from '@/lib/line-breaks';
+
+test.each([
+  ['Thursday 7 January', 'Thursday 7\u00a0January'],
+  ['7 h 30 min', '7\u00a0h 30\u00a0min'],
+])('a number stays with the word after it in "%s"', (text, expected) => {
+  expect(adjustLineBreaks(text)).toBe(expected);
+});
+
+test.each(['09:41 at the depot', '2027 was busy', '3 corrections'])(
+  'a line can end after the number in "%s"',
+  (text) => {
+    expect(adjustLineBreaks(text)).toBe(text);
+  },
+);
+
+test('a separator cannot start a line', () => {
+  expect(adjustLineBreaks('Depot · Paid')).toBe('Depot\u00a0· Paid');
+});
+
+test('a long e-mail address can wrap at its punctuation, but not at the full stop after it', () => {
+  expect(adjustLineBreaks('Invite maya.lind@example.com.')).toBe(
+    'Invite maya\u200b.lind\u200b@example\u200b.com.',
+  );
+});
+
+test('a short e-mail address stays whole', () => {
+  expect(adjustLineBreaks('maya@example.com')).toBe('maya@example.com');
+});

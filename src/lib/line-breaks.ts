@@ -1,0 +1,21 @@
+const NO_BREAK_SPACE = '\u00a0';
+const ZERO_WIDTH_SPACE = '\u200b';
+
+// A longer word would not fit on one line with its number at 200% text.
+const NUMBER_BEFORE_SHORT_WORD = /(^|[^\d:])(\d{1,3}) (?=\S{1,9}(?!\S))/g;
+const LONG_EMAIL_ADDRESS = /(?=\S{17})\S+@\S+/g;
+
+export function preventWrap(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+/**
+ * Keeps a number with its unit or month and a "·" with the word before it, and lets a long e-mail
+ * address wrap before its "@" and dots.
+ */
+export function adjustLineBreaks(text: string): string {
+  return text
+    .replace(LONG_EMAIL_ADDRESS, (address) => address.replace(/[@.]\b/g, `${ZERO_WIDTH_SPACE}$&`))
+    .replace(NUMBER_BEFORE_SHORT_WORD, `$1$2${NO_BREAK_SPACE}`)
+    .replaceAll(' · ', `${NO_BREAK_SPACE}· `);
+}
