@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import type { AxiosError } from 'axios';
 
@@ -10,10 +10,11 @@ import { API_URL } from './environment';
 
 export const devApi = createDevApi(API_URL);
 
-/** Returns an address that no other test uses, such as `maya.3fa91c@example.com`. */
-export function createEmail(name = 'Maya') {
-  const localPart = /[a-z]+/.exec(name.toLowerCase())?.[0] ?? 'user';
-  return `${localPart}.${randomBytes(3).toString('hex')}@example.com`;
+/** Returns a long, unique address, such as `maya.lindqvist.48213977@harbour.example.com`. */
+export function createEmail(name = 'Maya Lindqvist') {
+  const [givenName = 'user', ...otherNames] = name.match(/(?<!\S)[a-z]+(?!\S)/gi) ?? [];
+  const localPart = [givenName, ...otherNames.slice(-1), randomInt(1e7, 1e8)].join('.');
+  return `${localPart.toLowerCase()}@harbour.example.com`;
 }
 
 function rethrowWithResponseBody({ config, message, response }: AxiosError): never {
