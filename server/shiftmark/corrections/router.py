@@ -22,10 +22,12 @@ router = APIRouter(tags=["corrections"])
 
 @router.get("/corrections")
 async def list_corrections(
-    session: SessionDep, member: ViewedMember, page: PageParamsDep
+    session: SessionDep, member: ViewedMember, page_params: PageParamsDep
 ) -> Page[CorrectionRead]:
     """A member's corrections: the pending ones first, then the newest."""
-    corrections = await list_own_requests(session, Correction, member=member, page_params=page)
+    corrections = await list_own_requests(
+        session, Correction, member=member, page_params=page_params
+    )
     return Page[CorrectionRead].model_validate(corrections)
 
 

@@ -101,7 +101,7 @@ async def _build_correction(
 
 
 async def _get_site_id(session: AsyncSession, data: CorrectionCreate, *, member: Member) -> UUID:
-    """Any site of the organisation will do: it may have been archived since the shift."""
+    """Accept any site of the organisation: it may have been archived since the shift."""
     if data.site_id is None:
         raise SiteRequiredError
     site = await session.get(Site, data.site_id)

@@ -1,4 +1,4 @@
-"""The life of one WebSocket: authentication, delivery and closing."""
+"""The lifecycle of one WebSocket: authentication, delivery and closing."""
 
 import asyncio
 from contextlib import suppress

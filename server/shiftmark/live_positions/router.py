@@ -26,9 +26,9 @@ async def delete_live_position(session: SessionDep, member: CurrentMember) -> No
 
 @router.get("/live-positions")
 async def list_live_positions(
-    session: SessionDep, manager: CurrentManager, params: PageParamsDep
+    session: SessionDep, manager: CurrentManager, page_params: PageParamsDep
 ) -> Page[LivePositionRead]:
     page = await service.list_live_positions(
-        session, organisation_id=manager.organisation_id, params=params
+        session, organisation_id=manager.organisation_id, page_params=page_params
     )
     return Page[LivePositionRead].model_validate(page)

@@ -40,7 +40,7 @@ async def store_live_position(
 
 
 async def list_live_positions(
-    session: AsyncSession, *, organisation_id: UUID, params: PageParams
+    session: AsyncSession, *, organisation_id: UUID, page_params: PageParams
 ) -> ResultPage[LivePosition]:
     statement = (
         select(LivePosition)
@@ -48,7 +48,7 @@ async def list_live_positions(
         .options(contains_eager(LivePosition.member))
         .where(LivePosition.organisation_id == organisation_id)
     )
-    return await fetch_page(session, statement, params, order_by=[Member.name, Member.id])
+    return await fetch_page(session, statement, page_params, order_by=[Member.name, Member.id])
 
 
 def _is_working(shift: Shift, now: datetime) -> bool:

@@ -14,7 +14,7 @@ from shiftmark.shifts.auto_close import auto_close_open_shift
 async def offboard_member(session: AsyncSession, *, member: Member) -> None:
     """End a member's activity, on removal or account deletion. Lock the member and admins first."""
     if member.role is Role.ADMIN:
-        await _release_admin(session, admin=member)
+        await _enforce_last_admin_rule(session, admin=member)
     await auto_close_open_shift(session, member=member)
     await withdraw_pending_requests(session, member=member)
     await stop_location_sharing(session, member=member)
@@ -28,7 +28,7 @@ async def stop_location_sharing(session: AsyncSession, *, member: Member) -> Non
     await erase_punch_coordinates(session, member_id=member.id)
 
 
-async def _release_admin(session: AsyncSession, *, admin: Member) -> None:
+async def _enforce_last_admin_rule(session: AsyncSession, *, admin: Member) -> None:
     colleague_roles = await find_colleague_roles(session, admin)
     if Role.ADMIN in colleague_roles:
         return

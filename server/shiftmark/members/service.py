@@ -64,9 +64,8 @@ async def update_member(
     if body.role is not None and body.role is not member.role:
         check_can_manage_role(manager, member.role)
         check_can_manage_role(manager, body.role)
-        if member.role is Role.ADMIN and Role.ADMIN not in await find_colleague_roles(
-            session, member
-        ):
+        is_admin = member.role is Role.ADMIN
+        if is_admin and Role.ADMIN not in await find_colleague_roles(session, member):
             raise LastAdminError
     body.apply_to(member, exclude={"site_ids"})
     if body.site_ids is not None:

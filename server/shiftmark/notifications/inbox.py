@@ -17,7 +17,7 @@ IS_UNREAD = Notification.read_at.is_(None)
 
 
 async def list_notifications(
-    session: AsyncSession, *, member_id: UUID, is_unread_only: bool, params: PageParams
+    session: AsyncSession, *, member_id: UUID, is_unread_only: bool, page_params: PageParams
 ) -> Page[NotificationRead]:
     statement = (
         select(Notification)
@@ -27,7 +27,7 @@ async def list_notifications(
     if is_unread_only:
         statement = statement.where(IS_UNREAD)
     order_by = (Notification.created_at, Notification.id)
-    page = await fetch_page(session, statement, params, order_by=order_by, descending=True)
+    page = await fetch_page(session, statement, page_params, order_by=order_by, descending=True)
     return Page(items=list(map(render_notification, page.items)), next_cursor=page.next_cursor)
 
 

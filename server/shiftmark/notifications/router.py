@@ -13,11 +13,11 @@ router = APIRouter(tags=["notifications"])
 
 @router.get("/notifications")
 async def list_notifications(
-    session: SessionDep, member: CurrentMember, params: PageParamsDep, unread: bool = False
+    session: SessionDep, member: CurrentMember, page_params: PageParamsDep, unread: bool = False
 ) -> Page[NotificationRead]:
     """List the caller's notifications, newest first. `unread=true` leaves out the read ones."""
     return await inbox.list_notifications(
-        session, member_id=member.id, is_unread_only=unread, params=params
+        session, member_id=member.id, is_unread_only=unread, page_params=page_params
     )
 
 

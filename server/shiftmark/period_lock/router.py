@@ -20,20 +20,20 @@ async def set_period_lock(
 
 @router.get("/period-lock/changes")
 async def list_period_lock_changes(
-    session: SessionDep, manager: CurrentManager, page: PageParamsDep
+    session: SessionDep, manager: CurrentManager, page_params: PageParamsDep
 ) -> Page[PeriodLockChangeRead]:
     """Every lock and unlock, newest first."""
     changes = await service.list_period_lock_changes(
-        session, organisation_id=manager.organisation_id, page_params=page
+        session, organisation_id=manager.organisation_id, page_params=page_params
     )
     return Page[PeriodLockChangeRead].model_validate(changes)
 
 
 @router.get("/period-lock/unresolved")
 async def list_unresolved_items(
-    session: SessionDep, manager: CurrentManager, page: PageParamsDep, through: BoundedDate
+    session: SessionDep, manager: CurrentManager, page_params: PageParamsDep, through: BoundedDate
 ) -> UnresolvedPage:
     """What prevents a lock up to and including `through`, oldest first."""
     return await unresolved.list_unresolved_items(
-        session, organisation_id=manager.organisation_id, through=through, page_params=page
+        session, organisation_id=manager.organisation_id, through=through, page_params=page_params
     )

@@ -1,4 +1,4 @@
-"""What stands in the way of locking a period."""
+"""The shifts and corrections that prevent a period lock."""
 
 from datetime import date
 from uuid import UUID

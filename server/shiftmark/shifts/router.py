@@ -24,11 +24,11 @@ async def get_clock(session: SessionDep, member: CurrentMember) -> ClockRead:
 async def list_shifts(
     session: SessionDep,
     member: ViewedMember,
-    page: PageParamsDep,
+    page_params: PageParamsDep,
     week: Annotated[BoundedDate | None, Query(description="Any date in the week.")] = None,
 ) -> Timesheet:
     """A week of shifts: by default the caller's own, in the current week."""
-    return await service.get_timesheet(session, member=member, day=week, page_params=page)
+    return await service.get_timesheet(session, member=member, day=week, page_params=page_params)
 
 
 @router.get("/shifts/{id}")

@@ -19,7 +19,7 @@ SiteFilter = Annotated[UUID | None, Query(alias="siteId")]
 async def list_team_members(
     session: SessionDep,
     manager: CurrentManager,
-    params: PageParamsDep,
+    page_params: PageParamsDep,
     query: SearchText | None = None,
     site_id: SiteFilter = None,
     presence: Presence | None = None,
@@ -31,7 +31,7 @@ async def list_team_members(
         query=query,
         site_id=site_id,
         presence=presence,
-        params=params,
+        page_params=page_params,
     )
 
 

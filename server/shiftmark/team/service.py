@@ -50,14 +50,14 @@ async def list_team_members(
     query: str | None,
     site_id: UUID | None,
     presence: Presence | None,
-    params: PageParams,
+    page_params: PageParams,
 ) -> Page[TeamMemberRead]:
     statement = _select_from_team(BOARD_STATEMENT, organisation, site_id)
     if query:
         statement = statement.where(build_member_search_filter(query))
     if presence:
         statement = statement.where(PRESENCE.in_([presence.value]))
-    page = await fetch_row_page(session, statement, params, order_by=[Member.name, Member.id])
+    page = await fetch_row_page(session, statement, page_params, order_by=[Member.name, Member.id])
     field_names = BOARD_STATEMENT.selected_columns.keys()
     items = [TeamMemberRead(**dict(zip(field_names, row, strict=True))) for row in page.items]
     return Page(items=items, next_cursor=page.next_cursor)
