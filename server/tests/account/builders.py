@@ -2,7 +2,7 @@ from datetime import datetime
 
 from shiftmark.account.purge import purge_next_account
 from shiftmark.core.jobs import run_job
-from tests.punches.builders import freeze_time
+from tests.support.clock import freeze_time
 from tests.support.responses import read_json
 
 

@@ -1,13 +1,8 @@
 """A member who has used every feature. Each text by or about them contains PERSONAL_MARKER."""
 
-from tests.corrections.builders import (
-    build_times,
-    create_correction,
-    lock_period,
-    send_decision,
-    send_period_lock,
-)
+from tests.corrections.builders import build_times, create_correction, send_decision
 from tests.files.builders import upload_pdf
+from tests.period_lock.builders import lock_period, send_period_lock
 from tests.punches.builders import Phone, build_fix
 from tests.requests.builders import (
     create_expense,

@@ -1,4 +1,5 @@
-from tests.punches.builders import build_fix, read_json
+from tests.punches.builders import build_fix
+from tests.support.responses import read_json
 
 
 async def list_items(client, **params):

@@ -8,7 +8,7 @@ from tests.approvals.builders import (
     record_flagged_punch,
     request_missing_shift,
 )
-from tests.punches.builders import Phone, freeze_time, read_json
+from tests.punches.builders import Phone
 from tests.requests.builders import (
     approve_request,
     create_expense,
@@ -17,6 +17,8 @@ from tests.requests.builders import (
     withdraw_request,
 )
 from tests.support.builders import create_site
+from tests.support.clock import freeze_time
+from tests.support.responses import read_json
 
 
 async def create_item_of_each_type(phone):

@@ -1,5 +1,5 @@
-from tests.punches.builders import format_time, freeze_time
 from tests.requests.builders import post_decision
+from tests.support.clock import format_time, freeze_time
 from tests.support.responses import read_json
 
 # After every shift that the tests record.
@@ -23,14 +23,3 @@ async def send_decision(client, item_id, decision="approve", *, now=NOW, comment
     item = {"id": item_id, "version": 1}
     with freeze_time(now):
         return await post_decision(client, item, decision=decision, comment=comment)
-
-
-async def send_period_lock(client, locked_through, *, now=NOW, reason=None):
-    body = {"lockedThrough": locked_through, "reason": reason}
-    with freeze_time(now):
-        return await client.put("/period-lock", json=body)
-
-
-async def lock_period(client, locked_through):
-    response = await send_period_lock(client, locked_through)
-    assert response.status_code == 204, response.text

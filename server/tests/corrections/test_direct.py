@@ -7,7 +7,7 @@ import pytest
 
 from tests.corrections.builders import build_times, create_correction, send_correction
 from tests.members.builders import invite_member
-from tests.punches.builders import list_notification_kinds
+from tests.notifications.builders import list_notification_kinds
 from tests.support.responses import get_refusal, read_json
 
 
@@ -67,7 +67,17 @@ async def test_second_correction_starts_from_the_values_of_the_first(
     assert second["before"] == first["after"]
 
 
-async def test_correction_closes_an_open_shift_and_accepts_its_punches(phone, correct_as_manager):
+async def test_correction_closes_an_open_shift(phone, correct_as_manager):
+    punch = await phone.record_punch("in", "Mon 09:00")
+
+    await correct_as_manager(
+        now="Mon 18:00", shiftId=punch["shiftId"], **build_times("Mon 09:00", "Mon 17:00")
+    )
+
+    assert (await phone.get_only_shift())["state"] == "closed"
+
+
+async def test_correction_accepts_unreviewed_punches(phone, correct_as_manager):
     punch = await phone.record_punch("in", "Mon 09:00", mocked=True)
 
     await correct_as_manager(
@@ -75,8 +85,8 @@ async def test_correction_closes_an_open_shift_and_accepts_its_punches(phone, co
     )
 
     shift = await phone.get_only_shift()
-    assert (shift["state"], shift["flagged"]) == ("closed", False)
     assert [punch["reviewStatus"] for punch in shift["punches"]] == ["accepted"]
+    assert shift["flagged"] is False
 
 
 async def test_added_shift_is_accepted_and_not_verified(phone, add_shift):
@@ -85,13 +95,16 @@ async def test_added_shift_is_accepted_and_not_verified(phone, add_shift):
     assert (await phone.get_only_shift())["reviewStatus"] == "accepted"
 
 
-async def test_voided_shift_leaves_the_timesheet_and_keeps_its_punches(
-    phone, shift, correct_as_manager
-):
+async def test_voided_shift_leaves_the_timesheet(phone, shift, correct_as_manager):
     await correct_as_manager(shiftId=shift["id"], void=True)
 
     timesheet = await phone.get_timesheet()
     assert (timesheet["items"], timesheet["netMin"]) == ([], 0)
+
+
+async def test_voided_shift_keeps_its_punches(phone, shift, correct_as_manager):
+    await correct_as_manager(shiftId=shift["id"], void=True)
+
     assert len((await phone.get_shift(shift["id"]))["punches"]) == 2
 
 

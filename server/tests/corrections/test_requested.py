@@ -5,7 +5,9 @@ from uuid import uuid4
 import pytest
 
 from tests.corrections.builders import build_times, create_correction, send_decision
-from tests.punches.builders import format_time, list_notification_kinds, run_shift_jobs
+from tests.notifications.builders import list_notification_kinds
+from tests.shifts.builders import run_shift_jobs
+from tests.support.clock import format_time
 from tests.support.responses import get_refusal, read_json
 
 
@@ -21,10 +23,13 @@ async def test_request_is_pending_with_the_values_before_and_after(correction):
 
 
 @pytest.mark.usefixtures("correction")
-async def test_pending_request_is_marked_on_the_timesheet_and_changes_no_minutes(phone, shift):
-    timesheet = await phone.get_timesheet()
+async def test_pending_request_is_marked_on_the_timesheet(phone, shift):
+    assert (await phone.get_timesheet())["pendingCorrectionShiftIds"] == [shift["id"]]
 
-    assert (timesheet["netMin"], timesheet["pendingCorrectionShiftIds"]) == (480, [shift["id"]])
+
+@pytest.mark.usefixtures("correction")
+async def test_pending_request_changes_no_minutes(phone):
+    assert (await phone.get_timesheet())["netMin"] == 480
 
 
 async def test_request_notifies_the_managers(session, manager, worker_client, shift):

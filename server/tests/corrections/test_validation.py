@@ -2,8 +2,8 @@ import pytest
 
 from tests.corrections.builders import build_times, create_correction, send_correction
 from tests.members.builders import invite_member
-from tests.punches.builders import format_time, freeze_time
 from tests.support.builders import create_member, create_site
+from tests.support.clock import format_time, freeze_time
 from tests.support.responses import get_invalid_fields, get_refusal, read_json
 
 

@@ -42,6 +42,14 @@ async def test_punch_reaches_the_worker_and_their_managers(collect_events, worke
     }
 
 
+async def test_flagged_punch_refreshes_the_approvals_of_managers(collect_events, phone):
+    await phone.record_punch("in", "Mon 09:00", mocked=True)
+
+    events = await collect_events()
+
+    assert {"type": "change", "topic": "approvals", "own": False} in events["manager"]
+
+
 async def test_site_change_reaches_the_whole_organisation(collect_events, services, organisation):
     await publish_change(services, organisation, Topic.SITES)
 

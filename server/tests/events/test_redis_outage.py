@@ -1,12 +1,9 @@
-from datetime import UTC, datetime, timedelta
-
-import time_machine
-
 from shiftmark.core.jobs import run_job
 from shiftmark.notifications.tasks import retry_pushes
 from tests.events.sockets import receive_event
 from tests.notifications.builders import list_notifications, notify_member
 from tests.requests.builders import approve_request, create_leave_request
+from tests.support.clock import advance_time
 
 
 async def test_decision_reaches_the_inbox_without_redis(redis_proxy, worker_client, manager_client):
@@ -35,7 +32,7 @@ async def test_push_that_failed_during_an_outage_arrives_afterwards(
     await redis_proxy.start()
     await receive_event(socket, "ready")
 
-    with time_machine.travel(datetime.now(UTC) + timedelta(minutes=1)):
+    with advance_time(minutes=1):
         await run_job(services, retry_pushes)
 
     assert (await receive_event(socket, "notification"))["title"] == "Leave approved"

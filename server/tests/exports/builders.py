@@ -22,9 +22,3 @@ async def export_member_row(client, report, member, date_range=FIRST_QUARTER):
     rows = await export_rows(client, report, date_range)
     [row] = [row for row in rows if row["email"] == member.email]
     return row
-
-
-async def update_row(session, row, **columns):
-    for name, value in columns.items():
-        setattr(row, name, value)
-    await session.commit()

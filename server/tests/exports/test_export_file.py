@@ -2,10 +2,10 @@ import pytest
 
 from shiftmark.exports import service
 from shiftmark.exports.schemas import ReportName
-from tests.exports.builders import export_column, export_member_row, request_export, update_row
+from tests.exports.builders import export_column, export_member_row, request_export
 from tests.punches.builders import Phone
 from tests.requests.builders import approve_request, create_expense, create_leave_request
-from tests.support.builders import create_site
+from tests.support.builders import create_site, update_row
 
 
 async def test_file_starts_with_a_byte_order_mark_and_ends_rows_with_crlf(manager_client):

@@ -1,7 +1,8 @@
 import pytest
 
-from tests.exports.builders import export_column, export_rows, update_row
+from tests.exports.builders import export_column, export_rows
 from tests.requests.builders import approve_request, create_expense, create_leave_request
+from tests.support.builders import update_row
 
 
 async def test_leave_over_a_weekend_counts_working_days(manager_client, worker_client):

@@ -1,9 +1,11 @@
 import pytest
 
 from tests.corrections.builders import create_correction
-from tests.exports.builders import export_column, export_member_row, export_rows, update_row
-from tests.punches.builders import build_fix, format_time
+from tests.exports.builders import export_column, export_member_row, export_rows
+from tests.punches.builders import build_fix
 from tests.requests.builders import approve_request, create_offsite_request, reject_request
+from tests.support.builders import update_row
+from tests.support.clock import format_time
 
 FIRST_WEEK = ("2027-03-01", "2027-03-07")
 MARCH = ("2027-03-01", "2027-03-31")

@@ -1,9 +1,9 @@
 import pytest
 
 from shiftmark.members.models import MemberStatus
-from tests.exports.builders import export_column, export_member_row, update_row
+from tests.exports.builders import export_column, export_member_row
 from tests.requests.builders import approve_request, create_leave_request
-from tests.support.builders import create_member
+from tests.support.builders import create_member, update_row
 
 
 @pytest.fixture

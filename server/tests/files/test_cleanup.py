@@ -1,16 +1,13 @@
-from datetime import UTC, datetime, timedelta
-
-import time_machine
-
 from shiftmark.core.jobs import run_job
 from shiftmark.files.service import delete_member_files
 from shiftmark.files.tasks import delete_unused_files
 from tests.files.builders import upload_file, upload_pdf
 from tests.requests.builders import approve_request, create_expense, create_leave_request
+from tests.support.clock import advance_time
 
 
 async def run_cleanup(services, *, after_days):
-    with time_machine.travel(datetime.now(UTC) + timedelta(days=after_days)):
+    with advance_time(days=after_days):
         await run_job(services, delete_unused_files)
 
 

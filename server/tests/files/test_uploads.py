@@ -4,6 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from tests.files.builders import PDF_CONTENT, build_image, post_file, upload_file, upload_pdf
+from tests.support.responses import get_refusal
 
 TEN_MB = 10 * 1024 * 1024
 
@@ -39,7 +40,7 @@ async def test_type_is_judged_by_content(worker_client, content, expected):
 async def test_other_content_is_refused(worker_client, services, content):
     response = await post_file(worker_client, content, name="receipt.jpg")
 
-    assert (response.status_code, response.json()["code"]) == (422, "unsupported_file")
+    assert get_refusal(response) == (422, "unsupported_file")
     assert services.file_store.list().collect() == []
 
 
@@ -51,14 +52,14 @@ async def test_file_of_10_mb_is_accepted(worker_client):
 async def test_file_over_10_mb_is_refused(worker_client, size_bytes):
     response = await post_file(worker_client, PDF_CONTENT.ljust(size_bytes))
 
-    assert (response.status_code, response.json()["code"]) == (413, "too_large")
+    assert get_refusal(response) == (413, "too_large")
 
 
 @pytest.mark.parametrize("side_px", [5001, 20_000])
 async def test_image_over_the_pixel_limit_is_refused(worker_client, side_px):
     response = await post_file(worker_client, build_image("PNG", (side_px, side_px), mode="1"))
 
-    assert (response.status_code, response.json()["code"]) == (413, "too_many_pixels")
+    assert get_refusal(response) == (413, "too_many_pixels")
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])

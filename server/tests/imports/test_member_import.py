@@ -2,6 +2,7 @@ from shiftmark.core.jobs import run_job
 from shiftmark.members.invitation_mails import send_next_invitation_mail
 from tests.imports.builders import get_counts, import_lines, post_import
 from tests.support.builders import create_site
+from tests.support.responses import get_refusal
 
 HEADER = "email,name,employee_number,sites"
 ANA_EMAIL = "ana@example.com"
@@ -73,10 +74,15 @@ async def test_second_import_changes_nothing(manager_client, site):
     assert get_counts(await import_members(manager_client, line)) == (0, 0)
 
 
-async def test_dry_run_counts_and_stores_nothing(manager_client, worker):
+async def test_dry_run_counts_the_changes(manager_client, worker):
     result = await import_members(manager_client, ANA_EMAIL, f"{worker.email},Maya L", dryRun=True)
 
     assert get_counts(result) == (1, 1)
+
+
+async def test_dry_run_stores_nothing(manager_client):
+    await import_members(manager_client, ANA_EMAIL, dryRun=True)
+
     assert await find_member(manager_client, ANA_EMAIL) is None
 
 
@@ -148,7 +154,7 @@ async def test_file_over_10000_rows_is_refused(manager_client):
         manager_client, "members", b"email\n" + b"a@example.com\n" * 10_001
     )
 
-    assert (response.status_code, response.json()["code"]) == (413, "too_many_rows")
+    assert get_refusal(response) == (413, "too_many_rows")
 
 
 async def test_file_over_5_mb_is_refused(manager_client):

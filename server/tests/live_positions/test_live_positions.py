@@ -1,8 +1,6 @@
 import asyncio
-from datetime import UTC, datetime, timedelta
 
 import pytest
-import time_machine
 
 from shiftmark.members.queries import lock_member
 from shiftmark.shifts.auto_close import auto_close_open_shift
@@ -12,6 +10,7 @@ from tests.live_positions.builders import (
     send_position,
     set_sharing,
 )
+from tests.support.clock import advance_time
 from tests.support.responses import get_refusal
 
 
@@ -65,7 +64,7 @@ async def test_position_is_accepted_again_after_a_break(sharing_client, site):
 
 
 async def test_position_is_refused_24_hours_after_clock_in(sharing_client):
-    with time_machine.travel(datetime.now(UTC) + timedelta(hours=24)):
+    with advance_time(hours=24):
         response = await send_position(sharing_client)
 
     assert get_refusal(response) == (409, "not_working")
@@ -76,6 +75,15 @@ async def test_position_is_deleted_once_work_stops(sharing_client, manager_clien
     await punch_now(sharing_client, site, kind)
 
     assert await list_positions(manager_client) == []
+
+
+async def test_deletion_is_published_to_the_managers(sharing_client, services, organisation):
+    services.event_publisher.events.clear()
+
+    await sharing_client.delete("/live-position")
+
+    [(channel, event)] = services.event_publisher.events
+    assert (channel, event["topic"]) == (f"managers:{organisation.id}", "live_positions")
 
 
 async def test_turning_sharing_off_deletes_the_position(sharing_client, manager_client):

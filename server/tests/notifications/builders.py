@@ -1,8 +1,10 @@
 from datetime import date
 from uuid import uuid4
 
+from sqlalchemy import select
+
 from shiftmark.core.transactions import open_transaction
-from shiftmark.notifications.models import NotificationKind, Subject, SubjectType
+from shiftmark.notifications.models import Notification, NotificationKind, Subject, SubjectType
 from shiftmark.notifications.service import create_notification
 
 
@@ -25,3 +27,7 @@ async def notify_member(
 
 async def list_notifications(client, **params):
     return (await client.get("/notifications", params=params)).raise_for_status().json()["items"]
+
+
+async def list_notification_kinds(session, member):
+    return list(await session.scalars(select(Notification.kind).filter_by(member_id=member.id)))

@@ -1,10 +1,8 @@
 import asyncio
 from dataclasses import replace
-from datetime import UTC, datetime, timedelta
 from unittest.mock import AsyncMock
 
 import pytest
-import time_machine
 
 from shiftmark.core.jobs import run_job
 from shiftmark.core.transactions import open_transaction
@@ -14,10 +12,7 @@ from shiftmark.notifications.service import create_notification
 from shiftmark.notifications.tasks import retry_pushes
 from tests.notifications.builders import build_subject, list_notifications, notify_member
 from tests.support.builders import create_member
-
-
-def advance_time(**duration):
-    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
+from tests.support.clock import advance_time
 
 
 @pytest.fixture

@@ -6,12 +6,11 @@ from tests.corrections.builders import (
     NOW,
     build_times,
     create_correction,
-    lock_period,
     send_correction,
     send_decision,
-    send_period_lock,
 )
-from tests.punches.builders import freeze_time
+from tests.period_lock.builders import lock_period, send_period_lock
+from tests.support.clock import freeze_time
 from tests.support.responses import get_refusal
 
 

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.corrections.builders import build_times, create_correction, lock_period, send_period_lock
+from tests.corrections.builders import build_times, create_correction
+from tests.period_lock.builders import lock_period, send_period_lock
 from tests.support.responses import get_invalid_fields, get_refusal, read_json
 
 

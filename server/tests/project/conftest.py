@@ -1,13 +1,9 @@
 """The production entry points as real processes, on a database that holds the demo company."""
 
-import os
-
 import pytest
-from redis import Redis
 
 from dev.seed.people import ADMIN
 from dev.seed.steps import seed_empty_database
-from dev.settings import DEFAULT_REDIS_URL
 from shiftmark.auth.service import upsert_user
 from shiftmark.auth.tokens import issue_token
 from shiftmark.core.transactions import open_transaction
@@ -20,6 +16,7 @@ from tests.project.processes import (
     wait_until,
 )
 from tests.support.database_fixtures import create_temporary_database
+from tests.support.redis import REDIS_URL, delete_redis_keys
 from tests.support.smtp_server import run_smtp_server
 
 
@@ -36,10 +33,9 @@ def smtp_server(smtp_port):
 
 @pytest.fixture(scope="session")
 def production_environment(template_name, tmp_path_factory, smtp_port, smtp_server):
-    redis_url = os.environ.get("REDIS_URL") or DEFAULT_REDIS_URL
     with create_temporary_database(template_name) as database_url:
         yield build_production_environment(
-            database_url, redis_url, smtp_port, tmp_path_factory.mktemp("files")
+            database_url, REDIS_URL, smtp_port, tmp_path_factory.mktemp("files")
         )
 
 
@@ -50,9 +46,7 @@ async def production_services(production_environment):
     await seed_empty_database(services)
     yield services
     await services.engine.dispose()
-    with Redis.from_url(settings.redis_url) as redis:
-        for key in redis.scan_iter(f"{settings.redis_key_prefix}*"):
-            redis.delete(key)
+    delete_redis_keys(settings)
 
 
 @pytest.fixture(scope="session")

@@ -1,39 +1,12 @@
-"""A phone that punches through the API, and look-ups of what it recorded."""
+"""A phone that punches through the API, and reads what it recorded."""
 
 import math
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
-import time_machine
-from sqlalchemy import select
-
-from shiftmark.core.jobs import run_job
-from shiftmark.notifications.models import Notification
 from shiftmark.punches.zone import EARTH_RADIUS_M
-from shiftmark.shifts.tasks import JOBS
+from tests.support.clock import format_time, freeze_time, parse_time
 from tests.support.responses import read_json
-
-MADRID = ZoneInfo("Europe/Madrid")
-WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"]
-
-
-def parse_time(value):
-    """Parse an ISO 8601 time, or "Mon 09:00" in the week of 1 March 2027. Madrid is the default."""
-    if isinstance(value, datetime):
-        return value
-    if value[:3] in WEEKDAYS:
-        value = f"2027-03-0{WEEKDAYS.index(value[:3]) + 1}{value[3:]}"
-    instant = datetime.fromisoformat(value)
-    return instant.replace(tzinfo=instant.tzinfo or MADRID).astimezone(UTC)
-
-
-def format_time(value):
-    return parse_time(value).isoformat().replace("+00:00", "Z")
-
-
-def freeze_time(value):
-    return time_machine.travel(parse_time(value), tick=False)
 
 
 def build_fix(site, distance_m, accuracy_m=10):
@@ -84,13 +57,3 @@ class Phone:
     async def get_only_shift(self):
         [shift] = (await self.get_timesheet())["items"]
         return await self.get_shift(shift["id"])
-
-
-async def run_shift_jobs(services, now):
-    with freeze_time(now):
-        for job in JOBS:
-            await run_job(services, job.function)
-
-
-async def list_notification_kinds(session, member):
-    return list(await session.scalars(select(Notification.kind).filter_by(member_id=member.id)))

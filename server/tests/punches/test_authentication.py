@@ -8,7 +8,7 @@ from sqlalchemy import select, update
 
 from shiftmark.auth.models import AuthSession, User
 from shiftmark.members.models import MemberStatus
-from tests.punches.builders import parse_time
+from tests.support.clock import parse_time
 from tests.support.locks import wait_for_blocked_statement
 from tests.support.responses import get_refusal
 

@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.punches.builders import build_fix, format_time
+from tests.punches.builders import build_fix
+from tests.support.clock import format_time
 from tests.support.responses import get_invalid_fields, get_refusal, read_json
 
 

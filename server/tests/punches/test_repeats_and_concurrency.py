@@ -9,7 +9,7 @@ from sqlalchemy.exc import IntegrityError
 from shiftmark.members.queries import lock_member
 from shiftmark.punches.models import Punch
 from shiftmark.shifts.models import Shift
-from tests.punches.builders import format_time, freeze_time
+from tests.support.clock import format_time, freeze_time
 from tests.support.locks import wait_for_blocked_statement
 from tests.support.responses import read_json
 

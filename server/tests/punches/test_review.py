@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from tests.corrections.builders import send_decision
-from tests.punches.builders import Phone, list_notification_kinds
+from tests.notifications.builders import list_notification_kinds
+from tests.punches.builders import Phone
 from tests.support.builders import create_site
 from tests.support.responses import get_refusal
 

@@ -1,9 +1,8 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
 
 from tests.punches.builders import Phone, build_fix
+from tests.support.app_fixtures import copy_client_with_ip
 
-# Only labels for the in-process transport: nothing connects to them.
 SITE_IP = "81.40.1.2"
 OTHER_IP = "81.40.1.3"
 
@@ -17,15 +16,7 @@ async def list_site_networks(session, site):
 
 @pytest.fixture
 def create_phone(app, worker_client, site):
-    def create(ip):
-        client = AsyncClient(
-            transport=ASGITransport(app, client=(ip, 50_000)),
-            base_url=worker_client.base_url,
-            headers=worker_client.headers,
-        )
-        return Phone(client, site)
-
-    return create
+    return lambda ip: Phone(copy_client_with_ip(app, worker_client, ip), site)
 
 
 async def test_site_wifi_verifies_an_imprecise_fix(phone, site):

@@ -1,7 +1,10 @@
 import pytest
 
-from tests.corrections.builders import build_times, create_correction, lock_period, send_decision
-from tests.punches.builders import format_time, list_notification_kinds, run_shift_jobs
+from tests.corrections.builders import build_times, create_correction, send_decision
+from tests.notifications.builders import list_notification_kinds
+from tests.period_lock.builders import lock_period
+from tests.shifts.builders import run_shift_jobs
+from tests.support.clock import format_time
 from tests.support.responses import get_refusal, read_json
 
 

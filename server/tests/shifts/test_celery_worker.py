@@ -7,10 +7,11 @@ import sys
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from redis import Redis
 
-from tests.punches.builders import Phone, list_notification_kinds
+from tests.notifications.builders import list_notification_kinds
+from tests.punches.builders import Phone
 from tests.support.builders import create_site
+from tests.support.redis import delete_redis_keys
 
 TIMEOUT_S = 90
 POLL_INTERVAL_S = 0.2
@@ -31,9 +32,7 @@ def celery_worker(settings, engine, tmp_path, pytestconfig):
     ) as process:
         yield process
         process.terminate()
-    with Redis.from_url(settings.redis_url) as redis:
-        for key in redis.scan_iter(f"{settings.redis_key_prefix}*"):
-            redis.delete(key)
+    delete_redis_keys(settings)
 
 
 async def wait_for_notification_kinds(session, member, process):

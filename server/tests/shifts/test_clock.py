@@ -1,7 +1,7 @@
 import asyncio
 
-from tests.punches.builders import format_time
 from tests.support.builders import create_site
+from tests.support.clock import format_time
 
 
 async def test_member_without_punches_is_off_the_clock(phone):

@@ -10,8 +10,10 @@ from hypothesis import strategies as st
 from sqlalchemy import select
 
 from shiftmark.shifts.models import Shift
-from tests.punches.builders import Phone, build_fix, parse_time, run_shift_jobs
+from tests.punches.builders import Phone, build_fix
+from tests.shifts.builders import run_shift_jobs
 from tests.support.builders import create_member, create_site
+from tests.support.clock import parse_time
 
 # Summer time starts two days later, so many sequences cross a clock change.
 FIRST_PUNCH_AT = parse_time("2027-03-26 06:00")

@@ -1,8 +1,12 @@
 import asyncio
 
+import pytest
+
 from shiftmark.core.jobs import run_job
 from shiftmark.shifts.tasks import auto_close_overdue_shifts, remind_long_shifts
-from tests.punches.builders import format_time, freeze_time, list_notification_kinds, run_shift_jobs
+from tests.notifications.builders import list_notification_kinds
+from tests.shifts.builders import run_shift_jobs
+from tests.support.clock import format_time, freeze_time
 from tests.support.responses import read_json
 
 
@@ -86,11 +90,28 @@ async def test_second_run_changes_nothing(phone, services, session, worker):
     assert await list_notification_kinds(session, worker) == ["auto_closed"]
 
 
-async def test_simultaneous_runs_act_once(phone, services, session, worker):
+@pytest.mark.parametrize(
+    ("job", "now", "expected_kind"),
+    [
+        (remind_long_shifts, "Tue 01:00", "long_shift"),
+        (auto_close_overdue_shifts, "Tue 09:00", "auto_closed"),
+    ],
+)
+async def test_simultaneous_runs_act_once(
+    phone, services, session, worker, job, now, expected_kind
+):
     await phone.record_punch("in", "Mon 09:00")
 
-    for now, job in [("Tue 01:00", remind_long_shifts), ("Tue 09:00", auto_close_overdue_shifts)]:
-        with freeze_time(now):
-            await asyncio.gather(*(run_job(services, job) for _ in range(4)))
+    with freeze_time(now):
+        await asyncio.gather(*(run_job(services, job) for _ in range(4)))
+
+    assert await list_notification_kinds(session, worker) == [expected_kind]
+
+
+async def test_shift_is_auto_closed_after_its_reminder(phone, services, session, worker):
+    await phone.record_punch("in", "Mon 09:00")
+    await run_shift_jobs(services, "Tue 01:00")
+
+    await run_shift_jobs(services, "Tue 09:00")
 
     assert sorted(await list_notification_kinds(session, worker)) == ["auto_closed", "long_shift"]

@@ -1,6 +1,6 @@
 import pytest
-from httpx import ASGITransport, AsyncClient
 
+from tests.support.app_fixtures import copy_client_with_ip
 from tests.support.builders import create_site
 
 SITE_BODY = {
@@ -136,11 +136,7 @@ async def test_list_omits_sites_of_another_organisation(other_admin_client):
     ("client_ip", "expected"), [("81.2.69.142", "81.2.69.142"), ("10.0.0.7", None)]
 )
 async def test_network_ip_is_reported_only_when_public(app, manager_client, client_ip, expected):
-    client = AsyncClient(
-        transport=ASGITransport(app, client=(client_ip, 50000)),
-        base_url=manager_client.base_url,
-        headers=manager_client.headers,
-    )
+    client = copy_client_with_ip(app, manager_client, client_ip)
 
     response = await client.get("/network-ip")
 

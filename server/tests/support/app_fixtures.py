@@ -1,4 +1,3 @@
-import os
 import secrets
 from datetime import UTC, datetime
 
@@ -11,6 +10,7 @@ from shiftmark.app_factory import create_app
 from shiftmark.core.services import Services
 from shiftmark.core.settings import Settings
 from tests.support.builders import create_token
+from tests.support.redis import REDIS_URL
 from tests.support.stand_ins import FakeEventPublisher, FakeJobQueue, FakeMailSender, FakePushSender
 
 
@@ -18,7 +18,7 @@ from tests.support.stand_ins import FakeEventPublisher, FakeJobQueue, FakeMailSe
 def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
-        redis_url=os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379",
+        redis_url=REDIS_URL,
         redis_key_prefix=f"shiftmark-test-{secrets.token_hex(6)}:",
         secret_key="test-secret-key",
         file_storage_url=(tmp_path / "files").as_uri(),
@@ -59,6 +59,12 @@ def app(app_cache, settings, services):
 def create_http_client(app, token=None):
     headers = {"Authorization": f"Bearer {token}"} if token else {}
     return AsyncClient(transport=ASGITransport(app), base_url="http://api.test", headers=headers)
+
+
+def copy_client_with_ip(app, client, ip):
+    """The API sees `ip` as the sender. Requests stay in the process, so nothing connects to it."""
+    transport = ASGITransport(app, client=(ip, 50_000))
+    return AsyncClient(transport=transport, base_url=client.base_url, headers=client.headers)
 
 
 @pytest.fixture

@@ -20,6 +20,12 @@ async def save_row(session, row):
     return row
 
 
+async def update_row(session, row, **columns):
+    for name, value in columns.items():
+        setattr(row, name, value)
+    await session.commit()
+
+
 def generate_email():
     return f"{secrets.token_hex(6)}@example.com"
 

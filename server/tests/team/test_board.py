@@ -3,9 +3,9 @@ import pytest
 from shiftmark.members.models import MemberStatus
 from tests.live_positions.builders import clock_in_with_sharing, punch_now, send_position
 from tests.members.builders import invite_member
-from tests.punches.builders import freeze_time
 from tests.requests.builders import approve_request, create_leave_request
 from tests.support.builders import create_member, create_site
+from tests.support.clock import freeze_time
 
 LEAVE_DATES = {"startDate": "2027-03-08", "endDate": "2027-03-12"}
 
