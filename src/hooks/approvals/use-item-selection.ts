@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
 
 import type { ApprovalRead } from '@/api/generated';
 
@@ -12,12 +14,29 @@ export interface ItemSelection {
   selectItems: (items: ApprovalRead[] | null) => void;
 }
 
+/** Android's back button ends selecting. */
 export function useItemSelection(queueItems: readonly ApprovalRead[]): ItemSelection {
   const [snapshots, setSnapshots] = useState<ApprovalRead[] | null>(null);
   const snapshotsById = new Map(snapshots?.map((item) => [item.id, item]));
   const selectedItems = queueItems.flatMap(({ id }) => snapshotsById.get(id) ?? []);
+  const isActive = snapshots !== null;
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isActive || !isFocused) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setSnapshots(null);
+      return true;
+    });
+    return () => {
+      subscription.remove();
+    };
+  }, [isActive, isFocused]);
+
   return {
-    isActive: snapshots !== null,
+    isActive,
     selectedItems,
     isSelected: ({ id }) => snapshotsById.has(id),
     toggleItem: (item) => {

@@ -4,6 +4,7 @@ import { buildPage } from '@test/builders/page';
 import { buildApiError, failConnection } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { invalidateOperations } from '@/api/query-client';
 
@@ -32,6 +33,16 @@ test('only the selected items are approved, oldest first', async () => {
     '/requests/punch-1/decision',
     '/requests/expense-1/decision',
   ]);
+});
+
+test("Android's back button ends selecting", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderQueue(ITEMS);
+  await pressButton('Select several');
+
+  await act(async () => (addListener.mock.lastCall?.[1] as () => boolean)());
+
+  expect(screen.getByRole('button', { name: 'Select several' })).toBeOnTheScreen();
 });
 
 test('Select all leaves out own items', async () => {
