@@ -1,21 +1,16 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getMeQueryKey, updateMeMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useMe } from '@/hooks/account/use-me';
+import { useUpdateMe } from '@/hooks/profile/use-update-me';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLanguage } from '@/hooks/use-language';
 
 /** Tells the server the app's language, which notifications and e-mails are written in. */
 export function useLanguageSync(): void {
-  const queryClient = useQueryClient();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const isOutdated = useMe().data?.language !== language;
-  const { mutate } = useMutation({
-    ...updateMeMutation(),
-    onSuccess: (me) => queryClient.setQueryData(getMeQueryKey(), me),
-  });
+  const { mutate } = useUpdateMe();
 
   useEffect(() => {
     if (isOutdated && isOnline) {
