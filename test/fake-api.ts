@@ -59,9 +59,14 @@ function parseRequest(config: InternalAxiosRequestConfig): ApiRequest {
   };
 }
 
-function rejectOnAbort({ signal }: InternalAxiosRequestConfig) {
-  return new Promise<never>((_resolve, reject) => {
-    signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+/** Settles as `response` does, unless the request is aborted first. */
+function rejectOnAbort(response: Promise<ApiResponse>, { signal }: InternalAxiosRequestConfig) {
+  return new Promise<ApiResponse>((resolve, reject) => {
+    const handleAbort = () => reject(new CanceledError());
+    signal?.addEventListener?.('abort', handleAbort);
+    void response
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener?.('abort', handleAbort));
   });
 }
 
@@ -88,10 +93,7 @@ export class FakeApi {
   async sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const request = parseRequest(config);
     this.requests.push(request);
-    const { status, body, headers } = await Promise.race([
-      this.resolveResponse(request),
-      rejectOnAbort(config),
-    ]);
+    const { status, body, headers } = await rejectOnAbort(this.resolveResponse(request), config);
     const response = {
       config,
       status,

@@ -8,14 +8,8 @@ export class FakeSocket {
   onclose?: SocketListener;
   readonly send = jest.fn();
   readonly close = jest.fn();
-  private readonly listeners: Record<string, SocketListener[]> = {};
-
-  addEventListener(type: string, listener: SocketListener) {
-    (this.listeners[type] ??= []).push(listener);
-  }
 
   emitEvent(type: SocketEventType, event: object = {}) {
     this[`on${type}`]?.(event);
-    this.listeners[type]?.forEach((listener) => listener(event));
   }
 }

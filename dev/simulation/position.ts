@@ -1,17 +1,13 @@
 import type { DeviceFix } from '@/adapters/location';
 import type { Coordinates } from '@/lib/geo';
+import { applyGroundOffset } from '@/lib/map-region';
 
 import type { PositionPreset, Zone } from './types';
 
-const METRES_PER_LATITUDE_DEGREE = 111_195;
-
 /** Returns the point `distanceM` south-east of `origin`. */
 function offsetCoordinates(origin: Coordinates, distanceM: number): Coordinates {
-  const latOffset = (distanceM * Math.SQRT1_2) / METRES_PER_LATITUDE_DEGREE;
-  return {
-    lat: origin.lat - latOffset,
-    lon: origin.lon + latOffset / Math.cos((origin.lat * Math.PI) / 180),
-  };
+  const offsetM = distanceM * Math.SQRT1_2;
+  return applyGroundOffset(origin, { eastM: offsetM, northM: -offsetM });
 }
 
 export function computeFix(preset: PositionPreset, { centre, radiusM }: Zone): DeviceFix | null {

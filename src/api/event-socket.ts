@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import type { NetworkAdapter } from '@/adapters/network';
 import type { ServerEvent } from '@/api/generated';
+import { computeRetryDelayMs } from '@/lib/backoff';
 import { SECOND_MS } from '@/lib/durations';
 import { parseJson } from '@/lib/json';
 
-const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 /** The server sends a heartbeat after 30 s without an event. */
 const IDLE_TIMEOUT_MS = 45 * SECOND_MS;
@@ -25,12 +25,6 @@ export interface EventSocket {
   /** Replaces the connection at once, without waiting for a timeout or the backoff. */
   reconnect: () => void;
   disconnect: () => void;
-}
-
-/** The jitter keeps every phone from reconnecting in the same instant after a server restart. */
-function computeRetryDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return maxDelayMs * (0.5 + Math.random() / 2);
 }
 
 /** Keeps the `/events` WebSocket open, with exponential backoff, until `disconnect` is called. */
@@ -62,7 +56,7 @@ export function connectEventSocket({
 
   function scheduleRetry(): void {
     disconnect();
-    restartTimer(reconnect, computeRetryDelayMs(failureCount));
+    restartTimer(reconnect, computeRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS));
     failureCount += 1;
   }
 
