@@ -14,7 +14,7 @@ export function useLanguageSync(): void {
 
   useEffect(() => {
     if (isOutdated && isOnline) {
-      mutate({ body: { language } });
+      mutate({ language });
     }
   }, [mutate, language, isOutdated, isOnline]);
 }
