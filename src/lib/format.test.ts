@@ -23,8 +23,8 @@ test('a calendar date does not move with the time zone', () => {
 test.each([
   ['2027-02-15', '2027-02-15', '15 Feb'],
   ['2027-02-15', '2027-02-19', '15–19 Feb'],
-  ['2027-02-26', '2027-03-02', '26 Feb – 2 Mar'],
-  ['2026-12-30', '2027-01-02', '30 Dec 2026 – 2 Jan 2027'],
+  ['2027-02-26', '2027-03-02', '26\u00a0Feb – 2\u00a0Mar'],
+  ['2026-12-30', '2027-01-02', '30\u00a0Dec\u00a02026 – 2\u00a0Jan\u00a02027'],
 ])('the range %s to %s reads %s', (startDate, endDate, expected) => {
   expect(createEnglishFormat().formatDateRange(startDate, endDate)).toBe(expected);
 });
@@ -59,4 +59,10 @@ test("an Arabic amount has Latin digits when the engine ignores the locale's num
   const format = createFormat(i18n.getFixedT('ar'), 'ar-u-nu-arab', 'UTC');
 
   expect(format.formatMoney('1234.50', 'EUR')).toContain('1,234.50');
+});
+
+test('a currency symbol with Latin letters keeps its order in Arabic', () => {
+  const format = createFormat(i18n.getFixedT('ar'), 'ar', 'UTC');
+
+  expect(format.formatMoney('31.00', 'GBP')).toContain('\u2068UK£\u2069');
 });

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { isolateText } from '@/lib/bidi';
 import {
   type DateStyle,
   formatCalendarDate,
@@ -9,6 +10,7 @@ import {
 } from '@/lib/date-format';
 import { toLatinDigits } from '@/lib/digits';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/durations';
+import { preventWrap } from '@/lib/line-breaks';
 
 /** Formatters for one language and one time zone. A `date` parameter is `YYYY-MM-DD`. */
 export interface Format {
@@ -31,6 +33,9 @@ export interface Format {
   formatDistance: (distanceM: number) => string;
   formatMoney: (amount: string, currency: string) => string;
 }
+
+// Unless isolated, "UK£" at the end of an Arabic amount is displayed as "£UK".
+const TRAILING_LATIN_SYMBOL = /[A-Z]+[$£¥](?!\s?\d)/;
 
 /** Hermes on iOS ignores the `nu-latn` of `locale` for numbers, and uses Arabic digits and separators. */
 function formatNumber(value: number, locale: string, options: Intl.NumberFormatOptions): string {
@@ -69,7 +74,7 @@ export function createFormat(t: TFunction, locale: string, timeZone: string): Fo
       const isOneMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
       return isOneMonth
         ? `${formatDate(startDate, 'day')}–${endText}`
-        : `${formatDate(startDate, style)} – ${endText}`;
+        : `${preventWrap(formatDate(startDate, style))} – ${preventWrap(endText)}`;
     },
 
     // 1 January 2024 was a Monday.
@@ -109,6 +114,9 @@ export function createFormat(t: TFunction, locale: string, timeZone: string): Fo
           }),
 
     formatMoney: (amount, currency) =>
-      formatNumber(Number(amount), locale, { style: 'currency', currency }),
+      formatNumber(Number(amount), locale, { style: 'currency', currency }).replace(
+        TRAILING_LATIN_SYMBOL,
+        isolateText,
+      ),
   };
 }

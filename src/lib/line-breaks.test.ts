@@ -1,4 +1,4 @@
-import { adjustLineBreaks } from '@/lib/line-breaks';
+import { adjustLineBreaks, preventWrap } from '@/lib/line-breaks';
 
 test.each([
   ['Thursday 7 January', 'Thursday 7\u00a0January'],
@@ -26,4 +26,8 @@ test('a long e-mail address can wrap at its punctuation, but not at the full sto
 
 test('a short e-mail address stays whole', () => {
   expect(adjustLineBreaks('maya@example.com')).toBe('maya@example.com');
+});
+
+test('a range that must not wrap is also joined after its dash', () => {
+  expect(preventWrap('09:00 – 17:00')).toBe('09:00\u00a0–\u2060\u00a017:00');
 });

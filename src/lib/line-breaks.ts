@@ -1,12 +1,14 @@
 const NO_BREAK_SPACE = '\u00a0';
 const ZERO_WIDTH_SPACE = '\u200b';
+const WORD_JOINER = '\u2060';
 
 // A longer word would not fit on one line with its number at 200% text.
 const NUMBER_BEFORE_SHORT_WORD = /(^|[^\d:])(\d{1,3}) (?=\S{1,9}(?!\S))/g;
 const LONG_EMAIL_ADDRESS = /(?=\S{17})\S+@\S+/g;
 
 export function preventWrap(text: string): string {
-  return text.replaceAll(' ', NO_BREAK_SPACE);
+  // A line can break after a dash even when a no-break space follows.
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('–', `–${WORD_JOINER}`);
 }
 
 /**
