@@ -15,7 +15,7 @@ interface AttachButtonProps {
   onPress: () => void;
 }
 
-/** Stands in a form where its attachment will be. */
+/** The empty state of a form's attachment field. */
 export function AttachButton({
   icon,
   isBusy = false,

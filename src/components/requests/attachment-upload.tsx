@@ -23,7 +23,7 @@ export function AttachmentUpload({ localFile, onUploaded }: AttachmentUploadProp
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { fraction, error, retryUpload } = useAttachmentUpload(localFile, onUploaded);
-  useAnnouncement(error ? t('requests.upload.failed') : undefined);
+  useAnnouncement(error ? `${t('requests.upload.failed')}. ${describeError(error)}` : undefined);
 
   if (!isOnline) {
     return (

@@ -2,19 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { AttachmentThumbnail } from '@/components/files/attachment-thumbnail';
 import { AttachButton } from '@/components/requests/attach-button';
-import { AttachmentUpload } from '@/components/requests/attachment-upload';
-import { Card } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
+import { DocumentCard } from '@/components/requests/document-card';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
 import type { AttachmentPicker } from '@/hooks/requests/use-attachment-picker';
-import { type FormAttachment, isUploaded } from '@/lib/requests/attachments';
+import type { FormAttachment } from '@/lib/requests/attachments';
 
 interface DocumentFieldProps {
   value: FormAttachment | null;
@@ -57,36 +52,7 @@ export function DocumentField({
           }}
         />
       ) : (
-        <Card className="flex-row items-start gap-3">
-          {isUploaded(value) ? (
-            <AttachmentThumbnail file={value} className="size-11" />
-          ) : (
-            <IconTile icon="document" />
-          )}
-          <View className="flex-1 gap-1">
-            <Text variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
-              {value.name}
-            </Text>
-            {isUploaded(value) ? (
-              <Chip
-                tone="success"
-                icon="checkCircle"
-                label={t('requests.document.attached')}
-                className="self-start"
-              />
-            ) : (
-              <AttachmentUpload localFile={value} onUploaded={onChange} />
-            )}
-          </View>
-          <IconButton
-            icon="delete"
-            variant="control"
-            label={t('requests.document.remove')}
-            onPress={() => {
-              onChange(null);
-            }}
-          />
-        </Card>
+        <DocumentCard attachment={value} onChange={onChange} />
       )}
       <Sheet
         isOpen={isSheetOpen}

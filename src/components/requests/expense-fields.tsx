@@ -5,7 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { FieldRow } from '@/components/requests/field-row';
 import { OptionTiles } from '@/components/requests/option-tiles';
-import { Chip } from '@/components/ui/chip';
+import type { ChipProps } from '@/components/ui/chip';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
@@ -22,7 +22,7 @@ interface ReadableFieldState {
   props: {
     value: string;
     error: string | undefined;
-    trailing: ReactElement | undefined;
+    chip: ChipProps | undefined;
     accessibilityHint: string | undefined;
   };
 }
@@ -53,7 +53,7 @@ function useReadableField(form: ExpenseFormState, name: ReadableField): Readable
       value,
       error: fieldState.error?.message,
       accessibilityHint: needsCheck ? checkLabel : undefined,
-      trailing: needsCheck ? <Chip tone="warning" label={checkLabel} /> : undefined,
+      chip: needsCheck ? { tone: 'warning', label: checkLabel } : undefined,
     },
   };
 }
@@ -81,7 +81,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
           maxLength={12}
           textVariant="heading"
           onChangeText={total.enterValue}
-          className={total.props.trailing ? 'grow-[8] basis-56' : 'grow-[8] basis-36'}
+          className={total.props.chip ? 'grow-[8] basis-56' : 'grow-[8] basis-36'}
         />
         <SelectField
           {...currency.props}
@@ -98,7 +98,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
             subtitle: name,
           }))}
           onChange={currency.enterValue}
-          className={currency.props.trailing ? 'grow basis-44' : 'grow basis-28'}
+          className={currency.props.chip ? 'grow basis-52' : 'grow basis-28'}
         />
       </FieldRow>
       <TextField

@@ -1,13 +1,15 @@
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { FieldFrame } from '@/components/ui/field-frame';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
+
+/** The window width, at 100% text, below which four labels crowd their tiles. */
+const MIN_SINGLE_ROW_WIDTH = 340;
 
 interface OptionTilesProps<Value> {
   label: string;
@@ -17,7 +19,7 @@ interface OptionTilesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice among four options, all in sight. */
+/** A single choice among four options, all visible. */
 export function OptionTiles<Value extends string>({
   label,
   options,
@@ -25,7 +27,8 @@ export function OptionTiles<Value extends string>({
   error,
   onChange,
 }: OptionTilesProps<Value>): ReactElement {
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   return (
     <FieldFrame label={label} error={error}>
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
@@ -43,7 +46,7 @@ export function OptionTiles<Value extends string>({
               style={SHADOWS.card}
               className={clsx(
                 'min-h-[72px] grow items-center justify-center gap-1.5 rounded-field py-3 active:opacity-70',
-                isLargeText ? 'basis-2/5' : 'basis-1/5',
+                isSingleRow ? 'basis-1/5' : 'basis-2/5',
                 isSelected ? 'bg-foreground' : 'bg-card',
               )}
             >

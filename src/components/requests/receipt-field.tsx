@@ -15,9 +15,8 @@ import type { Receipt } from '@/hooks/requests/use-receipt';
 import type { ReceiptStatus } from '@/hooks/requests/use-receipt-reading';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { isUploaded } from '@/lib/requests/attachments';
-
-const PHOTO_SIZE_CLASS = 'h-[120px] w-[92px]';
 
 const STATUS_CHIPS: Record<ReceiptStatus, Pick<ChipProps, 'tone' | 'icon'>> = {
   idle: { tone: 'neutral', icon: 'attachment' },
@@ -53,6 +52,8 @@ export function ReceiptField({ receipt, onOpenCamera }: ReceiptFieldProps): Reac
   const { t } = useTranslation();
   const { attachment, status, error, completeUpload } = receipt;
   const title = t('requests.receipt.title');
+  const isLargeText = useIsLargeText();
+  const photoSizeClass = isLargeText ? 'h-[120px]' : 'h-[120px] w-[92px]';
   return (
     <FieldFrame label={title} isLabelHidden error={error}>
       {attachment === null ? (
@@ -63,15 +64,15 @@ export function ReceiptField({ receipt, onOpenCamera }: ReceiptFieldProps): Reac
           onPress={onOpenCamera}
         />
       ) : (
-        <Card className="flex-row items-center gap-4">
+        <Card className={isLargeText ? 'gap-3' : 'flex-row items-center gap-4'}>
           {isUploaded(attachment) ? (
-            <AttachmentThumbnail file={attachment} title={title} className={PHOTO_SIZE_CLASS} />
+            <AttachmentThumbnail file={attachment} title={title} className={photoSizeClass} />
           ) : (
-            <View className={`overflow-hidden rounded-tile bg-control ${PHOTO_SIZE_CLASS}`}>
+            <View className={`overflow-hidden rounded-tile bg-control ${photoSizeClass}`}>
               <Image alt={title} source={{ uri: attachment.uri }} style={StyleSheet.absoluteFill} />
             </View>
           )}
-          <View className="-mb-2.5 flex-1">
+          <View className={isLargeText ? undefined : '-mb-2.5 flex-1'}>
             {isUploaded(attachment) ? (
               <ReadingStatus status={status} />
             ) : (

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,6 +10,7 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { InvalidFieldsContext } from '@/components/ui/field-frame';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { StackScreen, type StackScreenProps } from '@/components/ui/stack-screen';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const FIELD_CLEARANCE = 32;
 
@@ -26,7 +27,10 @@ function measureTop(view: View, ancestor: View): Promise<number> {
 
 interface FormScreenProps extends StackScreenProps {
   submit: ButtonProps;
-  /** The error of the last submission. It is shown above the button. */
+  /**
+   * The error of the last submission. It is shown above the button or, at a large text size, where
+   * that would cover the fields, above the first field.
+   */
   error?: unknown;
 }
 
@@ -40,6 +44,13 @@ export function FormScreen({
   const [invalidFields] = useState(() => new Set<View>());
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+  const isLargeText = useIsLargeText();
+
+  useEffect(() => {
+    if (error && isLargeText) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [error, isLargeText]);
 
   async function scrollToFirstError(): Promise<void> {
     const content = contentRef.current;
@@ -63,6 +74,7 @@ export function FormScreen({
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} className="gap-3 px-5 pb-4 pt-1">
+          {isLargeText && <ErrorNotice error={error} />}
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>
       </KeyboardAwareScrollView>
@@ -71,7 +83,7 @@ export function FormScreen({
           setFooterHeight(event.nativeEvent.layout.height);
         }}
       >
-        <ErrorNotice error={error} />
+        {!isLargeText && <ErrorNotice error={error} />}
         <Button {...submit} onPress={submitForm} />
       </ScreenFooter>
     </StackScreen>

@@ -2,7 +2,12 @@ import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, Pressable } from 'react-native';
 
-import { FIELD_BOX_CLASS, FieldFrame, type FieldFrameProps } from '@/components/ui/field-frame';
+import {
+  FIELD_BOX_CLASS,
+  FieldFrame,
+  type FieldFrameProps,
+  InlineFieldChip,
+} from '@/components/ui/field-frame';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
@@ -50,6 +55,7 @@ export function PickerField({
         <Text color={text === undefined ? 'secondary' : 'foreground'} className="flex-1">
           {text ?? placeholder}
         </Text>
+        <InlineFieldChip chip={frameProps.chip} />
         {trailing === undefined ? <Icon name="chevronDown" color="secondary" /> : trailing}
       </Pressable>
     </FieldFrame>

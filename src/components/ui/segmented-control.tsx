@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  const hasShortLines = useHasShortLines();
   return (
     <View
       role="tablist"
@@ -41,7 +43,8 @@ export function SegmentedControl<Value extends string>({
             <View
               style={isSelected ? SHADOWS.raised : undefined}
               className={clsx(
-                'grow items-center justify-center rounded-tile px-2.5',
+                'grow items-center justify-center rounded-tile',
+                hasShortLines ? 'px-1' : 'px-2.5',
                 isSelected ? 'bg-card' : 'bg-control',
               )}
             >

@@ -1,15 +1,23 @@
 import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, use, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
-import { FIELD_BOX_CLASS, FieldFrame, type FieldFrameProps } from '@/components/ui/field-frame';
+import {
+  FIELD_BOX_CLASS,
+  FieldFrame,
+  type FieldFrameProps,
+  InlineFieldChip,
+} from '@/components/ui/field-frame';
 import { Icon } from '@/components/ui/icon';
 import { IsInSheetContext } from '@/components/ui/sheet-frame';
 import { type InputProps, SheetTextInput } from '@/components/ui/sheet-text-input';
 import type { IconName } from '@/constants/icons';
 import { getTextStyle, type TextVariant } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import { useLanguage } from '@/hooks/use-language';
+
+const MAX_FONT_SCALE = 2;
 
 export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style'> {
   icon?: IconName;
@@ -22,6 +30,7 @@ export function TextField({
   isLabelHidden,
   error,
   hint,
+  chip,
   className,
   icon,
   trailing,
@@ -31,6 +40,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const hasShortLines = useHasShortLines();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { fontFamily, fontSize, writingDirection } = getTextStyle(textVariant, useLanguage());
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
@@ -42,15 +53,16 @@ export function TextField({
       isLabelHidden={isLabelHidden}
       error={error}
       hint={hint}
+      chip={chip}
       className={className}
     >
       <View className={clsx(FIELD_BOX_CLASS, error ? 'border-danger' : borderClass)}>
-        {icon && <Icon name={icon} color="secondary" />}
+        {icon && !hasShortLines && <Icon name={icon} color="secondary" />}
         <Input
           aria-label={label}
           placeholderTextColor={colors.secondary}
           cursorColor={colors.foreground}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -62,7 +74,7 @@ export function TextField({
           style={{
             flex: 1,
             minWidth: 0,
-            minHeight: inputProps.multiline ? 104 : 54,
+            minHeight: inputProps.multiline ? 104 * fontScale : 54,
             paddingVertical: inputProps.multiline ? 14 : 8,
             outlineWidth: 0,
             outlineStyle: 'solid',
@@ -74,6 +86,7 @@ export function TextField({
           }}
           {...inputProps}
         />
+        <InlineFieldChip chip={chip} />
         {trailing}
       </View>
     </FieldFrame>
