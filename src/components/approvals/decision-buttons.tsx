@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getRefusal } from '@/api/errors';
 import type { ApprovalRead } from '@/api/generated';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { ErrorNotice } from '@/components/ui/error-notice';
 import { useApproveItems } from '@/hooks/approvals/use-approve-items';
-import { isRightAfterDecision, useDecisionState } from '@/hooks/approvals/use-decide-approval';
+import {
+  isRightAfterDecision,
+  resetDecisionState,
+  useDecisionState,
+} from '@/hooks/approvals/use-decide-approval';
 
 export interface DecisionProps {
   item: ApprovalRead;
@@ -31,18 +35,18 @@ export function DecisionButtons({ item, onReject }: DecisionProps): ReactElement
           variant="secondary"
           size="small"
           onPress={() => {
+            resetDecisionState(item.id);
             navigation.navigate('PeriodLock');
           }}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
           label={t('approvals.reject')}
           accessibilityLabel={t('approvals.rejectItem', subject)}
           variant="secondary"
           size="small"
           isDisabled={isSending}
-          className="min-w-[45%] grow"
           onPress={() => {
             onReject(item);
           }}
@@ -52,14 +56,13 @@ export function DecisionButtons({ item, onReject }: DecisionProps): ReactElement
           accessibilityLabel={t('approvals.approveItem', subject)}
           size="small"
           isBusy={isSending}
-          className="min-w-[45%] grow"
           onPress={() => {
             if (!isRightAfterDecision()) {
               approval.mutate([item]);
             }
           }}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }

@@ -6,10 +6,14 @@ import type { RecentPunch } from '@/api/generated';
 import { DistanceDot } from '@/components/approvals/distance-dot';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { computeDotHeights, findLabelledPunch, ZONE_HEIGHT } from '@/lib/approvals/distance-chart';
 import { joinDetails } from '@/lib/details';
+import { preventWrap } from '@/lib/line-breaks';
 
-const MAX_LABEL_FONT_SCALE = 1.3;
+/** The server sends at most this many punches. Fewer take the last columns. */
+const COLUMN_COUNT = 10;
+const COLUMN_WIDTH = `${100 / COLUMN_COUNT}%` as const;
 
 interface DistanceChartProps {
   punches: readonly RecentPunch[];
@@ -17,9 +21,34 @@ interface DistanceChartProps {
   itemId: string;
 }
 
+interface DotLabelProps {
+  punch: RecentPunch;
+  columnIndex: number;
+  text: string;
+}
+
+/** Lies over its column. The spacers keep a label that is wider than a column inside the chart. */
+function DotLabel({ punch, columnIndex, text }: DotLabelProps): ReactElement {
+  return (
+    <View className="flex-row">
+      <View style={{ flexGrow: columnIndex }} />
+      <Text
+        variant="chip"
+        color={punch.verdict === 'flagged' ? 'warning' : 'success'}
+        className="text-center"
+        style={{ minWidth: COLUMN_WIDTH }}
+      >
+        {text}
+      </Text>
+      <View style={{ flexGrow: COLUMN_COUNT - 1 - columnIndex }} />
+    </View>
+  );
+}
+
 export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
+  const isLargeText = useIsLargeText();
   const heights = computeDotHeights(punches);
   const currentPunch = punches.find(({ id }) => id === itemId);
   const labelledPunch = findLabelledPunch(punches, itemId);
@@ -44,26 +73,22 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
       accessible
       role="img"
       aria-label={t('approvals.chart.description', { title, distances, zone, flaggedSummary })}
-      className="gap-1"
     >
-      <View className="flex-row items-end justify-end px-1" style={{ minHeight: ZONE_HEIGHT }}>
+      {labelledPunch && (
+        <DotLabel
+          punch={labelledPunch}
+          columnIndex={COLUMN_COUNT - punches.length + punches.indexOf(labelledPunch)}
+          text={describeDistance(labelledPunch)}
+        />
+      )}
+      <View className="flex-row justify-end" style={{ minHeight: ZONE_HEIGHT }}>
         <View
           className="absolute bottom-0 end-0 start-0 rounded-lg bg-accent/30"
           style={{ height: ZONE_HEIGHT }}
         />
         {punches.map((punch, index) => (
-          <View key={punch.id} className="w-[10%] items-center">
-            {punch === labelledPunch && (
-              <View className="w-24 items-center">
-                <Text
-                  variant="chip"
-                  color={punch.verdict === 'flagged' ? 'warning' : 'success'}
-                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                >
-                  {describeDistance(punch)}
-                </Text>
-              </View>
-            )}
+          <View key={punch.id} className="items-center justify-end" style={{ width: COLUMN_WIDTH }}>
+            {punch === labelledPunch && <View className="w-px grow bg-secondary/50" />}
             <DistanceDot
               punch={punch}
               height={heights[index] ?? 0}
@@ -72,18 +97,15 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
           </View>
         ))}
       </View>
-      <View className="flex-row gap-2">
-        <Text
-          variant="caption"
-          color="secondary"
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          className="flex-1"
-        >
-          {joinDetails(title, zone)}
+      <View className={isLargeText ? 'flex-col-reverse pt-1' : 'flex-row gap-3 pt-1'}>
+        <Text variant="caption" color="secondary" className="shrink">
+          {joinDetails(title, preventWrap(zone))}
         </Text>
-        <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-          {currentPunch ? t('approvals.chart.thisOne') : flaggedSummary}
-        </Text>
+        <View className="ms-auto">
+          <Text variant="caption" color="secondary">
+            {currentPunch ? t('approvals.chart.thisOne') : flaggedSummary}
+          </Text>
+        </View>
       </View>
     </View>
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { ApprovalRead } from '@/api/generated';
 import { ConcurrentLeaves } from '@/components/approvals/concurrent-leaves';
 import { ExpenseSubject } from '@/components/approvals/expense-subject';
-import { ItemHeading } from '@/components/approvals/item-heading';
+import { ItemSummary } from '@/components/approvals/item-summary';
 import { PunchSubject } from '@/components/approvals/punch-subject';
 import { CorrectionComparison } from '@/components/corrections/correction-comparison';
 import { AttachmentRow } from '@/components/files/attachment-row';
@@ -19,14 +19,14 @@ export function ItemSubject({ item }: { item: ApprovalRead }): ReactElement {
     case 'offsite':
       return (
         <>
-          <ItemHeading item={item} />
+          <ItemSummary item={item} />
           <ReviewComment comment={item.request.reason} />
         </>
       );
     case 'leave':
       return (
         <>
-          <ItemHeading item={item} />
+          <ItemSummary item={item} />
           {item.request.note !== null && <ReviewComment comment={item.request.note} />}
           {item.request.document && <AttachmentRow file={item.request.document} />}
           <ConcurrentLeaves leaves={item.concurrentLeaves} totalCount={item.concurrentLeaveCount} />
@@ -35,7 +35,7 @@ export function ItemSubject({ item }: { item: ApprovalRead }): ReactElement {
     case 'correction':
       return (
         <>
-          <ItemHeading item={item} />
+          <ItemSummary item={item} />
           <CorrectionComparison correction={item.request} />
           {item.request.reason !== '' && <ReviewComment comment={item.request.reason} />}
         </>

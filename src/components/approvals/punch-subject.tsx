@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { PunchApproval } from '@/api/generated';
-import { ItemHeading } from '@/components/approvals/item-heading';
+import { ItemSummary } from '@/components/approvals/item-summary';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
 
@@ -22,7 +22,7 @@ export function PunchSubject({ item }: { item: PunchApproval }): ReactElement {
         }}
         className="min-h-11 flex-row items-center gap-2 active:opacity-60"
       >
-        <ItemHeading item={item} />
+        <ItemSummary item={item} />
         <Icon name="chevronEnd" color="secondary" />
       </Pressable>
       {item.isPending && !item.isOwn && item.punch.method === 'system' && (

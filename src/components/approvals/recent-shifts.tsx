@@ -7,11 +7,13 @@ import { Pressable, View } from 'react-native';
 import type { RecentShift } from '@/api/generated';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 export function RecentShifts({ shifts }: { shifts: readonly RecentShift[] }): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
+  const hasShortLines = useHasShortLines();
   const navigation = useNavigation();
   const { formatDate, formatDuration } = useFormat();
   return (
@@ -34,9 +36,11 @@ export function RecentShifts({ shifts }: { shifts: readonly RecentShift[] }): Re
             }}
             className={clsx(
               'min-h-11 active:opacity-60',
-              isLargeText
-                ? 'w-full flex-row flex-wrap items-center justify-between'
+              isLargeText && 'w-full',
+              isLargeText && !hasShortLines
+                ? 'flex-row flex-wrap items-center justify-between'
                 : 'justify-center',
+              hasShortLines && 'py-1',
             )}
           >
             <Text variant="caption" color="secondary">

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ApprovalRead } from '@/api/generated';
 import { ItemHeader } from '@/components/approvals/item-header';
-import { ItemHeading } from '@/components/approvals/item-heading';
+import { ItemSummary } from '@/components/approvals/item-summary';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 
@@ -36,7 +36,7 @@ export function SelectableCard({ item, isSelected, onToggle }: SelectableCardPro
     >
       <Card className={clsx('gap-3 border-2', isSelected ? 'border-foreground' : 'border-card')}>
         <ItemHeader item={item} leading={checkmark} />
-        <ItemHeading item={item} />
+        <ItemSummary item={item} />
       </Card>
     </Pressable>
   );

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ApprovalRead } from '@/api/generated';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useApproveItems } from '@/hooks/approvals/use-approve-items';
 import type { ItemSelection } from '@/hooks/approvals/use-item-selection';
@@ -24,27 +24,27 @@ export function SelectionToolbar({
   // Approved items leave the selection one by one, while the sheet still names them all.
   const count = (approval.variables ?? selectedItems).length;
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        label={t(isAllSelected ? 'approvals.selection.clear' : 'approvals.selection.all')}
-        variant="secondary"
-        size="small"
-        className="grow"
-        onPress={() => {
-          selectItems(isAllSelected ? [] : selectableItems);
-        }}
-      />
-      <Button
-        label={t('approvals.approve')}
-        icon="checkAll"
-        size="small"
-        isBusy={approval.isPending}
-        isDisabled={count === 0}
-        className="grow"
-        onPress={() => {
-          setIsConfirming(true);
-        }}
-      />
+    <>
+      <ButtonRow>
+        <Button
+          label={t(isAllSelected ? 'approvals.selection.clear' : 'approvals.selection.all')}
+          variant="secondary"
+          size="small"
+          onPress={() => {
+            selectItems(isAllSelected ? [] : selectableItems);
+          }}
+        />
+        <Button
+          label={t('approvals.approve')}
+          icon="checkAll"
+          size="small"
+          isBusy={approval.isPending}
+          isDisabled={count === 0}
+          onPress={() => {
+            setIsConfirming(true);
+          }}
+        />
+      </ButtonRow>
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => {
@@ -62,6 +62,6 @@ export function SelectionToolbar({
           });
         }}
       />
-    </View>
+    </>
   );
 }

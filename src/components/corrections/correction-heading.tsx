@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CorrectionAction, CorrectionRead } from '@/api/generated';
-import { RequestHeading } from '@/components/requests/request-heading';
 import { StatusChip } from '@/components/requests/status-chip';
+import { CardHeader } from '@/components/ui/card-header';
 import { Chip } from '@/components/ui/chip';
+import { IconTile } from '@/components/ui/icon-tile';
 import type { TileStyle } from '@/constants/request-styles';
 import { useFormat } from '@/hooks/use-format';
 import { isDirectCorrection } from '@/lib/corrections/direct-correction';
@@ -23,8 +24,8 @@ export function CorrectionHeading({ correction }: { correction: CorrectionRead }
     correction.selfCorrected ? 'corrections.selfCorrected' : 'corrections.applied',
   );
   return (
-    <RequestHeading
-      {...ACTION_STYLES[correction.action]}
+    <CardHeader
+      leading={<IconTile {...ACTION_STYLES[correction.action]} />}
       title={t(`corrections.action.${correction.action}`)}
       subtitle={joinDetails(formatDate(correction.date, 'weekdayShort'), correction.siteName)}
       chip={

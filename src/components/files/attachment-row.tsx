@@ -8,11 +8,13 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAttachment } from '@/hooks/files/use-attachment';
 import { useColors } from '@/hooks/use-colors';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 /** A button with the name of `file`, for the inside of a card. */
 export function AttachmentRow({ file }: { file: FileRead }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const hasShortLines = useHasShortLines();
   const { source, isDownloading, isViewerOpen, openFile, closeViewer } = useAttachment(file);
   return (
     <>
@@ -23,8 +25,8 @@ export function AttachmentRow({ file }: { file: FileRead }): ReactElement {
         onPress={openFile}
         className="min-h-11 flex-row items-center gap-2 rounded-tile border border-border px-3 py-2 active:opacity-70"
       >
-        <Icon name="attachment" size={18} color="secondary" />
-        <Text variant="control" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
+        {!hasShortLines && <Icon name="attachment" size={18} color="secondary" />}
+        <Text variant="control" className="flex-1">
           {file.name}
         </Text>
         {isDownloading ? (

@@ -35,63 +35,55 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
       <StatusBar style="light" />
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <ColorScope scheme="dark" className="flex-1 justify-center bg-page">
-          {status === 'loading' && (
-            <View className="absolute inset-0 justify-center">
-              <ActivityIndicator
-                accessibilityLabel={t('common.loading')}
-                color={PALETTES.dark.secondary}
-              />
-            </View>
-          )}
-          {status === 'failed' ? (
-            <EmptyState
-              icon="offline"
-              title={t('common.loadFailed')}
-              message={t('files.openFailed')}
-              action={{
-                label: t('common.retry'),
-                icon: 'retry',
-                variant: 'secondary',
-                onPress: () => {
-                  setStatus('loading');
-                },
-              }}
-            />
-          ) : (
-            <ZoomView>
-              <Image
-                accessible
-                testID="viewer-image"
-                accessibilityLabel={title}
-                source={source}
-                contentFit="contain"
-                allowDownscaling={false}
-                style={{ flex: 1 }}
-                onLoad={() => {
-                  setStatus('loaded');
-                }}
-                onError={() => {
-                  setStatus('failed');
+        <ColorScope scheme="dark" className="flex-1 bg-page">
+          <View className="flex-row items-start gap-3 px-5 py-2" style={{ marginTop: insets.top }}>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            <Text role="heading" variant="rowTitle" className="flex-1 self-center">
+              {title}
+            </Text>
+          </View>
+          <View className="flex-1 justify-center">
+            {status === 'loading' && (
+              <View className="absolute inset-0 justify-center">
+                <ActivityIndicator
+                  accessibilityLabel={t('common.loading')}
+                  color={PALETTES.dark.secondary}
+                />
+              </View>
+            )}
+            {status === 'failed' ? (
+              <EmptyState
+                icon="offline"
+                title={t('common.loadFailed')}
+                message={t('files.openFailed')}
+                action={{
+                  label: t('common.retry'),
+                  icon: 'retry',
+                  variant: 'secondary',
+                  onPress: () => {
+                    setStatus('loading');
+                  },
                 }}
               />
-            </ZoomView>
-          )}
-          <View
-            className="absolute end-5 start-5 flex-row items-center gap-2"
-            style={{ top: insets.top + 8 }}
-          >
-            <IconButton
-              icon="close"
-              variant="control"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-            <View className="min-h-11 shrink justify-center rounded-full bg-control px-4">
-              <Text role="heading" variant="rowTitle" numberOfLines={1}>
-                {title}
-              </Text>
-            </View>
+            ) : (
+              <ZoomView>
+                <Image
+                  accessible
+                  testID="viewer-image"
+                  accessibilityLabel={title}
+                  source={source}
+                  contentFit="contain"
+                  allowDownscaling={false}
+                  style={{ flex: 1 }}
+                  onLoad={() => {
+                    setStatus('loaded');
+                  }}
+                  onError={() => {
+                    setStatus('failed');
+                  }}
+                />
+              </ZoomView>
+            )}
           </View>
         </ColorScope>
       </GestureHandlerRootView>

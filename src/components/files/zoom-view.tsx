@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +10,11 @@ import { MIN_SCALE, panZoom, scaleZoom } from '@/lib/zoom';
 
 const ZOOM_STEP = 2;
 
-/** Fills the window. Zooms its content by pinch, double tap or buttons, and pans it by drag. */
+/** Fills its parent. Zooms its content by pinch, double tap or buttons, and pans it by drag. */
 export function ZoomView({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const viewport = { width, height };
   const zoom = useSharedValue({ scale: MIN_SCALE, x: 0, y: 0 });
 
@@ -50,7 +50,13 @@ export function ZoomView({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-        <View collapsable={false} style={{ flex: 1, overflow: 'hidden' }}>
+        <View
+          collapsable={false}
+          style={{ flex: 1, overflow: 'hidden' }}
+          onLayout={(event) => {
+            setLayout(event.nativeEvent.layout);
+          }}
+        >
           <Animated.View style={[{ flex: 1 }, zoomStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>

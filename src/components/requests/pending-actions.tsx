@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { useOpenRequestForm } from '@/hooks/requests/use-open-request-form';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
 import type { OwnRequest } from '@/lib/requests/own-request';
@@ -18,7 +18,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
   const openForm = useOpenRequestForm();
   const { title: name } = useRequestSummary(request);
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ButtonRow>
       <Button
         label={t('requests.edit')}
         accessibilityLabel={t('requests.editNamed', { name })}
@@ -27,7 +27,6 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
         onPress={() => {
           openForm(request.kind, request.id);
         }}
-        className="min-w-[48%] grow"
       />
       <Button
         label={t('requests.withdrawal.action')}
@@ -37,8 +36,7 @@ export function PendingActions({ request, size, onWithdraw }: PendingActionsProp
         onPress={() => {
           onWithdraw(request.id);
         }}
-        className="min-w-[48%] grow"
       />
-    </View>
+    </ButtonRow>
   );
 }

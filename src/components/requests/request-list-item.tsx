@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { PendingActions } from '@/components/requests/pending-actions';
-import { RequestHeading } from '@/components/requests/request-heading';
 import { ReviewComment } from '@/components/requests/review-comment';
 import { StatusChip } from '@/components/requests/status-chip';
 import { Card } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
 import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useRequestSummary } from '@/hooks/requests/use-request-summary';
 import { useFormat } from '@/hooks/use-format';
@@ -22,7 +23,7 @@ interface RequestListItemProps {
 export function RequestListItem({ request, onWithdraw }: RequestListItemProps): ReactElement {
   const navigation = useNavigation();
   const { formatDate, getDate } = useFormat();
-  const summary = useRequestSummary(request);
+  const { icon, tone, title, subtitle } = useRequestSummary(request);
   const { kind, id: requestId, status, reviewComment, reviewerName, decidedAt } = request;
   return (
     <Card className="gap-3">
@@ -34,7 +35,12 @@ export function RequestListItem({ request, onWithdraw }: RequestListItemProps): 
         }}
         className="gap-3 active:opacity-60"
       >
-        <RequestHeading {...summary} chip={<StatusChip status={status} />} />
+        <CardHeader
+          leading={<IconTile icon={icon} tone={tone} />}
+          title={title}
+          subtitle={subtitle}
+          chip={<StatusChip status={status} />}
+        />
         {request.kind === 'leave' && request.document && (
           <View className="flex-row items-center gap-1">
             <Icon name="attachment" size={16} color="secondary" />

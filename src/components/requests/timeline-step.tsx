@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TONE_FILL_CLASSES } from '@/constants/colors';
 import type { TileStyle } from '@/constants/request-styles';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 interface TimelineStepProps extends TileStyle {
   title: string;
@@ -25,19 +26,22 @@ export function TimelineStep({
   isLast = false,
   children,
 }: TimelineStepProps): ReactElement {
+  const hasShortLines = useHasShortLines();
   return (
     <View className="flex-row gap-3">
-      <View className="items-center">
-        <View
-          className={clsx(
-            'size-9 items-center justify-center rounded-full',
-            TONE_FILL_CLASSES[tone],
-          )}
-        >
-          <Icon name={icon} size={18} color={tone} />
+      {!hasShortLines && (
+        <View className="items-center">
+          <View
+            className={clsx(
+              'size-9 items-center justify-center rounded-full',
+              TONE_FILL_CLASSES[tone],
+            )}
+          >
+            <Icon name={icon} size={18} color={tone} />
+          </View>
+          {!isLast && <View className="w-0.5 grow bg-border" />}
         </View>
-        {!isLast && <View className="w-0.5 grow bg-border" />}
-      </View>
+      )}
       <View className={clsx('flex-1', !isLast && 'pb-4')}>
         <View accessible className="min-h-9 justify-center">
           <View className="flex-row flex-wrap justify-between gap-x-2">

@@ -1,4 +1,9 @@
-import { useMutation, type UseMutationResult, useMutationState } from '@tanstack/react-query';
+import {
+  type MutationFilters,
+  useMutation,
+  type UseMutationResult,
+  useMutationState,
+} from '@tanstack/react-query';
 
 import { getRefusal } from '@/api/errors';
 import { type ApprovalRead, decideApproval, type DecisionInput } from '@/api/generated';
@@ -44,13 +49,22 @@ export function useDecideApproval(): UseMutationResult<unknown, Error, ItemDecis
   });
 }
 
+function getDecisionFilters(itemId: string): MutationFilters {
+  return {
+    mutationKey: MUTATION_KEY,
+    predicate: ({ state }) => (state.variables as ItemDecision | undefined)?.id === itemId,
+  };
+}
+
 /** Returns the state of the latest decision on an item, whichever control sent it. */
 export function useDecisionState(itemId: string): { isSending: boolean; error: unknown } {
-  const state = useMutationState({
-    filters: {
-      mutationKey: MUTATION_KEY,
-      predicate: ({ state }) => (state.variables as ItemDecision | undefined)?.id === itemId,
-    },
-  }).at(-1);
+  const state = useMutationState({ filters: getDecisionFilters(itemId) }).at(-1);
   return { isSending: state?.status === 'pending', error: state?.error };
+}
+
+export function resetDecisionState(itemId: string): void {
+  const mutationCache = queryClient.getMutationCache();
+  for (const mutation of mutationCache.findAll(getDecisionFilters(itemId))) {
+    mutationCache.remove(mutation);
+  }
 }

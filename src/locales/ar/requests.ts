@@ -31,10 +31,12 @@ export const requests: Translation<typeof source> = {
     approved: 'تمت الموافقة من {{name}}',
     rejected: 'تم الرفض من {{name}}',
     withdrawn: 'سُحب قبل اتخاذ قرار',
-    comment: '«{{comment}}»',
+    // Quotation marks would be displayed at the wrong ends of a Latin comment that wraps.
+    comment: '{{comment}}',
   },
   form: {
     send: 'إرسال للموافقة',
+    resend: 'تعديل وإعادة الإرسال',
     save: 'حفظ التغييرات',
     sent: 'أُرسل إلى مديرك',
     saved: 'تم حفظ التغييرات',

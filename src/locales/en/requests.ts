@@ -32,6 +32,7 @@ export const requests = {
   },
   form: {
     send: 'Send for approval',
+    resend: 'Edit and send again',
     save: 'Save changes',
     sent: 'Sent to your manager',
     saved: 'Changes saved',
@@ -135,7 +136,7 @@ export const requests = {
     addHint: 'Take a photo or choose one from your gallery',
     retake: 'Retake',
     required: 'Add a photo of the receipt.',
-    cameraHint: 'Lay the receipt flat and fit it in the frame',
+    cameraHint: 'Fit the whole receipt in the frame',
     idle: 'Receipt attached',
     idleHint: 'Your manager sees this photo with your claim.',
     reading: 'Reading receipt',

@@ -7,6 +7,7 @@ import { pressButton } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
 
 const STALE_VERSION = buildApiError(409, 'stale_version', 'This request was edited.');
+const PERIOD_LOCKED = buildApiError(409, 'period_locked', 'That day is locked.');
 const NOT_PENDING = buildApiError(409, 'not_pending', 'This has already been decided.');
 
 test('an approval names the version on screen', async () => {
@@ -111,11 +112,23 @@ test('rejecting a punch offers to correct its shift', async () => {
 });
 
 test('a correction refused for a locked day leads to the period lock', async () => {
-  const refusal = buildApiError(409, 'period_locked', 'That day is locked.');
-  const { navigation } = await renderQueue([buildCorrectionItem()], { [DECISION_ROUTE]: refusal });
+  const { navigation } = await renderQueue([buildCorrectionItem()], {
+    [DECISION_ROUTE]: PERIOD_LOCKED,
+  });
   await pressButton(/^Approve:/);
 
   await pressButton('Open period lock');
 
   expect(navigation.getCurrentRoute()?.name).toBe('PeriodLock');
+});
+
+test('the refusal for a locked day is gone on return from the period lock', async () => {
+  await renderQueue([buildCorrectionItem()], { [DECISION_ROUTE]: PERIOD_LOCKED });
+  await pressButton(/^Approve:/);
+  await pressButton('Open period lock');
+
+  await pressButton('Back');
+
+  await screen.findByRole('button', { name: /^Approve:/ });
+  expect(screen.queryByText('That day is locked.')).not.toBeOnTheScreen();
 });

@@ -73,7 +73,8 @@ test('a reading fills only the fields that the worker has not typed in', async (
 test('an unsure field is marked Check this', async () => {
   await photographReceipt({ ...READING, unsureFields: ['date'] });
 
-  expect(screen.getByRole('button', { name: /^Date:/ })).toHaveTextContent(/Check this/);
+  expect(screen.getByText('Check this')).toBeOnTheScreen();
+  expect(screen.getByHintText('Check this')).toHaveAccessibleName(/^Date:/);
 });
 
 test('correcting an unsure field removes its mark', async () => {

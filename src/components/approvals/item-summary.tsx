@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { summariseItem } from '@/lib/approvals/item-summary';
 
-export function ItemHeading({ item }: { item: ApprovalRead }): ReactElement {
+export function ItemSummary({ item }: { item: ApprovalRead }): ReactElement {
   const { t } = useTranslation();
   const { title, subtitle } = summariseItem(item, t, useFormat());
   return (
