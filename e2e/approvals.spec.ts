@@ -10,10 +10,10 @@ import {
   test,
   type User,
 } from './support';
+import { LEAVE } from './support/requests';
 
 async function requestLeave({ client }: User) {
-  const body = { type: 'annual', startDate: '2027-03-08', endDate: '2027-03-12' } as const;
-  const { id } = (await createLeaveRequest({ client, body })).data;
+  const { id } = (await createLeaveRequest({ client, body: LEAVE })).data;
   return { fetchLeave: async () => (await getLeaveRequest({ client, path: { id } })).data };
 }
 

@@ -11,14 +11,8 @@ import {
   test,
   updateSimulation,
 } from './support';
-import { DOCTORS_NOTE } from './support/requests';
+import { DOCTORS_NOTE, openRequestForm } from './support/requests';
 import { pickFieldValue } from './support/shifts';
-
-async function openForm(page: Page, tabName: string) {
-  await page.getByRole('tab', { name: 'Requests' }).click();
-  await page.getByRole('tab', { name: tabName }).click();
-  await pressButton(page, /^New/);
-}
 
 async function sendOffsiteForm(page: Page) {
   await page.getByRole('textbox', { name: 'Place' }).fill('North Clinic');
@@ -35,9 +29,10 @@ async function approveOffsiteRequest(managerPage: Page) {
 test('acceptance check 7: a punch under an approved off-site request is verified as covered', async ({
   team,
   openApp,
+  t,
 }) => {
   const page = await openApp(team.worker, { position: 'outside' });
-  await openForm(page, 'Off-site');
+  await openRequestForm(page, t, 'offsite');
   await pickFieldValue(page, 'From', '00:00');
   await pickFieldValue(page, 'To', '23:59');
   await sendOffsiteForm(page);
@@ -73,11 +68,12 @@ test('a request made from a flagged punch covers that punch once approved', asyn
 test('acceptance check 8: a photographed receipt prefills an editable total and currency', async ({
   team,
   openApp,
+  t,
 }) => {
   // With another default currency, EUR can only come from the receipt.
   await updateOrganisation({ client: team.manager.client, body: { currency: 'GBP' } });
   const page = await openApp(team.worker);
-  await openForm(page, 'Expenses');
+  await openRequestForm(page, t, 'expense');
 
   await pressButton(page, 'Take a photo');
 
@@ -96,9 +92,10 @@ test('acceptance check 8: a photographed receipt prefills an editable total and 
 test('a leave draft made offline survives a restart and is sent later', async ({
   team,
   openApp,
+  t,
 }) => {
   const page = await openApp(team.worker);
-  await openForm(page, 'Leave');
+  await openRequestForm(page, t, 'leave');
   await pressButton(page, 'Attach a document');
   await chooseFile(page, 'Choose a file', DOCTORS_NOTE);
   await expect(page.getByText('Attached')).toBeVisible();
@@ -107,7 +104,7 @@ test('a leave draft made offline survives a restart and is sent later', async ({
 
   await updateSimulation(page, { isOffline: false });
   await page.reload();
-  await openForm(page, 'Leave');
+  await openRequestForm(page, t, 'leave');
   await pressButton(page, 'Send for approval');
 
   await expect(page.getByText('Pending', { exact: true })).toBeVisible();
@@ -116,20 +113,20 @@ test('a leave draft made offline survives a restart and is sent later', async ({
   ]);
 });
 
-test('the request screens are accessible', async ({ team, openApp }) => {
+test('the request screens are accessible', async ({ team, openApp, t }) => {
   const page = await openApp(team.worker);
-  await openForm(page, 'Leave');
+  await openRequestForm(page, t, 'leave');
   await expectAccessible(page);
   await pressButton(page, 'Back');
 
-  await openForm(page, 'Expenses');
+  await openRequestForm(page, t, 'expense');
   await expectAccessible(page);
   await pressButton(page, 'Take a photo');
   await expect(page.getByText('Retake')).toBeVisible();
   await expectAccessible(page);
   await pressButton(page, 'Back');
 
-  await openForm(page, 'Off-site');
+  await openRequestForm(page, t, 'offsite');
   await sendOffsiteForm(page);
   await expectAccessible(page);
   await pressButton(page, /^North Clinic/);
@@ -139,9 +136,9 @@ test('the request screens are accessible', async ({ team, openApp }) => {
 test.describe('on a phone in America/Los_Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
-  test('leave on 8 March is shown and sent as 8 March', async ({ team, openApp }) => {
+  test('leave on 8 March is shown and sent as 8 March', async ({ team, openApp, t }) => {
     const page = await openApp(team.worker);
-    await openForm(page, 'Leave');
+    await openRequestForm(page, t, 'leave');
     await pickFieldValue(page, 'First day', '2027-03-08');
 
     await pressButton(page, 'Send for approval');

@@ -1,8 +1,18 @@
-import { createLeaveRequest, updateLeaveRequest, withdrawRequest } from '@/api/generated';
-import { APPROVAL_TYPES } from '@/constants/approval-styles';
-import { DAY_MS, HOUR_MS } from '@/lib/durations';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import {
+  type ApprovalRead,
+  createLeaveRequest,
+  updateLeaveRequest,
+  updateSite,
+  withdrawRequest,
+} from '@/api/generated';
+import { APPROVAL_TYPES } from '@/constants/approval-styles';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/durations';
+
+import {
+  addMember,
   API_URL,
   expect,
   getDemoUser,
@@ -13,34 +23,70 @@ import {
   test,
   updateSimulation,
 } from '../support';
+import { holdRequests } from '../support/held-requests';
+import { LEAVE } from '../support/requests';
 
-const LEAVE = { type: 'annual', startDate: '2027-03-08', endDate: '2027-03-12' } as const;
+async function filterByType(page: Page, t: TFunction, type: ApprovalRead['type']) {
+  await pressButton(page, t('approvals.filter.title'));
+  await page.getByRole('radio', { name: t(`approvals.filter.types.${type}`) }).click();
+  await pressSheetButton(page, t('common.done'));
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
 
-test('the queue, its five types and the receipt', async ({ openApp, t, captureScreen }) => {
+test('the queue and its five types', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'));
   await openManageSection(page, t, 'approvals');
   await expect(page.getByRole('button', { name: t('approvals.selection.start') })).toBeVisible();
   await captureScreen(page, 'queue');
 
   for (const type of APPROVAL_TYPES) {
-    await pressButton(page, t('approvals.filter.title'));
-    await page.getByRole('radio', { name: t(`approvals.filter.types.${type}`) }).click();
-    await pressSheetButton(page, t('common.done'));
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await filterByType(page, t, type);
     await captureScreen(page, type);
-    if (type === 'expense') {
-      await page
-        .getByRole('button')
-        .filter({ has: page.locator('img') })
-        .first()
-        .click();
-      await captureScreen(page, 'receipt');
-      await pressSheetButton(page, t('common.close'));
-    }
   }
 
   await pressButton(page, t('approvals.filter.title'));
   await captureScreen(page, 'filter');
+});
+
+test('a receipt', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await getDemoUser('manager'));
+  await page.route(`${API_URL}/files/*`, (route) => route.abort());
+  await openManageSection(page, t, 'approvals');
+  await filterByType(page, t, 'expense');
+  await pressButton(page, t('requests.receipt.title'));
+  await expect(page.getByText(t('files.openFailed'))).toBeVisible();
+  await captureScreen(page, 'receipt-failed');
+
+  await page.unrouteAll();
+  await pressSheetButton(page, t('common.retry'));
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await captureScreen(page, 'receipt');
+});
+
+test('long names', async ({ team, openApp, t, captureScreen }) => {
+  const worker = await addMember(team.manager, 'Alexandra Konstantinidou-Fernández de la Vega');
+  const { data: site } = await updateSite({
+    client: team.manager.client,
+    path: { id: team.site.id },
+    body: {
+      name: 'Hospital Universitario Gregorio Marañón, outpatient wing',
+      memberIds: [worker.member.id],
+    },
+  });
+  await recordPunch(worker, site, 'in', { at: new Date(Date.now() - 20 * MINUTE_MS) });
+  await recordPunch(worker, site, 'out', { position: 'far', mocked: true });
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'approvals');
+  await expect(page.getByText(t('approvals.chart.thisOne'))).toBeVisible();
+  await captureScreen(page, 'long-names');
+
+  await filterByType(page, t, 'leave');
+  await pressButton(page, t('approvals.filter.title'));
+  await pressSheetButton(page, t('approvals.filter.allSites'));
+  await page.getByRole('radio', { name: site.name }).click();
+  await pressSheetButton(page, t('common.done'));
+  await expect(page.getByText(t('approvals.noMatch.title'))).toBeVisible();
+  await captureScreen(page, 'no-match');
 });
 
 test('multi-select', async ({ openApp, t, captureScreen }) => {
@@ -124,11 +170,11 @@ test('one item, opened from the inbox', async ({ team, openApp, t, captureScreen
 
 test('loading, failed and offline', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'));
-  await page.route(`${API_URL}/approvals`, async (route) => {
-    await captureScreen(page, 'loading');
-    await route.abort();
-  });
+  const failRequests = await holdRequests(page, `${API_URL}/approvals`);
   await openManageSection(page, t, 'approvals');
+  await captureScreen(page, 'loading');
+
+  failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'error');
 

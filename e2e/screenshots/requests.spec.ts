@@ -1,7 +1,7 @@
-import type { Page, Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { OwnRequestKind } from '@/lib/requests/own-request';
+import type { ApprovalStatus, ReceiptReadingRead } from '@/api/generated';
 
 import { buildReceiptReading } from '../../test/builders/request';
 import {
@@ -11,22 +11,29 @@ import {
   getDemoUser,
   pickDateTime,
   pressButton,
+  pressSheetButton,
   test,
   updateSimulation,
 } from '../support';
-import { DOCTORS_NOTE } from '../support/requests';
+import { holdRequests } from '../support/held-requests';
+import { DOCTORS_NOTE, openRequestForm, openRequestsTab } from '../support/requests';
 
-async function openTab(page: Page, t: TFunction, kind: OwnRequestKind) {
-  await page.getByRole('tab', { name: t('common.tabs.requests') }).click();
-  await page.getByRole('tab', { name: t(`requests.${kind}.tab`) }).click();
+const READING = buildReceiptReading({
+  merchant: 'Café Central',
+  date: '2027-01-07',
+  total: '42.50',
+  currency: 'EUR',
+});
+
+function stubReading(page: Page, reading: ReceiptReadingRead) {
+  return page.route(/\/receipt-readings/, (route) => route.fulfill({ json: reading }));
 }
 
-async function openForm(page: Page, t: TFunction, kind: OwnRequestKind) {
-  await openTab(page, t, kind);
-  await pressButton(page, t(`requests.${kind}.newTitle`));
+function waitForText(page: Page, text: string) {
+  return expect(page.getByText(text, { exact: true })).toBeVisible();
 }
 
-function findStatus(page: Page, t: TFunction, status: 'pending' | 'approved' | 'rejected') {
+function locateRequest(page: Page, t: TFunction, status: ApprovalStatus) {
   return page.getByRole('button', { name: t(`requests.status.${status}`) });
 }
 
@@ -37,15 +44,19 @@ test('lists and details', async ({ openApp, t, captureScreen }) => {
     ['leave', 'approved'],
     ['expense', 'pending'],
   ] as const) {
-    await openTab(page, t, kind);
-    await expect(findStatus(page, t, status)).toBeVisible();
+    await openRequestsTab(page, t, kind);
+    await expect(locateRequest(page, t, status)).toBeVisible();
     await captureScreen(page, `list-${kind}`);
-    await findStatus(page, t, status).click();
+    await locateRequest(page, t, status).click();
     await expect(page.getByText(t('requests.progress.sent'))).toBeVisible();
     await captureScreen(page, `detail-${kind}`);
     await pressButton(page, t('common.back'));
   }
+});
 
+test('a pending request', async ({ openApp, t, captureScreen }) => {
+  const page = await openApp(await getDemoUser('worker'));
+  await openRequestsTab(page, t, 'expense');
   await pressButton(page, t('requests.edit'));
   await expect(page.getByText(t('requests.receipt.idle'))).toBeVisible();
   await captureScreen(page, 'edit');
@@ -59,22 +70,22 @@ test('lists and details', async ({ openApp, t, captureScreen }) => {
 test('loading, failed and empty lists', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker);
   await page.route(`${API_URL}/offsite*`, () => {});
-  await openTab(page, t, 'offsite');
+  await openRequestsTab(page, t, 'offsite');
   await captureScreen(page, 'list-loading');
 
   await page.route(`${API_URL}/expenses*`, (route) => route.abort());
-  await openTab(page, t, 'expense');
+  await openRequestsTab(page, t, 'expense');
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'list-failed');
 
-  await openTab(page, t, 'leave');
+  await openRequestsTab(page, t, 'leave');
   await expect(page.getByText(t('requests.leave.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'list-empty');
 });
 
 test('off-site form', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker);
-  await openForm(page, t, 'offsite');
+  await openRequestForm(page, t, 'offsite');
   await captureScreen(page, 'offsite-form');
   await pressButton(page, t('requests.form.send'));
   await captureScreen(page, 'offsite-errors');
@@ -86,7 +97,7 @@ test('off-site form', async ({ team, openApp, t, captureScreen }) => {
     .getByRole('textbox', { name: t('requests.offsite.reason') })
     .fill('Covering the morning round for a colleague who is off sick.');
   await page.reload();
-  await openForm(page, t, 'offsite');
+  await openRequestForm(page, t, 'offsite');
   await captureScreen(page, 'draft-restored');
 
   await updateSimulation(page, { isOffline: true });
@@ -95,14 +106,23 @@ test('off-site form', async ({ team, openApp, t, captureScreen }) => {
 
   await updateSimulation(page, { isOffline: false });
   await pressButton(page, t('requests.form.send'));
-  await expect(findStatus(page, t, 'pending')).toBeVisible();
+  await expect(locateRequest(page, t, 'pending')).toBeVisible();
   await captureScreen(page, 'sent');
+
+  await pressButton(page, t('requests.withdrawal.action'));
+  await pressSheetButton(page, t('requests.withdrawal.confirm'));
+  await locateRequest(page, t, 'withdrawn').click();
+  await waitForText(page, t('requests.progress.withdrawn'));
+  await expect(page.getByText(t('requests.withdrawal.done'))).not.toBeInViewport();
+  await captureScreen(page, 'detail-withdrawn');
 });
 
 test('leave form', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker);
-  await openForm(page, t, 'leave');
+  await openRequestForm(page, t, 'leave');
   await captureScreen(page, 'leave-form');
+  await pressButton(page, t('requests.form.send'));
+  await captureScreen(page, 'leave-errors');
 
   await pressButton(page, t('requests.leave.startDate'));
   await pickDateTime(page, '2027-03-04');
@@ -116,53 +136,63 @@ test('leave form', async ({ team, openApp, t, captureScreen }) => {
   await captureScreen(page, 'leave-filled');
 });
 
-test('expense form', async ({ team, openApp, t, captureScreen }) => {
+test('uploading a receipt', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker);
-  let reading = buildReceiptReading({ status: 'pending' });
-  await page.route(/\/receipt-readings/, (route) => route.fulfill({ json: reading }));
-  const heldUpload = new Promise<Route>((resolve) => {
-    void page.route(`${API_URL}/files`, resolve, { times: 1 });
-  });
+  const failUpload = await holdRequests(page, `${API_URL}/files`);
+  await openRequestForm(page, t, 'expense');
+  await waitForText(page, t('requests.receipt.cameraHint'));
+  await captureScreen(page, 'camera');
 
-  async function captureState(text: string, name: string) {
-    await expect(page.getByText(text, { exact: true })).toBeVisible();
-    await captureScreen(page, name);
-  }
-
-  await openForm(page, t, 'expense');
-  await captureState(t('requests.receipt.cameraHint'), 'camera');
   await pressButton(page, t('requests.camera.takePhoto'));
-  await captureState(t('requests.upload.uploading'), 'receipt-uploading');
-  await (await heldUpload).abort();
-  await captureState(t('requests.upload.failed'), 'receipt-upload-failed');
-  await pressButton(page, t('common.retry'));
-  await captureState(t('requests.receipt.reading'), 'receipt-reading');
+  await waitForText(page, t('requests.upload.uploading'));
+  await captureScreen(page, 'receipt-uploading');
 
-  reading = buildReceiptReading({
-    merchant: 'Café Central',
-    date: '2027-01-07',
-    total: '42.50',
-    currency: 'EUR',
-    unsureFields: ['date'],
-  });
-  await captureState(t('requests.receipt.read'), 'receipt-read');
+  failUpload();
+  await waitForText(page, t('requests.upload.failed'));
+  await captureScreen(page, 'receipt-upload-failed');
 
-  for (const [name, status, changes] of [
-    ['receipt-unsure', 'read', { unsureFields: ['total', 'currency', 'merchant', 'date'] }],
-    ['receipt-failed', 'failed', buildReceiptReading({ status: 'failed' })],
-  ] satisfies [string, 'read' | 'failed', Partial<typeof reading>][]) {
-    reading = { ...reading, ...changes };
-    await pressButton(page, t('requests.receipt.retake'));
-    await pressButton(page, t('requests.camera.takePhoto'));
-    await captureState(t(`requests.receipt.${status}`), name);
-  }
+  await updateSimulation(page, { isOffline: true });
+  await waitForText(page, t('requests.upload.waiting'));
+  await captureScreen(page, 'receipt-offline');
+});
+
+test('reading a receipt', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.worker);
+  await stubReading(page, buildReceiptReading({ status: 'pending' }));
+  await openRequestForm(page, t, 'expense');
+  await pressButton(page, t('requests.camera.takePhoto'));
+  await waitForText(page, t('requests.receipt.reading'));
+  await captureScreen(page, 'receipt-reading');
+
+  await stubReading(page, { ...READING, unsureFields: ['date'] });
+  await waitForText(page, t('requests.receipt.read'));
+  await captureScreen(page, 'receipt-read');
+
+  await stubReading(page, { ...READING, unsureFields: ['total', 'currency', 'merchant', 'date'] });
+  await pressButton(page, t('requests.receipt.retake'));
+  await pressButton(page, t('requests.camera.takePhoto'));
+  await waitForText(page, t('requests.receipt.read'));
+  await captureScreen(page, 'receipt-unsure');
+});
+
+test('an unreadable receipt', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.worker);
+  await stubReading(page, buildReceiptReading({ status: 'failed' }));
+  await openRequestForm(page, t, 'expense');
+  await pressButton(page, t('requests.camera.takePhoto'));
+  await waitForText(page, t('requests.receipt.failed'));
+  await captureScreen(page, 'receipt-failed');
+
   await pressButton(page, t('requests.form.send'));
   await captureScreen(page, 'expense-errors');
+
+  await pressButton(page, t('requests.expense.currency'));
+  await captureScreen(page, 'currencies');
 });
 
 test('camera denied', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker, { cameraAccess: 'denied' });
-  await openForm(page, t, 'expense');
+  await openRequestForm(page, t, 'expense');
   await expect(page.getByText(t('requests.camera.denied'))).toBeVisible();
   await captureScreen(page, 'camera-denied');
 });
