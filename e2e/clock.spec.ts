@@ -108,6 +108,17 @@ test('a whole shift made offline across restarts syncs with its real times', asy
   expect(Date.parse(endAt ?? '')).toBeLessThan(reconnectedAt.getTime());
 });
 
+test('a punch from a clock that is 10 minutes behind is recorded and flagged', async ({
+  team,
+  openApp,
+}) => {
+  const page = await openApp(team.worker, { clockOffsetMin: -10 });
+
+  await pressButton(page, 'Clock in');
+
+  await expect(page.getByText(/Device clock differs from server/)).toBeVisible();
+});
+
 test('setting the clock back while offline does not earn a verified punch', async ({
   team,
   openApp,

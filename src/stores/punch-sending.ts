@@ -40,18 +40,37 @@ function createPunchBody(punch: QueuedPunch, uptimeMs: number): PunchCreate {
   };
 }
 
-/** The server adds a delay of over 60 s after `deviceSentAt` to the punch's time, so none may occur here. */
-async function postPunch(adapters: Adapters, punch: QueuedPunch): Promise<PunchResult> {
+async function postPunch(
+  adapters: Adapters,
+  punch: QueuedPunch,
+  { checkSendTime }: { checkSendTime: boolean },
+): Promise<PunchResult> {
   // Otherwise the request would wait for the keychain with `deviceSentAt` already set.
   await loadSessionToken(adapters.tokenStorage);
   // On iOS, axios's timeout limits only idle time. This timer also fires when a suspended app resumes.
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const body = createPunchBody(punch, adapters.system.getUptimeMs());
+    const body = { ...createPunchBody(punch, adapters.system.getUptimeMs()), checkSendTime };
     return (await createPunch({ body, signal: controller.signal })).data;
   } finally {
     clearTimeout(timer);
+  }
+}
+
+/**
+ * The server cannot tell a delayed request from a wrong device clock, and would record the punch
+ * late. It refuses both at first. In a request that follows its answer at once, only the
+ * clock can differ.
+ */
+async function submitPunch(adapters: Adapters, punch: QueuedPunch): Promise<PunchResult> {
+  try {
+    return await postPunch(adapters, punch, { checkSendTime: true });
+  } catch (error) {
+    if (getRefusal(error)?.code !== 'send_time_mismatch') {
+      throw error;
+    }
+    return postPunch(adapters, punch, { checkSendTime: false });
   }
 }
 
@@ -86,7 +105,7 @@ async function acceptResult(
 /** Resolves once the server has stored or refused `punch`, and rejects when it must be sent again. */
 async function sendPunch(adapters: Adapters, punch: QueuedPunch): Promise<void> {
   try {
-    await acceptResult(adapters, punch, await postPunch(adapters, punch));
+    await acceptResult(adapters, punch, await submitPunch(adapters, punch));
   } catch (error) {
     const refusalMessage = getFinalRefusalMessage(error);
     if (refusalMessage === null) {

@@ -8,6 +8,11 @@ class PunchTooOldError(InvalidInputError):
     message = mark_translatable("This punch is more than a year old, so it can't be recorded.")
 
 
+class SendTimeMismatchError(ConflictError):
+    code = "send_time_mismatch"
+    message = mark_translatable("This punch was delayed, or the phone's clock is wrong.")
+
+
 class PunchConflictError(ConflictError):
     """Raised before the punch has written anything, so the commit keeps only a due auto-close."""
 

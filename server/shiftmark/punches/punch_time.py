@@ -2,10 +2,16 @@
 
 from datetime import datetime, timedelta
 
-from shiftmark.punches.errors import OutOfOrderError, PunchTooOldError
+from shiftmark.punches.errors import OutOfOrderError, PunchTooOldError, SendTimeMismatchError
 
 LATENCY_TOLERANCE = timedelta(seconds=60)
 MAX_PUNCH_AGE = timedelta(days=366)
+
+
+def check_send_time(*, device_sent_at: datetime, received_at: datetime) -> None:
+    """Refuse a delayed request, whose delay `compute_punch_time` would read as a clock offset."""
+    if abs(received_at - device_sent_at) > LATENCY_TOLERANCE:
+        raise SendTimeMismatchError
 
 
 def compute_punch_time(

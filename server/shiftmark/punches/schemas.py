@@ -57,6 +57,11 @@ class PunchCreate(Schema):
     )
     device_at: DeviceTime = Field(description="The device clock at the tap.")
     device_sent_at: DeviceTime = Field(description="The device clock at this send attempt.")
+    check_send_time: bool = Field(
+        default=False,
+        description="Refuses a request received over 60 s from `deviceSentAt` with 409 "
+        "`send_time_mismatch`. Send the punch again at once without the check.",
+    )
     clock_changed: bool = False
     fix: PunchFix | None = None
     mocked: bool = False

@@ -7,7 +7,7 @@ import {
   pressPunchButton,
   renderClockScreen,
 } from '@test/clock-screen';
-import { ApiResponse, buildApiError, failConnection } from '@test/fake-api';
+import { ApiResponse, type ApiRoutes, buildApiError, failConnection } from '@test/fake-api';
 import { queuePunches } from '@test/punch-queue';
 import { advanceTime } from '@test/render';
 import { focusManager } from '@tanstack/react-query';
@@ -164,6 +164,35 @@ test('a change of the device clock after the tap sets clockChanged', async () =>
   await updateDevice({ isOnline: true });
 
   expect(getSentPunches(api)).toMatchObject([{ clockChanged: true }]);
+});
+
+describe('after a send_time_mismatch', () => {
+  const MISMATCH = buildApiError(409, 'send_time_mismatch', 'Send it again.');
+
+  async function clockInWithMismatch(laterRoutes: ApiRoutes) {
+    const { api } = await renderClockScreen();
+    api.setRoutes({
+      'POST /punches': () => {
+        api.setRoutes(laterRoutes);
+        return MISMATCH;
+      },
+    });
+    await pressPunchButton('Clock in');
+    return getSentPunches(api);
+  }
+
+  test('the punch is sent again at once without the check', async () => {
+    expect(await clockInWithMismatch(createClockRoutes(buildClock()))).toMatchObject([
+      { checkSendTime: true },
+      { checkSendTime: false },
+    ]);
+  });
+
+  test('the punch stays queued if the second request fails', async () => {
+    await clockInWithMismatch({ 'POST /punches': failConnection });
+
+    expect(await readStoredPunches()).toMatchObject([{ kind: 'in', refusalMessage: null }]);
+  });
 });
 
 describe('a refused punch', () => {
