@@ -58,6 +58,23 @@ test('a notification setting is saved on the server', async ({ openApp, team }) 
   await expectAccessible(page);
 });
 
+test('a press on a switch changes its setting once', async ({ openApp, team }) => {
+  const page = await openApp(team.worker);
+  await openProfile(page, 'Notifications');
+  const updates: unknown[] = [];
+  page.on('request', (request) => {
+    if (request.postData()?.includes('notify')) updates.push(request.postDataJSON());
+  });
+
+  await page.getByRole('switch', { name: 'Decisions' }).click();
+  // Updates are sent in order, so a repeat of the first would precede this one.
+  await page.getByText('Shift reminders').click();
+
+  await expect
+    .poll(() => updates)
+    .toEqual([{ notifyDecisions: false }, { notifyReminders: false }]);
+});
+
 test('Arabic lays the app out right to left and survives a restart', async ({ openApp, team }) => {
   const page = await openApp(team.worker);
   await openProfile(page, 'Language');

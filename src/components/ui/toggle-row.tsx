@@ -11,7 +11,10 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
   onChange: (isOn: boolean) => void;
 }
 
-/** A switch is lower than 44 pt, so the whole row toggles it. Screen readers get only the switch. */
+/**
+ * A switch is lower than 44 pt, so the whole row toggles it. A touch on the switch does not reach
+ * the row, because `Switch` takes the responder. Screen readers and keyboards get only the switch.
+ */
 export function ToggleRow({
   isOn,
   isDisabled,
@@ -23,9 +26,9 @@ export function ToggleRow({
     <Pressable
       accessible={false}
       importantForAccessibility="no"
-      onPress={() => {
-        if (!isDisabled) onChange(!isOn);
-      }}
+      tabIndex={-1}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
       className="active:opacity-60"
     >
       <ListRow
