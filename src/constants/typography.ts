@@ -7,7 +7,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import type { TextStyle } from 'react-native';
 
-import type { Language } from '@/constants/supported-languages';
+import { type Language, SUPPORTED_LANGUAGES } from '@/constants/supported-languages';
 
 export const FONT_FILES = {
   Inter_400Regular,
@@ -57,14 +57,17 @@ const TEXT_VARIANTS = {
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 const ARABIC_LINE_HEIGHT_RATIO = 1.5;
+const ARABIC_CHARACTER = /[\u0600-\u06ff]/;
 
-export function getTextStyle(variant: TextVariant, language: Language): TextStyle {
+/** Arabic `text`, such as a person's name, gets the Arabic font in every `language`. */
+export function getTextStyle(variant: TextVariant, language: Language, text = ''): TextStyle {
   const { weight, ...metrics } = TEXT_VARIANTS[variant];
-  const fontFamily = FONT_FAMILIES[language][weight];
-  if (language === 'ar') {
+  const writingDirection = SUPPORTED_LANGUAGES[language].direction;
+  if (language === 'ar' || ARABIC_CHARACTER.test(text)) {
     // Letter spacing would break the joins between Arabic letters.
-    const lineHeight = Math.round(metrics.fontSize * ARABIC_LINE_HEIGHT_RATIO);
-    return { fontFamily, fontSize: metrics.fontSize, lineHeight, writingDirection: 'rtl' };
+    const { fontSize } = metrics;
+    const lineHeight = Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO);
+    return { fontFamily: FONT_FAMILIES.ar[weight], fontSize, lineHeight, writingDirection };
   }
-  return { fontFamily, ...metrics, writingDirection: 'ltr' };
+  return { fontFamily: FONT_FAMILIES[language][weight], ...metrics, writingDirection };
 }

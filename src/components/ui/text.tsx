@@ -32,13 +32,14 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const language = useLanguage();
+  const isString = typeof children === 'string';
   // Text that can be copied must not gain invisible characters.
-  const isAdjustable = typeof children === 'string' && !props.selectable;
+  const isAdjustable = isString && !props.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
-        getTextStyle(variant, language),
+        getTextStyle(variant, language, isString ? children : ''),
         { color: colors[color] },
         isTabular && { fontVariant: ['tabular-nums'] },
         variant === 'overline' && { textTransform: 'uppercase' },
