@@ -86,7 +86,7 @@ export function QueryList<Item>({
         )
       }
       ListFooterComponent={
-        <>
+        <View>
           {query.isFetchingNextPage && (
             <ActivityIndicator
               accessibilityLabel={t('common.loading')}
@@ -95,7 +95,7 @@ export function QueryList<Item>({
             />
           )}
           {isComplete && footer}
-        </>
+        </View>
       }
     />
   );

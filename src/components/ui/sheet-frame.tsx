@@ -55,8 +55,8 @@ export function SheetHeader({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-3">
-      <Text role="heading" variant="heading" className="flex-1">
+    <View className="flex-row items-start gap-3">
+      <Text role="heading" variant="heading" className="flex-1 self-center">
         {title}
       </Text>
       <IconButton icon="close" variant="control" label={t('common.close')} onPress={onClose} />

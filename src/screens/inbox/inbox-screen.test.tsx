@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import type { NotificationRead } from '@/api/generated';
 import { InboxButton } from '@/components/inbox/inbox-button';
 import { buildNotification } from '@test/builders/inbox';
 import { buildPage } from '@test/builders/page';
+import { failConnection } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
 import { advanceTime, renderComponent, type RenderOptions, renderScreen } from '@test/render';
 
@@ -70,6 +72,15 @@ test('an empty inbox says what will appear', async () => {
   await renderInbox([]);
 
   expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+});
+
+test('a failed load is announced', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+  await renderInbox([], { routes: { 'GET /notifications': failConnection } });
+  await advanceTime(5000);
+
+  expect(announce).toHaveBeenCalledWith(expect.stringContaining('Couldn’t load this'));
 });
 
 test('turning notifications on removes the notice', async () => {
