@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 const MIN_TARGET_SIZE = 44;
+const GUTTER = 20;
 const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab']
   .map((role) => `[role=${role}]`)
   .join();
@@ -12,19 +13,25 @@ function locateDisplayed(page: Page, selector: string) {
   );
 }
 
+/** A word wider than the screen between its gutters fits no layout, and has to be split. */
 function findSplitWords(page: Page) {
-  return locateDisplayed(page, '[dir=auto]').evaluateAll((elements) =>
-    elements
-      .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))
-      .flatMap((node) =>
-        [...node.data.matchAll(/[\p{L}\p{M}\p{N}]+/gu)].flatMap(({ 0: word, index }) => {
-          const range = new Range();
-          range.setStart(node, index);
-          range.setEnd(node, index + word.length);
-          const lineTops = new Set([...range.getClientRects()].map((rect) => rect.top));
-          return lineTops.size > 1 ? [`"${word}" is split over lines in "${node.data}"`] : [];
-        }),
-      ),
+  return locateDisplayed(page, '[dir=auto]').evaluateAll(
+    (elements, gutter) =>
+      elements
+        .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))
+        .flatMap((node) =>
+          [...node.data.matchAll(/[\p{L}\p{M}\p{N}]+/gu)].flatMap(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            const rects = [...range.getClientRects()];
+            const isSplit = new Set(rects.map((rect) => rect.top)).size > 1;
+            const wordWidth = rects.reduce((sum, rect) => sum + rect.width, 0);
+            const canFit = wordWidth <= window.innerWidth - 2 * gutter;
+            return isSplit && canFit ? [`"${word}" is split over lines in "${node.data}"`] : [];
+          }),
+        ),
+    GUTTER,
   );
 }
 
