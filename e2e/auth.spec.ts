@@ -50,7 +50,7 @@ test('acceptance check 1: a new user creates an organisation, is its admin and s
   const { client } = await createUser(email);
   expect((await getMe({ client })).data).toMatchObject({
     member: { name: 'Maya Lindqvist', role: 'admin' },
-    organisation: { name: 'Harbour Logistics', timeZone: 'Europe/Madrid', country: 'GB' },
+    organisation: { name: 'Harbour Logistics', timeZone: 'Europe/Madrid', country: 'ES' },
   });
 });
 

@@ -7,6 +7,7 @@ from shiftmark.members.models import Member, MemberStatus, Role
 from shiftmark.members.rules import check_user_has_no_membership
 from shiftmark.organisations.models import Organisation
 from shiftmark.organisations.schemas import OrganisationCreate, OrganisationUpdate
+from shiftmark.reference.service import find_country, find_currency
 
 
 async def create_organisation(
@@ -15,7 +16,7 @@ async def create_organisation(
     """Create an organisation, and return `user` as its admin."""
     await check_user_has_no_membership(session, user=user)
     admin = Member(
-        organisation=Organisation(**body.model_dump(exclude={"member_name"})),
+        organisation=_build_organisation(body),
         user=user,
         name=body.member_name,
         email=user.email,
@@ -32,3 +33,12 @@ def update_organisation(
 ) -> None:
     body.apply_to(organisation)
     publish_event(session, topic=Topic.ORGANISATION, organisation_id=organisation.id)
+
+
+def _build_organisation(body: OrganisationCreate) -> Organisation:
+    """Default the country to that of the time zone, and the currency to that of the country."""
+    organisation = Organisation(**body.model_dump(exclude={"member_name"}))
+    organisation.country = body.country or find_country(body.time_zone)
+    if organisation.country and not body.currency:
+        organisation.currency = find_currency(organisation.country)
+    return organisation

@@ -5,6 +5,7 @@ from unicodedata import normalize
 from zoneinfo import ZoneInfo
 
 from babel import Locale
+from babel.core import get_global
 from babel.dates import get_timezone_location
 from babel.numbers import get_currency_name, get_territory_currencies
 
@@ -43,6 +44,17 @@ def list_currencies(language: Language) -> list[ReferenceItemRead]:
         ReferenceItemRead(code=code, name=get_currency_name(code, locale=language))
         for code in sorted(codes)
     ]
+
+
+def find_country(time_zone: str) -> str | None:
+    """Return the country of `time_zone`, which may be an alias. A zone such as UTC has none."""
+    canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
+    country = get_global("zone_territories").get(canonical_zone)
+    return country if country in _load_countries_by_zone().values() else None
+
+
+def find_currency(country: str) -> str | None:
+    return next(iter(get_territory_currencies(country)), None)
 
 
 def _get_sort_key(item: ReferenceItemRead) -> str:

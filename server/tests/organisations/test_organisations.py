@@ -26,6 +26,25 @@ async def test_new_organisation_works_monday_to_friday(non_member_client):
     assert read_json(await post_organisation(non_member_client))["workingDays"] == [1, 2, 3, 4, 5]
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_country", "expected_currency"),
+    [
+        ({"timeZone": "Europe/Madrid"}, "ES", "EUR"),
+        ({"timeZone": "Asia/Calcutta"}, "IN", "INR"),
+        ({"timeZone": "Antarctica/Casey"}, "AQ", None),
+        ({"timeZone": "UTC"}, None, None),
+        ({"timeZone": "Europe/Madrid", "country": "GB"}, "GB", "GBP"),
+        ({"timeZone": "Europe/Madrid", "currency": "USD"}, "ES", "USD"),
+    ],
+)
+async def test_omitted_country_and_currency_follow_the_time_zone(
+    non_member_client, fields, expected_country, expected_currency
+):
+    created = read_json(await post_organisation(non_member_client, **fields))
+
+    assert (created["country"], created["currency"]) == (expected_country, expected_currency)
+
+
 async def test_member_cannot_create_a_second_organisation(worker_client):
     assert get_refusal(await post_organisation(worker_client)) == (409, "already_in_organisation")
 

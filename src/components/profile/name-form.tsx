@@ -11,13 +11,14 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { showToast } from '@/components/ui/toast';
 import { useUpdateMe } from '@/hooks/profile/use-update-me';
+import { createOwnNameSchema } from '@/lib/auth/name-schemas';
 
 export function NameForm({ name, onSaved }: { name: string; onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
   const updateMe = useUpdateMe();
   const form = useForm({
     defaultValues: { name },
-    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('auth.yourNameRequired')) })),
+    resolver: zodResolver(z.object({ name: createOwnNameSchema(t) })),
   });
 
   const submitForm = form.handleSubmit((values) =>

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { OrganisationRead, OrganisationUpdate } from '@/api/generated';
 import { parseAmount } from '@/lib/amounts';
+import { createOrganisationNameSchema } from '@/lib/auth/name-schemas';
 
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
@@ -37,7 +38,7 @@ export function createOrganisationFormSchema(
 ): z.ZodType<OrganisationUpdate, OrganisationFormValues> {
   return z
     .object({
-      name: z.string().trim().min(1, t('profile.organisation.nameRequired')),
+      name: createOrganisationNameSchema(t),
       country: z.string().nullable(),
       currency: z.string().nullable(),
       workingDays: z.array(z.number()).min(1, t('profile.organisation.workingDaysRequired')),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCalendars, useLocales } from 'expo-localization';
+import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { SelectField } from '@/components/ui/select-field';
 import { MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
 import { useCreateOrganisation } from '@/hooks/auth/use-create-organisation';
 import { useFormat } from '@/hooks/use-format';
+import { createOrganisationNameSchema, createOwnNameSchema } from '@/lib/auth/name-schemas';
 import { getRegionalDefaults } from '@/lib/auth/regional-defaults';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -24,25 +25,20 @@ export function CreateOrganisationScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday } = useFormat();
   const creation = useCreateOrganisation();
-  const [locale] = useLocales();
   const [calendar] = useCalendars();
-  const { timeZone, weekStart, country, currency } = getRegionalDefaults(locale, calendar);
   const schema = z.object({
-    name: z.string().trim().min(1, t('auth.organisation.nameRequired')),
-    memberName: z.string().trim().min(1, t('auth.yourNameRequired')),
+    name: createOrganisationNameSchema(t),
+    memberName: createOwnNameSchema(t),
     timeZone: z.string(),
     weekStart: z.number(),
   });
   const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: '', memberName: '', timeZone, weekStart },
+    defaultValues: { name: '', memberName: '', ...getRegionalDefaults(calendar) },
   });
   const { isDirty } = useFormState({ control });
   const submitForm = handleSubmit((values) =>
-    creation.mutate(
-      { ...values, country, currency },
-      { onError: (error) => showFieldErrors(error, setError) },
-    ),
+    creation.mutate(values, { onError: (error) => showFieldErrors(error, setError) }),
   );
 
   return (
