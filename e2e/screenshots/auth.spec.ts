@@ -12,6 +12,7 @@ import {
   createEmail,
   createUser,
   getSignInCode,
+  pressButton,
   test,
   updateSimulation,
 } from '../support';
@@ -47,10 +48,16 @@ test('sign in', async ({ openApp, t, captureScreen }) => {
 test('code', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(null);
   await page.getByRole('textbox').fill(createEmail());
-  await page.getByRole('button', { name: t('auth.signIn.sendCode') }).click();
+  await pressButton(page, t('auth.signIn.sendCode'));
   const codeField = page.getByRole('textbox', { name: t('auth.code.label') });
   await codeField.fill('482');
   await captureScreen(page, 'code');
+
+  await updateSimulation(page, { isOffline: true, clockOffsetMin: 1 });
+  await codeField.fill('482913');
+  await page.getByRole('button', { name: t('auth.code.resend') }).waitFor();
+  await captureScreen(page, 'code-unreachable');
+  await updateSimulation(page, { isOffline: false });
 
   for (let attempt = 1; attempt <= 5; attempt++) {
     await codeField.fill('000000');
@@ -67,24 +74,24 @@ test('create organisation', async ({ openApp, t, captureScreen }) => {
   const email = createEmail();
   const page = await openApp(null);
   await page.getByRole('textbox').fill(email);
-  await page.getByRole('button', { name: t('auth.signIn.sendCode') }).click();
+  await pressButton(page, t('auth.signIn.sendCode'));
   await page.getByText(t('auth.code.title')).waitFor();
   await page.getByRole('textbox').fill(await getSignInCode(email));
   await page.getByText(t('auth.passkeyOffer.title')).waitFor();
   await captureScreen(page, 'passkey-offer');
 
-  await page.getByRole('button', { name: t('auth.passkeyOffer.decline') }).click();
+  await pressButton(page, t('auth.passkeyOffer.decline'));
   await captureScreen(page, 'welcome');
 
-  await page.getByRole('button', { name: t('auth.welcome.createOrganisation') }).click();
-  await page.getByRole('button', { name: t('auth.organisation.submit') }).click();
+  await pressButton(page, t('auth.welcome.createOrganisation'));
+  await pressButton(page, t('auth.organisation.submit'));
   await captureScreen(page, 'organisation-invalid');
 
   await page.getByLabel(t('auth.organisation.name')).fill('Harbour Logistics');
   await page.getByLabel(t('auth.yourName')).fill('Maya Lindqvist');
   await captureScreen(page, 'organisation');
 
-  await page.getByRole('button', { name: t('auth.organisation.timeZone') }).click();
+  await pressButton(page, t('auth.organisation.timeZone'));
   await captureScreen(page, 'organisation-time-zones');
 });
 
@@ -116,7 +123,7 @@ test('removed with an unsent punch', async ({ openApp, team, t, captureScreen })
   const page = await openApp(team.worker);
   await page.getByText(t('clock.privacy.idle')).waitFor();
   await updateSimulation(page, { isOffline: true });
-  await page.getByRole('button', { name: t('clock.punch.in') }).click();
+  await pressButton(page, t('clock.punch.in'));
   await removeMember({ client: team.manager.client, path: { id: team.worker.member.id } });
   await updateSimulation(page, { isOffline: false });
   await page.getByText(t('auth.welcome.unrecordedTitle')).waitFor();

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { getTextStyle } from '@/constants/typography';
 import { useColors } from '@/hooks/use-colors';
 
-/** The app icon's pin and the product's name, which is the same in every language. */
+/** The logo: the app icon's pin and the product's name, the same in every language and text size. */
 export function BrandMark(): ReactElement {
   const colors = useColors();
   return (
@@ -25,7 +25,7 @@ export function BrandMark(): ReactElement {
           strokeLinejoin="round"
         />
       </Svg>
-      <Text variant="heading" style={getTextStyle('heading', 'en')}>
+      <Text variant="heading" allowFontScaling={false} style={getTextStyle('heading', 'en')}>
         Shiftmark
       </Text>
     </View>

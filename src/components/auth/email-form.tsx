@@ -12,10 +12,12 @@ import { ErrorNotice } from '@/components/ui/error-notice';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { useRequestCode } from '@/hooks/auth/use-request-code';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 export function EmailForm(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasShortLines = useHasShortLines();
   const codeRequest = useRequestCode();
   const refusal = getRefusal(codeRequest.error);
   const schema = z.object({
@@ -42,7 +44,7 @@ export function EmailForm(): ReactElement {
         name="email"
         label={t('auth.signIn.email')}
         icon="mail"
-        placeholder="name@example.com"
+        placeholder={hasShortLines ? undefined : 'name@example.com'}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -12,21 +12,26 @@ import { SignOutButton } from '@/components/auth/sign-out-button';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { useAcceptInvitation } from '@/hooks/auth/use-accept-invitation';
+import { createOwnNameSchema } from '@/lib/auth/name-schemas';
 
 export function InvitationView(props: InvitationListProps): ReactElement {
-  const { selectedInvitation } = props;
+  const { invitations, selectedInvitation } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const acceptance = useAcceptInvitation(selectedInvitation);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ name: z.string().trim().min(1, t('auth.yourNameRequired')) })),
+    resolver: zodResolver(z.object({ name: createOwnNameSchema(t) })),
     defaultValues: { name: selectedInvitation.name ?? '' },
   });
   const submitForm = handleSubmit((values) => acceptance.mutate(values));
 
   return (
     <HeroScreen
-      title={t('auth.join.title', { organisation: selectedInvitation.organisationName })}
+      title={
+        invitations.length > 1
+          ? t('auth.join.chooseTitle')
+          : t('auth.join.title', { organisation: selectedInvitation.organisationName })
+      }
       message={t('auth.join.message')}
     >
       <InvitationList {...props} />

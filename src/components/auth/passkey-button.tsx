@@ -27,6 +27,7 @@ export function PasskeyButton(): ReactElement {
   const signIn = usePasskeySignIn();
   return (
     <>
+      <OutcomeNotice signIn={signIn} />
       <Button
         label={t('auth.signIn.usePasskey')}
         icon="passkey"
@@ -34,7 +35,6 @@ export function PasskeyButton(): ReactElement {
         isBusy={signIn.isPending}
         onPress={signIn.mutate}
       />
-      <OutcomeNotice signIn={signIn} />
     </>
   );
 }

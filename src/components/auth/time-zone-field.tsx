@@ -5,7 +5,7 @@ import { describeError } from '@/api/errors';
 import type { Choice } from '@/components/ui/choice-row';
 import { Notice } from '@/components/ui/notice';
 import { SelectField } from '@/components/ui/select-field';
-import { useTimeZones } from '@/hooks/reference/use-time-zones';
+import { useTimeZoneName, useTimeZones } from '@/hooks/reference/use-time-zones';
 import { formatUtcOffset } from '@/lib/auth/time-text';
 
 interface TimeZoneFieldProps {
@@ -17,6 +17,7 @@ interface TimeZoneFieldProps {
 export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps): ReactElement {
   const { t } = useTranslation();
   const query = useTimeZones();
+  const timeZoneName = useTimeZoneName(value);
   const choices: Choice<string>[] = (query.data?.items ?? []).map((timeZone) => ({
     value: timeZone.code,
     label: timeZone.name,
@@ -24,7 +25,7 @@ export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps): R
   }));
   // The list omits aliases that a phone can report and the API accepts, such as Asia/Calcutta.
   const isListed = choices.some((choice) => choice.value === value);
-  const unlistedChoice = { value, label: value.replace(/^.*\//, '').replaceAll('_', ' ') };
+  const unlistedChoice = { value, label: timeZoneName };
 
   return (
     <>

@@ -44,7 +44,7 @@ export const auth: Translation<typeof englishAuth> = {
     message: 'هل تجهّز التطبيق لفريقك؟ أنشئ مؤسستك، ثم أضف المواقع وادعُ الموظفين.',
     createOrganisation: 'إنشاء مؤسسة',
     expectingInvitation: 'هل تنضم إلى فريق؟',
-    askManager: 'اطلب من مديرك أن يدعو {{email}}.',
+    askManager: 'اطلب من مديرك أن يدعو:\n{{email}}',
     checkInvitations: 'التحقق من وصول دعوة',
     noInvitation: 'لم تصل دعوة بعد.',
     unrecordedTitle: 'لم يُسجَّل بعض وقتك',
@@ -52,6 +52,7 @@ export const auth: Translation<typeof englishAuth> = {
   },
   join: {
     title: 'انضم إلى {{organisation}}',
+    chooseTitle: 'اختر فريقك',
     message: 'أكّد اسمك للانضمام. سيرى المديرون هناك ساعاتك وطلباتك.',
     invitations: 'دعواتك',
     roles: { worker: 'دعوة بصفة موظف', manager: 'دعوة بصفة مدير', admin: 'دعوة بصفة مسؤول' },
@@ -74,7 +75,7 @@ export const auth: Translation<typeof englishAuth> = {
   },
   deletion: {
     title: 'حسابك قيد الحذف',
-    message: 'طلبت منا حذف {{email}}. ما زال بإمكانك التراجع.',
+    message: 'طلبت منا حذف:\n{{email}}\nما زال بإمكانك التراجع.',
     purgeDate: 'يُحذف نهائيًا في {{date}}',
     purgeDetail: 'تُحذف حينها بياناتك وطلباتك وملفاتك، وتبقى الورديات المنتهية من دون اسمك.',
     cancel: 'الاحتفاظ بحسابي',

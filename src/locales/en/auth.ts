@@ -26,7 +26,7 @@ export const auth = {
     resendIn: 'Send a new code in {{time}}',
     resent: 'A new code is on its way.',
     locked: 'Too many wrong codes',
-    backToSignIn: 'Back to sign in',
+    backToSignIn: 'Back to sign\u00a0in',
     waitTime: 'You can try again in {{time}}.',
   },
   passkeyOffer: {
@@ -42,7 +42,7 @@ export const auth = {
       'Setting up for your team? Create your organisation, then add sites and invite people.',
     createOrganisation: 'Create an organisation',
     expectingInvitation: 'Joining a team?',
-    askManager: 'Ask your manager to invite {{email}}.',
+    askManager: 'Ask your manager to invite:\n{{email}}',
     checkInvitations: 'Check for an invitation',
     noInvitation: 'No invitation yet.',
     unrecordedTitle: 'Some of your time wasn’t recorded',
@@ -50,6 +50,7 @@ export const auth = {
   },
   join: {
     title: 'Join {{organisation}}',
+    chooseTitle: 'Choose your team',
     message: 'Confirm your name to join. Managers there will see your hours and requests.',
     invitations: 'Your invitations',
     roles: {
@@ -77,7 +78,7 @@ export const auth = {
   },
   deletion: {
     title: 'Your account is being deleted',
-    message: 'You asked us to delete {{email}}. You can still change your mind.',
+    message: 'You asked us to delete:\n{{email}}\nYou can still change your mind.',
     purgeDate: 'Deleted for good on {{date}}',
     purgeDetail: 'Your details, requests and files go then. Closed shifts stay, without your name.',
     cancel: 'Keep my account',

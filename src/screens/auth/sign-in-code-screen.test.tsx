@@ -103,7 +103,8 @@ test('the boxes return when the wait ends', async () => {
 test('a new code cannot be requested at once', async () => {
   await renderCodeScreen();
 
-  expect(screen.getByRole('button', { name: 'Send a new code in 0:30' })).toBeDisabled();
+  expect(screen.getByText('Send a new code in 0:30')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Send a new code/ })).not.toBeOnTheScreen();
 });
 
 test('a new code can be requested after 30 seconds', async () => {

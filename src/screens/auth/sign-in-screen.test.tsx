@@ -56,14 +56,25 @@ test('the server’s refusal of the address shows beside the field', async () =>
   expect(await screen.findByText(fields.email)).toBeOnTheScreen();
 });
 
-test('an unreachable API shows a retry message and keeps the address', async () => {
-  const { updateDevice } = await renderSignIn();
-  await updateDevice({ isOnline: false });
+describe('an unreachable API', () => {
+  async function submitEmailOffline() {
+    const { updateDevice } = await renderSignIn();
+    await updateDevice({ isOnline: false });
+    await submitEmail('maya@example.com');
+  }
 
-  await submitEmail('maya@example.com');
+  test('shows a retry message', async () => {
+    await submitEmailOffline();
 
-  expect(await screen.findByText(/Check your connection and try again/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
+    expect(await screen.findByText(/Check your connection and try again/)).toBeOnTheScreen();
+  });
+
+  test('leaves the address in its field', async () => {
+    await submitEmailOffline();
+    await screen.findByText(/Can’t reach Shiftmark/);
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('maya@example.com');
+  });
 });
 
 test('after too many requests, the latest code can still be entered', async () => {
