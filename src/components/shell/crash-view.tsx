@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { CentredScreen } from '@/components/shell/centred-screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export function CrashView({ onRestart }: { onRestart: () => void }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(t('common.crash.title'));
   return (
-    <View className="flex-1 justify-center bg-page px-5">
+    <CentredScreen>
       <EmptyState
         icon="warning"
         title={t('common.crash.title')}
         message={t('common.crash.message')}
         action={{ label: t('common.crash.restart'), icon: 'retry', onPress: onRestart }}
       />
-    </View>
+    </CentredScreen>
   );
 }
