@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { NotificationKind, NotificationRead } from '@/api/generated';
 import { Card } from '@/components/ui/card';
@@ -9,6 +9,10 @@ import { Text } from '@/components/ui/text';
 import { APPROVAL_TYPE_STYLES } from '@/constants/approval-styles';
 import type { TileStyle } from '@/constants/request-styles';
 import { useFormat } from '@/hooks/use-format';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
+
+// The screen that a card opens shows a longer comment in full.
+const MAX_BODY_LINE_COUNT = 8;
 
 const KIND_TILES: Record<NotificationKind, TileStyle> = {
   long_shift: { icon: 'timer', tone: 'warning' },
@@ -45,14 +49,20 @@ export function NotificationCard({
 }: NotificationCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAge } = useFormat();
+  const { fontScale } = useWindowDimensions();
+  const hasShortLines = useHasShortLines();
   const isUnread = notification.readAt === null;
 
   return (
     <Card onPress={onPress} className="flex-row gap-3">
-      <IconTile {...getTileStyle(notification)} />
+      {!hasShortLines && <IconTile {...getTileStyle(notification)} />}
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{notification.title}</Text>
-        <Text variant="paragraph" color={isUnread ? 'foreground' : 'secondary'} numberOfLines={8}>
+        <Text
+          variant="paragraph"
+          color={isUnread ? 'foreground' : 'secondary'}
+          numberOfLines={Math.round(MAX_BODY_LINE_COUNT * fontScale)}
+        >
           {notification.body}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2 pt-1">

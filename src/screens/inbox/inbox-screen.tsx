@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { NotificationRead } from '@/api/generated';
 import { getPagedItems } from '@/api/paging';
+import { InboxSkeleton } from '@/components/inbox/inbox-skeleton';
 import { NotificationAccessNotice } from '@/components/inbox/notification-access-notice';
 import { NotificationCard } from '@/components/inbox/notification-card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -78,6 +79,7 @@ export function InboxScreen(): ReactElement {
         getKey={(notification) => notification.id}
         renderItem={renderNotification}
         header={access !== 'granted' && <NotificationAccessNotice />}
+        skeleton={<InboxSkeleton />}
         empty={
           <EmptyState
             icon="bell"
