@@ -12,6 +12,7 @@ import {
   updateSimulation,
   type User,
 } from '../support';
+import { holdRequests } from '../support/held-requests';
 
 async function signInOnDevice({ client, email }: User, deviceName: string) {
   await requestCode({ client, body: { email } });
@@ -30,12 +31,6 @@ test('overview and its sheets', async ({ captureScreen, openApp, t, team }) => {
   await captureScreen(page, 'name-error');
   await pressSheetButton(page, t('common.close'));
 
-  await page.getByRole('switch').click();
-  await captureScreen(page, 'sharing-explanation');
-  await pressSheetButton(page, t('profile.sharing.confirm'));
-  await expect(page.getByText(t('profile.sharing.whenOn'))).toBeVisible();
-  await captureScreen(page, 'sharing-on');
-
   await pressButton(page, t('profile.appearance.title'));
   await captureScreen(page, 'appearance');
   await pressSheetButton(page, t('common.close'));
@@ -44,8 +39,11 @@ test('overview and its sheets', async ({ captureScreen, openApp, t, team }) => {
   await captureScreen(page, 'language');
   await pressSheetButton(page, t('common.close'));
 
-  await page.getByText(/\d+\.\d+\.\d+/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'overview-end');
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'sharing-explanation');
+  await pressSheetButton(page, t('profile.sharing.confirm'));
+  await expect(page.getByText(t('profile.sharing.whenOn'))).toBeVisible();
+  await captureScreen(page, 'sharing-on');
 });
 
 test('long name', async ({ captureScreen, openApp, t, team }) => {
@@ -54,6 +52,8 @@ test('long name', async ({ captureScreen, openApp, t, team }) => {
     'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz',
     'manager',
   );
+  const name = 'North Coast Community Nursing and Home Care Services';
+  await updateOrganisation({ client: team.manager.client, body: { name } });
   const page = await openApp(member);
   await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
   await updateSimulation(page, { isOffline: true });
@@ -82,18 +82,22 @@ test('passkeys', async ({ captureScreen, openApp, t, team }) => {
 });
 
 test('devices', async ({ captureScreen, openApp, t, team }) => {
-  await signInOnDevice(team.worker, 'Galaxy A54');
+  await signInOnDevice(team.worker, 'Galaxy XCover6 Pro Enterprise Edition');
   await signInOnDevice(team.worker, 'iPhone 15');
   const page = await openApp(team.worker);
-  await page.route(`${API_URL}/auth/sessions*`, (route) => route.abort());
+  const failRequests = await holdRequests(page, `${API_URL}/auth/sessions*`);
   await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
   await pressButton(page, t('profile.devices.title'));
   await captureScreen(page, 'devices-loading');
+  failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'devices-error');
   await page.unrouteAll();
   await pressButton(page, t('common.retry'));
+  await page.getByText(t('profile.devices.current')).waitFor();
   await captureScreen(page, 'devices');
+  await pressButton(page, 'Galaxy');
+  await captureScreen(page, 'device-removal');
 });
 
 test('privacy, data and deletion', async ({ captureScreen, openApp, t, team }) => {
@@ -101,8 +105,6 @@ test('privacy, data and deletion', async ({ captureScreen, openApp, t, team }) =
   await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
   await pressButton(page, t('profile.privacy.row'));
   await captureScreen(page, 'privacy');
-  await page.getByText(t('profile.privacy.controlGroup')).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'privacy-end');
 
   await pressButton(page, t('profile.myData.title'));
   await captureScreen(page, 'my-data');
@@ -132,6 +134,11 @@ test('organisation settings', async ({ captureScreen, openApp, t, team }) => {
   await pressButton(page, t('profile.organisation.country'));
   await captureScreen(page, 'organisation-country');
   await pressSheetButton(page, t('common.close'));
+
+  await page
+    .getByText(t('profile.organisation.workingTimeGroup'))
+    .evaluate((label) => label.scrollIntoView());
+  await captureScreen(page, 'organisation-working-time');
 
   await page.getByLabel(t('profile.organisation.overtime')).fill('200');
   await pressButton(page, t('profile.organisation.save'));

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useRevokeAuthSession } from '@/hooks/profile/use-revoke-auth-session';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrap } from '@/lib/line-breaks';
 
 export function DeviceRow({ authSession }: { authSession: AuthSessionRead }): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export function DeviceRow({ authSession }: { authSession: AuthSessionRead }): Re
   const revokeAuthSession = useRevokeAuthSession(authSession.id);
   const { isCurrent, lastSeenAt } = authSession;
   const name = authSession.deviceName ?? t('profile.devices.unnamed');
-  const date = formatDate(getDate(lastSeenAt), 'medium');
+  const date = preventWrap(formatDate(getDate(lastSeenAt), 'medium'));
 
   return (
     <ListRow

@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 interface FactRowProps {
   icon: IconName;
@@ -15,9 +16,10 @@ interface FactRowProps {
 
 /** One point of an explanation. Unlike a `ListRow`, it is set for several lines of reading. */
 export function FactRow({ icon, tone, title, body }: FactRowProps): ReactElement {
+  const hasShortLines = useHasShortLines();
   return (
     <View accessible className="flex-row gap-3 py-3">
-      <IconTile icon={icon} tone={tone} />
+      {!hasShortLines && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 gap-0.5">
         <Text variant="rowTitle">{title}</Text>
         <Text variant="paragraph" color="secondary">

@@ -41,7 +41,7 @@ export function HolidaysField({ control }: { control: OrganisationFormControl })
           <ListRow
             key={date}
             leading={<IconTile icon="calendar" tone="leave" />}
-            title={formatDate(date, 'long')}
+            title={formatDate(date, 'medium')}
             subtitle={formatDate(date, 'weekdayName')}
             trailing={
               <IconButton

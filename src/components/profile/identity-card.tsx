@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,10 +11,12 @@ import { Initials } from '@/components/ui/initials';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account/use-membership';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 export function IdentityCard(): ReactElement {
   const { t } = useTranslation();
   const { email, member, organisation } = useMembership();
+  const isLargeText = useIsLargeText();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -28,12 +31,17 @@ export function IdentityCard(): ReactElement {
           />
         </View>
         <View>
-          <Text variant="heading">{member.name}</Text>
+          <Text variant={isLargeText ? 'strong' : 'heading'}>{member.name}</Text>
           <Text variant="caption">{email}</Text>
         </View>
-        <View className="flex-row items-center gap-2 border-t border-onAccent/10 pt-3">
-          <Icon name="organisation" size={18} />
-          <Text variant="control" className="flex-1">
+        <View
+          className={clsx(
+            'gap-2 border-t border-onAccent/10 pt-3',
+            isLargeText ? 'items-start' : 'flex-row items-center',
+          )}
+        >
+          {!isLargeText && <Icon name="organisation" size={18} />}
+          <Text variant="control" className="shrink grow">
             {organisation.name}
           </Text>
           <View className="rounded-full bg-onAccent px-2.5 py-[5px]">

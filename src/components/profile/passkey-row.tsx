@@ -7,13 +7,14 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useDeletePasskey } from '@/hooks/profile/use-delete-passkey';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrap } from '@/lib/line-breaks';
 
 export function PasskeyRow({ passkey }: { passkey: PasskeyRead }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, getDate } = useFormat();
   const deletePasskey = useDeletePasskey(passkey.id);
   const name = passkey.name ?? t('profile.passkeys.unnamed');
-  const date = formatDate(getDate(passkey.lastUsedAt ?? passkey.createdAt), 'medium');
+  const date = preventWrap(formatDate(getDate(passkey.lastUsedAt ?? passkey.createdAt), 'medium'));
 
   return (
     <ListRow

@@ -12,6 +12,8 @@ import type { OrganisationFormControl } from '@/lib/profile/organisation-form';
 
 // Seven targets of 44 pt, with their gaps and the gutters.
 const MIN_SINGLE_ROW_WIDTH = 372;
+// Arabic does not abbreviate its weekdays.
+const MAX_SINGLE_ROW_LABEL_LENGTH = 4;
 
 interface WorkingDaysFieldProps {
   control: OrganisationFormControl;
@@ -23,8 +25,12 @@ export function WorkingDaysField({ control, weekStart }: WorkingDaysFieldProps):
   const { formatWeekday } = useFormat();
   const { field, fieldState } = useController({ control, name: 'workingDays' });
   const { width } = useWindowDimensions();
-  const isWrapped = useIsLargeText() || width < MIN_SINGLE_ROW_WIDTH;
+  const isLargeText = useIsLargeText();
   const weekdays = Array.from({ length: 7 }, (_, index) => ((weekStart - 1 + index) % 7) + 1);
+  const hasLongLabels = weekdays.some(
+    (weekday) => formatWeekday(weekday, 'weekday').length > MAX_SINGLE_ROW_LABEL_LENGTH,
+  );
+  const isWrapped = isLargeText || hasLongLabels || width < MIN_SINGLE_ROW_WIDTH;
 
   return (
     <FieldFrame
@@ -47,7 +53,7 @@ export function WorkingDaysField({ control, weekStart }: WorkingDaysFieldProps):
               }
               className={clsx(
                 'min-h-11 grow items-center justify-center rounded-tile border active:opacity-70',
-                isWrapped ? 'min-w-[22%] px-1.5' : 'min-w-11',
+                isWrapped ? 'min-w-[22%] px-3' : 'min-w-11',
                 isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card',
               )}
             >

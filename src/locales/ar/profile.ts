@@ -53,7 +53,7 @@ export const profile: Translation<typeof source> = {
   followsPhone: 'حسب إعداد هاتفك',
   passkeys: {
     title: 'مفاتيح المرور',
-    intro: 'سجّل الدخول بوجهك أو بصمتك أو قفل الشاشة بدلًا من انتظار الرمز.',
+    explanation: 'سجّل الدخول بوجهك أو بصمتك أو قفل الشاشة بدلًا من انتظار الرمز.',
     emptyTitle: 'لا توجد مفاتيح مرور بعد',
     add: 'إضافة مفتاح مرور',
     unnamed: 'مفتاح مرور',
@@ -72,7 +72,7 @@ export const profile: Translation<typeof source> = {
   },
   devices: {
     title: 'الأجهزة المسجّلة',
-    intro:
+    footnote:
       'سجّل الخروج من أي جهاز لم تعد تستخدمه أو لا تعرفه. يُسجَّل خروج الجهاز تلقائيًا بعد 90 يومًا دون استخدام.',
     unnamed: 'جهاز غير معروف',
     current: 'هذا الجهاز',
@@ -130,8 +130,6 @@ export const profile: Translation<typeof source> = {
   },
   organisation: {
     title: 'إعدادات المؤسسة',
-    name: 'اسم المؤسسة',
-    nameRequired: 'أدخل اسم المؤسسة.',
     country: 'الدولة',
     currency: 'العملة',
     currencyHint: 'تبدأ المصروفات الجديدة بهذه العملة.',
@@ -194,7 +192,7 @@ export const profile: Translation<typeof source> = {
     unsentMessage: 'سيضيع الوقت الذي لم يُرسل.',
     action: 'حذف حسابي',
     confirmTitle: 'هل تريد حذف حسابك؟',
-    confirmMessage: 'سيُسجَّل خروجك الآن، وسيُمسح الحساب {{email}} بعد 28 يومًا.',
+    confirmMessage: 'سيُسجَّل خروجك الآن، وسيُمسح هذا الحساب بعد 28 يومًا:\n{{email}}',
     confirm: 'نعم، احذفه',
     cancel: 'الاحتفاظ بحسابي',
     scheduled: 'سيُمسح حسابك في {{date}}.',

@@ -50,7 +50,8 @@ export const profile = {
   followsPhone: 'Follows your phone',
   passkeys: {
     title: 'Passkeys',
-    intro: 'Sign in with your face, fingerprint or screen lock instead of waiting for a code.',
+    explanation:
+      'Sign in with your face, fingerprint or screen lock instead of waiting for a code.',
     emptyTitle: 'No passkeys yet',
     add: 'Add a passkey',
     unnamed: 'Passkey',
@@ -70,7 +71,7 @@ export const profile = {
   },
   devices: {
     title: 'Signed-in devices',
-    intro:
+    footnote:
       'Sign out any device that you no longer use or don’t recognise. A device is signed out by itself after 90 days without use.',
     unnamed: 'Unknown device',
     current: 'This device',
@@ -84,7 +85,7 @@ export const profile = {
   privacy: {
     title: 'Your privacy',
     row: 'What’s stored and who sees it',
-    headline: 'Off the clock, you’re off the map.',
+    headline: 'Off the clock,\nyou’re off the map.',
     summary:
       'Your location is read when you punch or check your position, and while you’re on the clock. At no other time.',
     storedGroup: 'What is stored',
@@ -134,14 +135,12 @@ export const profile = {
   },
   organisation: {
     title: 'Organisation settings',
-    name: 'Organisation name',
-    nameRequired: 'Enter the organisation’s name.',
     country: 'Country',
     currency: 'Currency',
     currencyHint: 'New expenses start with this currency.',
     listFailed: 'Couldn’t load the list.',
     workingTimeGroup: 'Working time',
-    timeZoneSummary: 'All times are shown in {{timeZone}} time.',
+    timeZoneSummary: 'All times are local to {{timeZone}}.',
     workingDays: 'Working days',
     workingDaysHint: 'Leave is counted on these days.',
     workingDaysRequired: 'Choose at least one working day.',
@@ -190,7 +189,8 @@ export const profile = {
     unsentMessage: 'Time that hasn’t been sent will be lost.',
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'You’ll be signed out now, and {{email}} will be erased in 28 days.',
+    confirmMessage:
+      'You’ll be signed out now, and this account will be erased in 28 days:\n{{email}}',
     confirm: 'Yes, delete it',
     cancel: 'Keep my account',
     scheduled: 'Your account will be erased on {{date}}.',

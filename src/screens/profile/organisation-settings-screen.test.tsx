@@ -31,6 +31,14 @@ async function saveSettings(api: FakeApi) {
   return api.getRequests('PATCH /organisation')[0]?.body;
 }
 
+test('the time zone is shown by its name', async () => {
+  const timeZones = buildPage([{ code: 'Europe/Madrid', name: 'Madrid, Spain', utcOffsetMin: 60 }]);
+
+  await renderSettings({ timeZone: 'Europe/Madrid' }, { 'GET /time-zones': timeZones });
+
+  expect(await screen.findByText('All times are local to Madrid, Spain.')).toBeOnTheScreen();
+});
+
 test('a Sunday to Thursday week is saved', async () => {
   const { api } = await renderSettings();
 

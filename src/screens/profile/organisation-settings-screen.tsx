@@ -18,6 +18,7 @@ import { useMembership } from '@/hooks/account/use-membership';
 import { useUpdateOrganisation } from '@/hooks/profile/use-update-organisation';
 import { useCountries } from '@/hooks/reference/use-countries';
 import { useCurrencies } from '@/hooks/reference/use-currencies';
+import { useTimeZoneName } from '@/hooks/reference/use-time-zones';
 import {
   createOrganisationFormSchema,
   toOrganisationFormValues,
@@ -28,6 +29,7 @@ export function OrganisationSettingsScreen(): ReactElement {
   const { organisation } = useMembership();
   const countriesQuery = useCountries();
   const currenciesQuery = useCurrencies();
+  const timeZoneName = useTimeZoneName(organisation.timeZone);
   const updateOrganisation = useUpdateOrganisation();
   const { control, handleSubmit, setError } = useForm({
     defaultValues: toOrganisationFormValues(organisation),
@@ -55,7 +57,7 @@ export function OrganisationSettingsScreen(): ReactElement {
       <FormTextField
         control={control}
         name="name"
-        label={t('profile.organisation.name')}
+        label={t('auth.organisation.name')}
         icon="organisation"
         autoCapitalize="words"
         maxLength={MAX_SHORT_TEXT_LENGTH}
@@ -79,9 +81,7 @@ export function OrganisationSettingsScreen(): ReactElement {
 
       <GroupLabel>{t('profile.organisation.workingTimeGroup')}</GroupLabel>
       <Text variant="paragraph" color="secondary">
-        {t('profile.organisation.timeZoneSummary', {
-          timeZone: organisation.timeZone.replaceAll('_', ' '),
-        })}
+        {t('profile.organisation.timeZoneSummary', { timeZone: timeZoneName })}
       </Text>
       <WorkingDaysField control={control} weekStart={organisation.weekStart} />
       <FormTextField

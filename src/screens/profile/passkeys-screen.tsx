@@ -27,10 +27,10 @@ export function PasskeysScreen(): ReactElement {
         getKey={(passkey) => passkey.id}
         renderItem={(passkey) => <PasskeyRow passkey={passkey} />}
         isGrouped
-        header={
+        footer={
           passkeys.length > 0 && (
-            <Text variant="paragraph" color="secondary">
-              {t('profile.passkeys.intro')}
+            <Text variant="caption" color="secondary" className="pt-3">
+              {t('profile.passkeys.explanation')}
             </Text>
           )
         }
@@ -38,7 +38,7 @@ export function PasskeysScreen(): ReactElement {
           <EmptyState
             icon="passkey"
             title={t('profile.passkeys.emptyTitle')}
-            message={t('profile.passkeys.intro')}
+            message={t('profile.passkeys.explanation')}
           />
         }
       />

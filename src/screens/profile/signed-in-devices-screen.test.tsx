@@ -12,15 +12,25 @@ const ROUTES = {
   'DELETE /auth/sessions/session-2': null,
 };
 
-test('this device is marked and cannot be revoked', async () => {
-  await renderScreen('SignedInDevices', undefined, { routes: ROUTES });
+function renderDevices() {
+  return renderScreen('SignedInDevices', undefined, { routes: ROUTES });
+}
+
+test('this device is marked', async () => {
+  await renderDevices();
 
   expect(await screen.findByText('This device')).toBeOnTheScreen();
+});
+
+test('this device cannot be revoked', async () => {
+  await renderDevices();
+  await screen.findByText('Pixel 9');
+
   expect(screen.queryByRole('button', { name: 'Sign out Pixel 9' })).not.toBeOnTheScreen();
 });
 
 test('another device is signed out after a confirmation', async () => {
-  await renderScreen('SignedInDevices', undefined, { routes: ROUTES });
+  await renderDevices();
 
   await pressButton('Sign out Galaxy A54');
   await pressButton('Sign out device');

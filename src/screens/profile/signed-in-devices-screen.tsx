@@ -23,9 +23,9 @@ export function SignedInDevicesScreen(): ReactElement {
         getKey={(authSession) => authSession.id}
         renderItem={(authSession) => <DeviceRow authSession={authSession} />}
         isGrouped
-        header={
-          <Text variant="paragraph" color="secondary">
-            {t('profile.devices.intro')}
+        footer={
+          <Text variant="caption" color="secondary" className="pt-3">
+            {t('profile.devices.footnote')}
           </Text>
         }
         // The list always holds this device.
