@@ -3,16 +3,16 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
-import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import { useApprovalCount } from '@/hooks/approvals/use-approval-count';
-import { useColors } from '@/hooks/use-colors';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const TABS = {
   Clock: { icon: 'clock', labelKey: 'common.tabs.clock' },
@@ -24,17 +24,24 @@ const TABS = {
 
 const MIN_BOTTOM_MARGIN = 12;
 
-// Below this window width, five labels need the room of the side margins.
-const NARROW_WIDTH = 360;
+// With less window width for each tab, the labels need the side margins too.
+const MIN_TAB_WIDTH = 72;
 
 interface TabButtonProps {
   name: keyof typeof TABS;
   isSelected: boolean;
+  isLabelVisible: boolean;
   badgeCount: number;
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): ReactElement {
+function TabButton({
+  name,
+  isSelected,
+  isLabelVisible,
+  badgeCount,
+  onPress,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const label = t(TABS[name].labelKey);
   return (
@@ -42,8 +49,10 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? t('common.tabs.withCount', { label, count: badgeCount }) : label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
-      className="min-w-11 shrink grow items-center gap-0.5 py-2 active:opacity-60"
+      className="min-w-11 shrink grow items-center justify-center gap-0.5 py-2 active:opacity-60"
     >
       <View
         className={clsx(
@@ -60,43 +69,34 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps): R
           </View>
         )}
       </View>
-      <Text
-        variant="tab"
-        color={isSelected ? 'foreground' : 'secondary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {label}
-      </Text>
+      {isLabelVisible && (
+        <Text
+          variant="tab"
+          color={isSelected ? 'foreground' : 'secondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </Text>
+      )}
     </Pressable>
-  );
-}
-
-/** Fades out the content that scrolls behind the tab bar. */
-function ContentFade(): ReactElement {
-  const { page } = useColors();
-  return (
-    <LinearGradient
-      pointerEvents="none"
-      colors={[`${page}00`, page]}
-      locations={[0, 0.6]}
-      style={StyleSheet.absoluteFill}
-    />
   );
 }
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const approvalCount = useApprovalCount();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width / state.routes.length < MIN_TAB_WIDTH;
+  const hasShortLines = useHasShortLines();
+  const canFitAllLabels = !(isNarrow && isLargeText);
   return (
     <View
       pointerEvents="box-none"
-      className={clsx('absolute inset-x-0 bottom-0', isNarrow ? 'px-1.5' : 'px-4')}
+      className={clsx('absolute inset-x-0 bottom-0', isNarrow || hasShortLines ? 'px-1.5' : 'px-5')}
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN) }}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      {state.routes[state.index]?.name !== 'Clock' && <ContentFade />}
       <View
         role="tablist"
         style={SHADOWS.floating}
@@ -107,6 +107,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={route.key}
             name={route.name as keyof typeof TABS}
             isSelected={index === state.index}
+            isLabelVisible={canFitAllLabels || index === state.index}
             badgeCount={route.name === 'Manage' ? approvalCount : 0}
             onPress={() => {
               navigation.navigate(route.name, route.params);

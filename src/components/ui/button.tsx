@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { useColors } from '@/hooks/use-colors';
-import { useHasShortLines } from '@/hooks/use-has-short-lines';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 const VARIANTS = {
   primary: { fillClass: 'bg-accent', color: 'onAccent' },
@@ -28,6 +28,7 @@ export interface ButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
+  /** Left out at a large text size, where the label needs the whole width. */
   icon?: IconName;
   /** Shows a spinner in place of the icon and ignores presses. */
   isBusy?: boolean;
@@ -48,7 +49,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const hasShortLines = useHasShortLines();
+  const isLargeText = useIsLargeText();
   const { fillClass, color } = VARIANTS[variant];
   const { boxClass, textVariant } = SIZES[size];
   return (
@@ -69,7 +70,7 @@ export function Button({
       )}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && !hasShortLines && icon && (
+      {!isBusy && !isLargeText && icon && (
         <Icon name={icon} color={color} size={size === 'large' ? 24 : 20} />
       )}
       <Text variant={textVariant} color={color} className="shrink text-center">
