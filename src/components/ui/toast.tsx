@@ -8,24 +8,33 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import { ColorScope } from '@/providers/color-scope';
+import { useToastClearance } from '@/stores/toast-clearance';
 
 const TOAST_ICONS = { success: 'checkCircle', info: 'info', danger: 'error' } as const;
+
+// Clears the tab bar.
+const MIN_BOTTOM_OFFSET = 92;
 
 type ToastTone = keyof typeof TOAST_ICONS;
 
 function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const clearance = useToastClearance();
+  const marginBottom = Math.max(0, clearance.height - insets.bottom - MIN_BOTTOM_OFFSET);
   return (
-    <ColorScope scheme="dark" className="max-w-full px-5">
-      <View
-        style={SHADOWS.floating}
-        className="flex-row items-center gap-2.5 rounded-field bg-control px-4 py-3"
-      >
-        <Icon name={TOAST_ICONS[tone]} color={tone} />
-        <Text variant="control" className="shrink">
-          {message}
-        </Text>
-      </View>
-    </ColorScope>
+    <View className="max-w-full" style={{ marginBottom }}>
+      <ColorScope scheme="dark" className="px-5">
+        <View
+          style={SHADOWS.floating}
+          className="flex-row items-center gap-2.5 rounded-field bg-control px-4 py-3"
+        >
+          <Icon name={TOAST_ICONS[tone]} color={tone} />
+          <Text variant="control" className="shrink">
+            {message}
+          </Text>
+        </View>
+      </ColorScope>
+    </View>
   );
 }
 
@@ -35,16 +44,13 @@ const TOAST_CONFIG: ToastConfig = {
   danger: ({ text1 }) => <ToastCard tone="danger" message={text1} />,
 };
 
-// Above the tab bar and a form's button, so that a toast covers no navigation control.
-const BOTTOM_OFFSET = 92;
-
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Toast
       config={TOAST_CONFIG}
       topOffset={insets.top + 8}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + MIN_BOTTOM_OFFSET}
     />
   );
 }
