@@ -2,6 +2,7 @@ import {
   createOffsiteRequest,
   createSite,
   decideApproval,
+  type PunchResult,
   updateMe,
   updateSite,
 } from '@/api/generated';
@@ -20,6 +21,7 @@ import {
   TIME_ZONE,
   updateSimulation,
 } from '../support';
+import { applyLongNames, LONG_SITE_NAME } from '../support/long-names';
 import { pickFieldValue } from '../support/shifts';
 
 test('off the clock', async ({ openApp, t, captureScreen }) => {
@@ -143,7 +145,7 @@ test('the site picker', async ({ team, openApp, t, captureScreen }) => {
     'North Clinic',
     'Harbour Office',
     'Mill Lane School',
-    'St Anne’s Care Home and Rehabilitation Centre',
+    LONG_SITE_NAME,
     'East Warehouse',
     'Market Hall',
     'Airport Cargo',
@@ -162,6 +164,63 @@ test('the site picker', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.worker);
   await pressButton(page, t('clock.site.change', { name: 'Airport Cargo' }));
   await captureScreen(page, 'site-picker');
+
+  await page.getByRole('textbox', { name: t('common.search') }).fill('Har');
+  await expect(page.getByRole('radio', { name: 'North Clinic' })).toBeHidden();
+  await captureScreen(page, 'site-search');
+});
+
+test('long names, and a panel that covers the map', async ({ team, openApp, t, captureScreen }) => {
+  await applyLongNames(team);
+  const page = await openApp(team.worker, { position: 'outside', notificationAccess: 'denied' });
+  await expect(page.getByText(t('clock.privacy.idle'))).toBeVisible();
+  await captureScreen(page, 'long-names');
+
+  await recordPunch(team.worker, team.site, 'in', { at: new Date(Date.now() - 17 * HOUR_MS) });
+  await updateMe({ client: team.worker.client, body: { shareLiveLocation: true } });
+  await page.reload();
+  await expect(page.getByText(t('clock.offsite.missing.title'))).toBeVisible();
+  await captureScreen(page, 'map-covered');
+
+  await pressButton(page, t('clock.site.map'));
+  await captureScreen(page, 'map-sheet');
+});
+
+test('a punch on Wi-Fi', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.worker, { position: 'weak', wifiName: SITE_WIFI_NAME });
+  await pressButton(page, t('clock.punch.in'));
+  await expect(page.getByText(t('clock.result.stored.wifi'))).toBeVisible();
+  await captureScreen(page, 'verified-wifi');
+});
+
+test('a rejected punch with two reasons', async ({ team, openApp, t, captureScreen }) => {
+  await recordPunch(team.worker, team.site, 'in', { at: new Date(Date.now() - 6 * HOUR_MS) });
+  const page = await openApp(team.worker, {
+    position: 'mocked',
+    clockOffsetMin: 60,
+    notificationAccess: 'denied',
+  });
+  const punchResponse = page.waitForResponse(`${API_URL}/punches`);
+  await pressButton(page, t('clock.punch.out'));
+  const { punch } = (await (await punchResponse).json()) as PunchResult;
+  await expect(page.getByText(t('clock.result.flaggedMessage'))).toBeVisible();
+  await captureScreen(page, 'flagged-reasons');
+
+  const comment = 'The gate log has you leaving at noon.';
+  await decideApproval({
+    client: team.manager.client,
+    path: { id: punch.id },
+    body: { decision: 'reject', version: 1, comment },
+  });
+  await expect(page.getByText(comment)).toBeVisible();
+  await captureScreen(page, 'rejected');
+});
+
+test('a manager with no site', async ({ team, openApp, t, captureScreen }) => {
+  await recordPunch(team.worker, team.site, 'in', { position: 'outside' });
+  const page = await openApp(await addMember(team.manager, 'Amira Haddad', 'manager'));
+  await expect(page.getByText(t('clock.noSite.managerTitle'))).toBeVisible();
+  await captureScreen(page, 'no-site-manager');
 });
 
 test('no site, loading and failure', async ({ team, openApp, t, captureScreen }) => {

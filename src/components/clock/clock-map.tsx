@@ -7,7 +7,7 @@ import { useAdapters } from '@/hooks/use-adapters';
 import type { ClockSite } from '@/lib/clock/clock-view';
 import { usePosition } from '@/stores/position';
 
-export function ClockMap({ site, insets }: { site: ClockSite; insets: MapInsets }): ReactElement {
+export function ClockMap({ site, insets }: { site: ClockSite; insets?: MapInsets }): ReactElement {
   const { t } = useTranslation();
   const { ZoneMap } = useAdapters().map;
   const fix = usePosition((position) => position.fix);

@@ -1,36 +1,85 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
+import { clsx } from 'clsx';
+import { type ReactElement, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 
+import type { PunchKind } from '@/api/generated';
 import { LocationAccessNotice } from '@/components/clock/location-access-notice';
 import { LongShiftNotice } from '@/components/clock/long-shift-notice';
+import { MapActionButton } from '@/components/clock/map-action-button';
 import { OffClockStatus } from '@/components/clock/off-clock-status';
 import { PrivacyLine } from '@/components/clock/privacy-line';
-import { PunchControls } from '@/components/clock/punch-controls';
+import {
+  MainPunchButton,
+  type PunchControlsProps,
+  SecondaryPunchControls,
+} from '@/components/clock/punch-controls';
 import { PunchFeedback } from '@/components/clock/punch-feedback';
 import { RefusedPunches } from '@/components/clock/refused-punches';
 import { ShiftStatus } from '@/components/clock/shift-status';
 import { SHADOWS } from '@/constants/colors';
+import type { ClockLayout } from '@/hooks/clock/use-clock-layout';
+import type { MapAction } from '@/hooks/clock/use-map-actions';
+import { useTapLock } from '@/hooks/clock/use-tap-lock';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import type { ClockSite, ClockView } from '@/lib/clock/clock-view';
 
-interface ClockPanelProps extends Pick<ViewProps, 'onLayout'> {
+interface ClockPanelProps extends Pick<PunchControlsProps, 'onPunch'> {
   view: ClockView;
   site: ClockSite | undefined;
-  onPunch: ComponentProps<typeof PunchControls>['onPunch'];
+  layout: ClockLayout;
+  /** Listed in the panel while it covers the map. */
+  mapActions: MapAction[];
 }
 
-/** The state and notices scroll when they are tall, so that the punch controls always stay in view. */
-export function ClockPanel({ view, site, onPunch, onLayout }: ClockPanelProps): ReactElement {
+/** The state and notices scroll when they are tall, so that the main button always stays in view. */
+export function ClockPanel({
+  view,
+  site,
+  layout: { isMapVisible, createLayoutHandler },
+  mapActions,
+  onPunch,
+}: ClockPanelProps): ReactElement {
   const tabBarHeight = useBottomTabBarHeight();
+  const hasShortLines = useHasShortLines();
+  const scrollViewRef = useRef<ScrollView>(null);
   const shift = view.runningShift;
+  const state = shift?.state ?? 'closed';
+  const { isLocked, lockControls } = useTapLock(state);
+
+  function scrollToStatus(): void {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function handlePunch(kind: PunchKind, breakPaid: boolean | null): void {
+    if (!isLocked) {
+      lockControls();
+      onPunch(kind, breakPaid);
+      scrollToStatus();
+    }
+  }
+
+  const secondaryControls = (
+    <>
+      <SecondaryPunchControls state={state} isLocked={isLocked} onPunch={handlePunch} />
+      {state !== 'open' && <PrivacyLine />}
+    </>
+  );
+
   return (
     <View
-      onLayout={onLayout}
-      style={[SHADOWS.floating, { paddingBottom: tabBarHeight + 14 }]}
-      className="-mx-px shrink gap-3 rounded-t-panel border-x border-t border-border bg-card px-5 pt-[18px]"
+      style={[SHADOWS.floating, { paddingBottom: tabBarHeight }]}
+      className={clsx(
+        '-mx-px shrink rounded-t-panel border-x border-t border-border bg-card',
+        !isMapVisible && 'mt-3 grow',
+      )}
     >
-      <ScrollView alwaysBounceVertical={false}>
-        <View className="gap-3">
+      <ScrollView ref={scrollViewRef} alwaysBounceVertical={false} className="rounded-t-panel">
+        <View
+          testID="clock-status"
+          className="gap-3 px-5 pt-[18px]"
+          onLayout={createLayoutHandler('status')}
+        >
           {shift ? (
             <ShiftStatus shift={shift} site={site} />
           ) : (
@@ -40,10 +89,27 @@ export function ClockPanel({ view, site, onPunch, onLayout }: ClockPanelProps): 
           <PunchFeedback site={site} />
           <RefusedPunches />
           <LocationAccessNotice site={site} />
+          {hasShortLines && secondaryControls}
         </View>
+        {!isMapVisible && (
+          <View className="flex-row flex-wrap gap-2 px-5 pt-3">
+            {mapActions.map((action) => (
+              <MapActionButton
+                key={action.label}
+                {...action}
+                onPress={() => {
+                  action.onPress();
+                  scrollToStatus();
+                }}
+              />
+            ))}
+          </View>
+        )}
       </ScrollView>
-      <PunchControls state={shift?.state ?? 'closed'} onPunch={onPunch} />
-      {shift?.state !== 'open' && <PrivacyLine />}
+      <View className="gap-3 px-5 pb-3.5 pt-3" onLayout={createLayoutHandler('controls')}>
+        <MainPunchButton state={state} isLocked={isLocked} onPunch={handlePunch} />
+        {!hasShortLines && secondaryControls}
+      </View>
     </View>
   );
 }

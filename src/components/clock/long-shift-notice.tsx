@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CorrectionSentNotice } from '@/components/clock/correction-sent-notice';
 import { Notice } from '@/components/ui/notice';
 import { useActiveCorrections } from '@/hooks/corrections/use-corrections';
 import { useFormat } from '@/hooks/use-format';
@@ -17,19 +18,10 @@ function ForgottenClockOutNotice({ shift }: { shift: LocalShift }): ReactElement
   const shiftId = shift.stored?.id;
   const correction = useActiveCorrections().find((candidate) => candidate.shiftId === shiftId);
   if (correction) {
-    const viewAction = {
-      label: t('corrections.view'),
-      onPress: () => {
-        navigation.navigate('CorrectionDetail', { correctionId: correction.id });
-      },
-    };
     return (
-      <Notice
-        tone="info"
-        icon="correction"
-        title={t('timesheet.status.correctionPending')}
+      <CorrectionSentNotice
+        correctionId={correction.id}
         message={t('corrections.form.stillOpenHint')}
-        actions={[viewAction]}
       />
     );
   }

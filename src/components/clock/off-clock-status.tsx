@@ -28,7 +28,7 @@ function Greeting({ weekNetMin }: { weekNetMin: number }): ReactElement {
   const dayPeriod = getDayPeriod(formatTime(useNow(MINUTE_MS)));
   return (
     <>
-      <Text role="heading" variant="title" numberOfLines={2}>
+      <Text role="heading" variant="title">
         {t(`clock.greeting.${dayPeriod}`, { name: givenName })}
       </Text>
       <Text variant="paragraph" color="secondary">

@@ -2,71 +2,97 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { PunchKind } from '@/api/generated';
 import { PUNCH_ICONS } from '@/components/clock/punch-icons';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { useTapLock } from '@/hooks/clock/use-tap-lock';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { LocalShift } from '@/lib/clock/local-shifts';
-import type { PunchIntent } from '@/stores/punch-recording';
 
-interface PunchControlsProps {
+const MAIN_PUNCH_KINDS = { closed: 'in', open: 'out', on_break: 'break_end' } as const;
+
+export interface PunchControlsProps {
   state: LocalShift['state'];
-  onPunch: (kind: PunchIntent['kind'], breakPaid: boolean | null) => void;
+  isLocked: boolean;
+  onPunch: (kind: PunchKind, breakPaid: boolean | null) => void;
 }
 
-export function PunchControls({ state, onPunch }: PunchControlsProps): ReactElement {
+interface PunchButtonProps
+  extends Omit<PunchControlsProps, 'state'>, Pick<ButtonProps, 'size' | 'variant' | 'className'> {
+  kind: PunchKind;
+  breakPaid?: boolean;
+}
+
+function PunchButton({
+  kind,
+  breakPaid,
+  isLocked,
+  onPunch,
+  className,
+  ...buttonProps
+}: PunchButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View pointerEvents={isLocked ? 'none' : 'auto'} className={className}>
+      <Button
+        {...buttonProps}
+        label={t(`clock.punch.${kind}`)}
+        icon={PUNCH_ICONS[kind]}
+        onPress={() => {
+          onPunch(kind, breakPaid ?? null);
+        }}
+      />
+    </View>
+  );
+}
+
+export function MainPunchButton({ state, ...punchProps }: PunchControlsProps): ReactElement {
+  const kind = MAIN_PUNCH_KINDS[state];
+  return (
+    <PunchButton
+      kind={kind}
+      size="large"
+      variant={kind === 'out' ? 'inverse' : 'primary'}
+      {...punchProps}
+    />
+  );
+}
+
+/** Starts a break while on the clock, and clocks out during one. */
+export function SecondaryPunchControls({
+  state,
+  ...punchProps
+}: PunchControlsProps): ReactElement | null {
   const { t } = useTranslation();
   const [breakType, setBreakType] = useState<'unpaid' | 'paid'>('unpaid');
   const isLargeText = useIsLargeText();
-  const { isLocked, lockControls } = useTapLock(state);
-
-  function getButtonProps(kind: PunchIntent['kind']): ButtonProps {
-    return {
-      label: t(`clock.punch.${kind}`),
-      icon: PUNCH_ICONS[kind],
-      onPress: () => {
-        if (!isLocked) {
-          lockControls();
-          onPunch(kind, kind === 'break_start' ? breakType === 'paid' : null);
-        }
-      },
-    };
+  if (state === 'closed') {
+    return null;
   }
-
+  if (state === 'on_break') {
+    return <PunchButton kind="out" size="small" variant="secondary" {...punchProps} />;
+  }
   return (
-    <View pointerEvents={isLocked ? 'none' : 'auto'} className="gap-3">
-      {state === 'closed' && <Button size="large" {...getButtonProps('in')} />}
-      {state === 'open' && (
-        <>
-          <Button size="large" variant="inverse" {...getButtonProps('out')} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              size="small"
-              variant="secondary"
-              className="grow"
-              {...getButtonProps('break_start')}
-            />
-            <SegmentedControl
-              // Yoga gives a row of growing children no content width, so it needs a basis.
-              className={isLargeText ? 'basis-full' : 'grow basis-[136px]'}
-              label={t('clock.break.type')}
-              value={breakType}
-              onChange={setBreakType}
-              options={[
-                { value: 'unpaid', label: t('clock.break.unpaid') },
-                { value: 'paid', label: t('clock.break.paid') },
-              ]}
-            />
-          </View>
-        </>
-      )}
-      {state === 'on_break' && (
-        <>
-          <Button size="large" {...getButtonProps('break_end')} />
-          <Button size="small" variant="secondary" {...getButtonProps('out')} />
-        </>
-      )}
+    <View className="flex-row flex-wrap gap-2">
+      <PunchButton
+        kind="break_start"
+        breakPaid={breakType === 'paid'}
+        size="small"
+        variant="secondary"
+        className="grow"
+        {...punchProps}
+      />
+      <SegmentedControl
+        // Yoga gives a row of growing children no content width, so it needs a basis.
+        className={isLargeText ? 'basis-full' : 'grow basis-[136px]'}
+        label={t('clock.break.type')}
+        value={breakType}
+        onChange={setBreakType}
+        options={[
+          { value: 'unpaid', label: t('clock.break.unpaid') },
+          { value: 'paid', label: t('clock.break.paid') },
+        ]}
+      />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CorrectionSentNotice } from '@/components/clock/correction-sent-notice';
 import { PunchLines } from '@/components/clock/punch-lines';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Notice } from '@/components/ui/notice';
@@ -27,22 +28,12 @@ function RefusedShiftNotice({ punches }: { punches: PunchGroup }): ReactElement 
 
   if (correction) {
     return (
-      <Notice
-        tone="info"
-        icon="correction"
-        title={t('timesheet.status.correctionPending')}
-        actions={[
-          {
-            label: t('corrections.view'),
-            onPress: () => {
-              navigation.navigate('CorrectionDetail', { correctionId: correction.id });
-            },
-          },
-          { label: t('clock.refused.dismiss'), onPress: dismissPunches },
-        ]}
+      <CorrectionSentNotice
+        correctionId={correction.id}
+        actions={[{ label: t('clock.refused.dismiss'), onPress: dismissPunches }]}
       >
         <PunchLines punches={punches} tone="info" />
-      </Notice>
+      </CorrectionSentNotice>
     );
   }
   const quantity = punches.length === 1 ? 'single' : 'several';

@@ -1,26 +1,22 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { PunchKind } from '@/api/generated';
+import { ClockHeader } from '@/components/clock/clock-header';
 import { ClockMap } from '@/components/clock/clock-map';
 import { ClockPanel } from '@/components/clock/clock-panel';
 import { LocationRationaleSheet } from '@/components/clock/location-rationale-sheet';
-import { MapActions } from '@/components/clock/map-actions';
-import { SitePicker } from '@/components/clock/site-picker';
-import { InboxButton } from '@/components/inbox/inbox-button';
-import { Chip } from '@/components/ui/chip';
+import { MapActionButton } from '@/components/clock/map-action-button';
+import { MapSheet } from '@/components/clock/map-sheet';
+import { useClockLayout } from '@/hooks/clock/use-clock-layout';
 import { useLocationAccess } from '@/hooks/clock/use-location-access';
 import { useLocationRationale } from '@/hooks/clock/use-location-rationale';
+import { type MapAction, useMapActions } from '@/hooks/clock/use-map-actions';
 import { usePositionWatch } from '@/hooks/clock/use-position-watch';
 import { useRecordPunch } from '@/hooks/clock/use-record-punch';
 import type { SiteSelection } from '@/hooks/clock/use-selected-site';
-import { useIsOnline } from '@/hooks/use-is-online';
+import { useKeepToastAbove } from '@/hooks/use-keep-toast-above';
 import type { ClockSite, ClockView } from '@/lib/clock/clock-view';
-
-// The part of the map that the buttons of `MapActions` cover.
-const MAP_ACTIONS_HEIGHT = 32;
 
 interface SiteClockProps {
   view: ClockView;
@@ -29,24 +25,14 @@ interface SiteClockProps {
 }
 
 /** The map of the selected site, with the site picker above it and the punch panel below. */
-export function SiteClock({
-  view,
-  sites,
-  selection: { site, siteId, siteName, selectSite },
-}: SiteClockProps): ReactElement {
+export function SiteClock({ view, sites, selection }: SiteClockProps): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isOnline = useIsOnline();
-  const [headerHeight, setHeaderHeight] = useState(0);
-  const [panelHeight, setPanelHeight] = useState(0);
+  const { site, siteId, siteName } = selection;
+  const [isMapSheetOpen, setIsMapSheetOpen] = useState(false);
   const { access } = useLocationAccess();
   const { showRationale, sheetProps } = useLocationRationale();
   const recordPunch = useRecordPunch(() => showRationale('clockIn'));
   const checkPosition = usePositionWatch(view.runningShift);
-
-  function handlePunch(kind: PunchKind, breakPaid: boolean | null): void {
-    recordPunch({ kind, breakPaid, siteId, siteName });
-  }
 
   async function handleCheckPosition(): Promise<void> {
     if (access !== 'undetermined' || (await showRationale('positionCheck'))) {
@@ -54,47 +40,51 @@ export function SiteClock({
     }
   }
 
+  const mapActions = useMapActions(sites, selection, () => void handleCheckPosition());
+  const layout = useClockLayout(mapActions.length);
+  useKeepToastAbove(layout.reservedHeight);
+  const openMapAction: MapAction = {
+    icon: 'map',
+    label: t('clock.site.map'),
+    onPress: () => {
+      setIsMapSheetOpen(true);
+    },
+  };
+
   return (
-    <View className="flex-1 bg-page">
-      {site && (
-        <ClockMap
-          site={site}
-          insets={{ top: headerHeight, bottom: panelHeight + MAP_ACTIONS_HEIGHT }}
-        />
-      )}
-      <View
-        pointerEvents="box-none"
-        className="gap-2 px-5"
-        style={{ paddingTop: insets.top + 8 }}
-        onLayout={(event) => {
-          setHeaderHeight(event.nativeEvent.layout.height);
-        }}
-      >
-        <View className="flex-row items-center gap-3">
-          <SitePicker sites={sites} site={site} siteName={siteName} onSelect={selectSite} />
-          <InboxButton />
+    <View className="flex-1 bg-page" onLayout={layout.createLayoutHandler('screen')}>
+      {site && <ClockMap site={site} insets={layout.mapInsets} />}
+      <ClockHeader
+        sites={sites}
+        selection={selection}
+        onLayout={layout.createLayoutHandler('header')}
+      />
+      {layout.isMapVisible && (
+        <View pointerEvents="box-none" className="grow items-center justify-end gap-2 px-5 pb-3">
+          {mapActions.map((action) => (
+            <MapActionButton key={action.label} {...action} isFloating />
+          ))}
         </View>
-        {!isOnline && (
-          <Chip tone="info" icon="offline" label={t('clock.offline')} className="self-center" />
-        )}
-      </View>
-      <View pointerEvents="box-none" className="grow justify-end">
-        <MapActions
-          sites={sites}
-          site={site}
-          onSelectSite={selectSite}
-          onCheckPosition={() => void handleCheckPosition()}
-        />
-      </View>
+      )}
       <ClockPanel
         view={view}
         site={site}
-        onLayout={(event) => {
-          setPanelHeight(event.nativeEvent.layout.height);
+        layout={layout}
+        mapActions={site ? [...mapActions, openMapAction] : mapActions}
+        onPunch={(kind, breakPaid) => {
+          recordPunch({ kind, breakPaid, siteId, siteName });
         }}
-        onPunch={handlePunch}
       />
       <LocationRationaleSheet {...sheetProps} />
+      {site && (
+        <MapSheet
+          site={site}
+          isOpen={isMapSheetOpen}
+          onClose={() => {
+            setIsMapSheetOpen(false);
+          }}
+        />
+      )}
     </View>
   );
 }

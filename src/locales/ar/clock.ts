@@ -15,6 +15,7 @@ export const clock: Translation<typeof source> = {
   weekTotal: '{{duration}} حتى الآن هذا الأسبوع',
   weekEmpty: 'لا ساعات بعد هذا الأسبوع',
   offline: 'غير متصل · ما زال بإمكانك التسجيل',
+  offlineShort: 'غير متصل',
   storageFailed: 'لم يُحفظ هذا التسجيل. أفرغ مساحة في هاتفك واضغط مجددًا.',
   punch: {
     in: 'تسجيل الحضور',
@@ -36,11 +37,12 @@ export const clock: Translation<typeof source> = {
     paidBreak: 'استراحة مدفوعة {{duration}}',
   },
   site: {
-    summary: 'نطاق {{radius}} · {{address}}',
+    zone: 'نطاق {{radius}}',
     unassigned: 'لم يعد من مواقعك',
     change: 'تغيير موقع العمل: {{name}}',
     pickerTitle: 'أين تعمل الآن؟',
     switchTo: 'التبديل إلى {{name}}',
+    map: 'الخريطة',
     mapLabel: 'خريطة النطاق حول {{name}}',
   },
   position: {

@@ -12,6 +12,7 @@ export const clock = {
   weekTotal: '{{duration}} so far this week',
   weekEmpty: 'No hours yet this week',
   offline: 'Offline · you can still punch',
+  offlineShort: 'Offline',
   storageFailed: 'That punch wasn’t saved. Free up space on your phone and tap again.',
   punch: { in: 'Clock in', out: 'Clock out', break_start: 'Start break', break_end: 'End break' },
   break: {
@@ -28,11 +29,12 @@ export const clock = {
     paidBreak: '{{duration}} paid break',
   },
   site: {
-    summary: '{{radius}} zone · {{address}}',
+    zone: '{{radius}} zone',
     unassigned: 'No longer one of your sites',
     change: 'Change site: {{name}}',
     pickerTitle: 'Where are you working?',
     switchTo: 'Switch to {{name}}',
+    map: 'Map',
     mapLabel: 'Map of the zone around {{name}}',
   },
   position: {

@@ -1,11 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { shareFix } from '@/stores/live-sharing';
 import { buildMe, buildMember } from '@test/builders/account';
 import { buildFix, buildShift } from '@test/builders/clock';
 import { pressPunchButton, renderClockScreen } from '@test/clock-screen';
 import { type ApiAnswer, buildApiError } from '@test/fake-api';
 import { advanceTime } from '@test/render';
-import { act, screen } from '@testing-library/react-native';
-
-import { shareFix } from '@/stores/live-sharing';
 
 async function renderSharingClock(uploadAnswer: ApiAnswer = null) {
   const phone = await renderClockScreen({
