@@ -1,5 +1,6 @@
 import { expect, pressButton, test, updateSimulation } from '../support';
 import { recordEventfulWeek } from '../support/eventful-week';
+import { applyLongNames, LONG_MEMBER_NAME } from '../support/long-names';
 import { openLastWeek, openMemberLastWeek, pickFieldValue } from '../support/shifts';
 
 test('a worker requests a correction', async ({ team, openApp, t, captureScreen }) => {
@@ -36,8 +37,9 @@ test('a worker requests a correction', async ({ team, openApp, t, captureScreen 
 
 test('a manager adds, corrects and removes', async ({ team, openApp, t, captureScreen }) => {
   await recordEventfulWeek(team);
+  await applyLongNames(team);
   const page = await openApp(team.manager);
-  await openMemberLastWeek(page, t, team.worker.member.name);
+  await openMemberLastWeek(page, t, LONG_MEMBER_NAME);
   await pressButton(page, t('timesheet.status.corrected'));
   await pressButton(page, t('corrections.correct'));
   await captureScreen(page, 'manager-form');
@@ -46,7 +48,21 @@ test('a manager adds, corrects and removes', async ({ team, openApp, t, captureS
   await captureScreen(page, 'remove');
 
   await page.reload();
-  await openMemberLastWeek(page, t, team.worker.member.name);
+  await openMemberLastWeek(page, t, LONG_MEMBER_NAME);
   await pressButton(page, t('corrections.add'));
   await captureScreen(page, 'add-on-locked-day');
+
+  await pressButton(page, t('common.back'));
+  await pressButton(page, t('corrections.title'));
+  await pressButton(page, t('corrections.action.add'));
+  await expect(page.getByRole('button', { name: t('timesheet.punch.review') })).toBeVisible();
+  await captureScreen(page, 'manager-detail');
+});
+
+test('no corrections', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.worker);
+  await openLastWeek(page, t);
+  await pressButton(page, t('corrections.title'));
+  await expect(page.getByText(t('corrections.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'empty');
 });

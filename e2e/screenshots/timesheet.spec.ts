@@ -13,6 +13,7 @@ import {
   updateSimulation,
 } from '../support';
 import { recordEventfulWeek } from '../support/eventful-week';
+import { applyLongNames, LONG_MEMBER_NAME } from '../support/long-names';
 import { getRecentInstant, openLastWeek, openMemberLastWeek } from '../support/shifts';
 
 function openTimesheet(page: Page, t: TFunction) {
@@ -43,8 +44,6 @@ test('shifts in every state', async ({ team, openApp, t, captureScreen }) => {
     await captureScreen(page, `shift-${status}`);
     await pressButton(page, t('common.back'));
   }
-  await page.getByRole('button', { name: t('corrections.title') }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'past-week-end');
 });
 
 test('an empty week, a running shift and a queued punch', async ({
@@ -61,6 +60,10 @@ test('an empty week, a running shift and a queued punch', async ({
   await recordPunch(team.worker, team.site, 'in', { at: getRecentInstant(3.2 * HOUR_MS) });
   await expect(page.getByRole('button', { name: t('timesheet.status.onClock') })).toBeVisible();
   await captureScreen(page, 'running');
+  await pressButton(page, t('timesheet.status.onClock'));
+  await expect(page.getByTestId('shift-net-time')).toBeVisible();
+  await captureScreen(page, 'shift-running');
+  await pressButton(page, t('common.back'));
 
   await updateSimulation(page, { isOffline: true });
   await page.getByRole('tab', { name: t('common.tabs.clock'), exact: true }).click();
@@ -85,8 +88,9 @@ test('a shift that is only in the queue', async ({ team, openApp, t, captureScre
 
 test('the timesheet of a member', async ({ team, openApp, t, captureScreen }) => {
   await recordEventfulWeek(team);
+  await applyLongNames(team);
   const page = await openApp(team.manager);
-  await openMemberLastWeek(page, t, team.worker.member.name);
+  await openMemberLastWeek(page, t, LONG_MEMBER_NAME);
   await expect(page.getByTestId('week-total')).toBeVisible();
   await captureScreen(page, 'member');
 

@@ -7,8 +7,11 @@ import type { CorrectionRead, ShiftTimesRead } from '@/api/generated';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { addCalendarDays } from '@/lib/calendar';
 
 const ROW_NAMES = ['start', 'end', 'paidBreak', 'unpaidBreak', 'net'] as const;
+
+const VALUE_CLASS = 'min-w-[88px] flex-1';
 
 type RowName = (typeof ROW_NAMES)[number];
 
@@ -25,7 +28,11 @@ export function CorrectionComparison({ correction }: { correction: CorrectionRea
     }
     const date = getDate(instant);
     const time = formatTime(instant);
-    return date === correction.date ? time : `${formatDate(date)} ${time}`;
+    if (date === correction.date) {
+      return time;
+    }
+    const isNextDay = date === addCalendarDays(correction.date, 1);
+    return `${formatDate(date, isNextDay ? 'weekday' : 'short')} ${time}`;
   }
 
   function formatMinutes(minutes: number | null | undefined): string {
@@ -48,13 +55,13 @@ export function CorrectionComparison({ correction }: { correction: CorrectionRea
   const rowNames = ROW_NAMES.filter((name) => name !== 'paidBreak' || hasPaidBreak);
 
   return (
-    <View className="gap-1.5">
+    <View className={isLargeText ? 'gap-3' : 'gap-1.5'}>
       <View aria-hidden className="flex-row gap-2">
         {!isLargeText && <View className="flex-1" />}
-        <Text variant="overline" color="secondary" className="flex-1">
+        <Text variant="overline" color="secondary" className={VALUE_CLASS}>
           {t('corrections.comparison.before')}
         </Text>
-        <Text variant="overline" color="secondary" className="flex-1">
+        <Text variant="overline" color="secondary" className={VALUE_CLASS}>
           {t('corrections.comparison.after')}
         </Text>
       </View>
@@ -69,20 +76,21 @@ export function CorrectionComparison({ correction }: { correction: CorrectionRea
             role="group"
             aria-label={t('corrections.comparison.change', { label, before, after })}
             className={clsx(
-              'flex-row flex-wrap items-center gap-x-2',
+              'flex-row items-center gap-x-2',
+              isLargeText && 'flex-wrap',
               name === 'net' && 'border-t border-border pt-1.5',
             )}
           >
             <Text variant="caption" color="secondary" className={isLargeText ? 'w-full' : 'flex-1'}>
               {label}
             </Text>
-            <Text variant="paragraph" color="secondary" className="flex-1">
+            <Text variant="paragraph" color="secondary" className={VALUE_CLASS}>
               {before}
             </Text>
             <Text
               variant={before === after ? 'paragraph' : 'rowTitle'}
               color={before === after ? 'secondary' : 'foreground'}
-              className="flex-1"
+              className={VALUE_CLASS}
             >
               {after}
             </Text>

@@ -56,7 +56,6 @@ export function CorrectionForm({
     <FormScreen
       title={shift ? editTitle : t('corrections.add')}
       backIcon="close"
-
       error={error}
       submit={{
         label: t(isOwn ? 'requests.form.send' : 'corrections.form.apply'),

@@ -37,10 +37,10 @@ export function DayBars({ days, runningTime }: DayBarsProps): ReactElement {
       accessible
       role="img"
       aria-label={t('timesheet.week.chart', { days: dayTexts.join('. ') })}
-      className="mt-3 flex-row gap-3.5"
+      className="mt-3 flex-row justify-between gap-2"
     >
       {days.map(({ date, netMin }) => (
-        <View key={date} className="flex-1 gap-1.5">
+        <View key={date} className="max-w-8 flex-1 gap-1.5">
           <View className="h-16 overflow-hidden rounded-[10px] bg-foreground/10">
             {runningTime?.date === date && (
               <Bar

@@ -43,7 +43,7 @@ interface ShiftRowProps {
 export function ShiftRow({ shift, hasPendingCorrection, nowMs }: ShiftRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getDate, formatDuration } = useFormat();
+  const { getDate, formatDate, formatDuration } = useFormat();
   const formatTimeRange = useTimeRangeFormat();
   const isLargeText = useIsLargeText();
   const [status] = listShiftStatuses(shift, hasPendingCorrection);
@@ -57,9 +57,14 @@ export function ShiftRow({ shift, hasPendingCorrection, nowMs }: ShiftRowProps):
 
   return (
     <Card onPress={openShift} className="flex-row items-center gap-3">
-      <DateTile date={shift.date} />
+      {!isLargeText && <DateTile date={shift.date} />}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
+        {isLargeText && (
+          <Text variant="overline" color="secondary">
+            {formatDate(shift.date, 'weekdayShort')}
+          </Text>
+        )}
+        <View className={clsx(!isLargeText && 'flex-row flex-wrap justify-between gap-x-2')}>
           <Text variant="rowTitle">{formatTimeRange(shift)}</Text>
           <Text variant="rowTitle">
             {formatDuration(shift.netMin ?? countNetMinutes(shift, nowMs))}

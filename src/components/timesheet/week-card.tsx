@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { DayTotals } from '@/api/generated';
 import { DayBars } from '@/components/timesheet/day-bars';
@@ -28,13 +29,13 @@ export function WeekCard({ week, days, runningTime }: WeekCardProps): ReactEleme
   );
   return (
     <HeroCard>
-      <Text variant="overline">
-        {joinDetails(
-          week.offset === 0 && t('timesheet.week.current'),
-          week.offset === -1 && t('timesheet.week.last'),
-          formatDateRange(week.startDate, week.endDate),
-        )}
-      </Text>
+      <View accessible className="flex-row flex-wrap justify-between gap-x-3">
+        {week.offset === 0 && <Text variant="overline">{t('timesheet.week.current')}</Text>}
+        {week.offset === -1 && <Text variant="overline">{t('timesheet.week.last')}</Text>}
+        <Text variant="overline" className="shrink">
+          {formatDateRange(week.startDate, week.endDate)}
+        </Text>
+      </View>
       <Text variant="display" isTabular testID="week-total">
         {formatDuration(sumField(days, 'netMin'))}
       </Text>

@@ -9,6 +9,7 @@ import { GroupLabel } from '@/components/ui/group-label';
 import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
 import { useMembership } from '@/hooks/account/use-membership';
 import type { TimesheetQuery } from '@/hooks/timesheet/use-timesheet';
 import type { Week } from '@/hooks/timesheet/use-week';
@@ -44,6 +45,8 @@ export function WeekList({ owner, week, query, shifts }: WeekListProps): ReactEl
   const { member } = useMembership();
   const { formatDateRange } = useFormat();
   const nowMs = useNow(MINUTE_MS);
+  const isOwn = owner.memberId === member.id;
+  const hasHeader = !isOwn || !query.isPending;
   const timesheet = query.data?.pages[0];
   const visibleShifts = query.isPending ? [] : shifts;
   const partialWeekNotice = visibleShifts.length > 0 && (
@@ -72,22 +75,30 @@ export function WeekList({ owner, week, query, shifts }: WeekListProps): ReactEl
         />
       )}
       header={
-        timesheet ? (
-          <WeekHeader
-            week={week}
-            days={addQueuedTotals(timesheet.days, shifts)}
-            runningTime={findRunningTime(shifts, nowMs)}
-          />
-        ) : (
-          query.isError && (
-            <>
-              <GroupLabel>{formatDateRange(week.startDate, week.endDate)}</GroupLabel>
-              {partialWeekNotice}
-            </>
-          )
+        hasHeader && (
+          <>
+            {!isOwn && (
+              <Text role="heading" variant="heading">
+                {owner.memberName}
+              </Text>
+            )}
+            {timesheet && (
+              <WeekHeader
+                week={week}
+                days={addQueuedTotals(timesheet.days, shifts)}
+                runningTime={findRunningTime(shifts, nowMs)}
+              />
+            )}
+            {!timesheet && query.isError && (
+              <>
+                <GroupLabel>{formatDateRange(week.startDate, week.endDate)}</GroupLabel>
+                {partialWeekNotice}
+              </>
+            )}
+          </>
         )
       }
-      empty={<EmptyWeek isCurrent={week.offset === 0} isOwn={owner.memberId === member.id} />}
+      empty={<EmptyWeek isCurrent={week.offset === 0} isOwn={isOwn} />}
       footer={
         timesheet && (
           <CorrectionLinks

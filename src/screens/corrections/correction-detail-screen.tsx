@@ -6,6 +6,7 @@ import { CorrectionActions } from '@/components/corrections/correction-actions';
 import { CorrectionComparison } from '@/components/corrections/correction-comparison';
 import { CorrectionHeading } from '@/components/corrections/correction-heading';
 import { CorrectionReason } from '@/components/corrections/correction-reason';
+import { ShiftLink } from '@/components/corrections/shift-link';
 import { RequestProgress } from '@/components/requests/request-progress';
 import { Card } from '@/components/ui/card';
 import { QueryBody } from '@/components/ui/scroll-body';
@@ -28,6 +29,7 @@ export function CorrectionDetailScreen({
               <CorrectionComparison correction={correction} />
               <CorrectionReason correction={correction} />
             </Card>
+            {correction.shiftId !== null && <ShiftLink shiftId={correction.shiftId} />}
             {!isDirectCorrection(correction) && <RequestProgress request={correction} />}
           </>
         )}
