@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftNotices } from '@/components/requests/draft-notices';
 import { FormScreen } from '@/components/ui/form-screen';
+import { Notice } from '@/components/ui/notice';
+import { STATUS_STYLES } from '@/constants/request-styles';
 import type { RequestSubmission } from '@/hooks/requests/use-request-form';
 
 interface RequestFormFrameProps {
@@ -13,7 +15,7 @@ interface RequestFormFrameProps {
 /** The title, draft and offline notices, and send button around a request form's fields. */
 export function RequestFormFrame({ submission, children }: RequestFormFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { kind, isEdit, draft, isSending, error, submitForm } = submission;
+  const { kind, isEdit, rejectedRequest, draft, isSending, error, submitForm } = submission;
   return (
     <FormScreen
       title={t(`requests.${kind}.${isEdit ? 'editTitle' : 'newTitle'}`)}
@@ -26,6 +28,13 @@ export function RequestFormFrame({ submission, children }: RequestFormFrameProps
       }}
     >
       <DraftNotices draft={draft} />
+      {rejectedRequest && (
+        <Notice
+          {...STATUS_STYLES.rejected}
+          title={t('requests.progress.rejected', { name: rejectedRequest.reviewerName ?? '' })}
+          message={rejectedRequest.reviewComment}
+        />
+      )}
       {children}
     </FormScreen>
   );

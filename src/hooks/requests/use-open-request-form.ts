@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { OwnRequestKind } from '@/lib/requests/own-request';
 
-const FORM_ROUTES = { offsite: 'OffsiteForm', leave: 'LeaveForm', expense: 'ExpenseForm' } as const;
+export const FORM_ROUTES = {
+  offsite: 'OffsiteForm',
+  leave: 'LeaveForm',
+  expense: 'ExpenseForm',
+} as const;
 
 /** Returns a function that opens the form of `kind`: empty, or to edit `requestId`. */
 export function useOpenRequestForm(): (kind: OwnRequestKind, requestId?: string) => void {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
@@ -8,12 +9,12 @@ import type { RequestBodies } from '@/api/request-operations';
 import { useCloseSentForm } from '@/hooks/requests/use-close-sent-form';
 import { useSaveRequest } from '@/hooks/requests/use-save-request';
 import { type FormDraft, useFormDraft } from '@/hooks/use-form-draft';
-import type { OwnRequestKind } from '@/lib/requests/own-request';
+import type { OwnRequest, OwnRequestKind } from '@/lib/requests/own-request';
 
 interface RequestFormOptions<Kind extends OwnRequestKind, Values extends FieldValues> {
   kind: Kind;
-  /** Set when the form edits a pending request. */
-  requestId: string | undefined;
+  /** A pending request to edit, or a rejected one to send again as a new request. */
+  request: OwnRequest | undefined;
   /** Tells apart the drafts of one kind. */
   draftName?: string;
   defaultValues: DefaultValues<Values>;
@@ -25,6 +26,7 @@ interface RequestFormOptions<Kind extends OwnRequestKind, Values extends FieldVa
 export interface RequestSubmission {
   kind: OwnRequestKind;
   isEdit: boolean;
+  rejectedRequest: OwnRequest | undefined;
   draft: FormDraft;
   isSending: boolean;
   error: unknown;
@@ -34,7 +36,7 @@ export interface RequestSubmission {
 /** The form state, draft and submission that the three request forms share. */
 export function useRequestForm<Kind extends OwnRequestKind, Values extends FieldValues>({
   kind,
-  requestId,
+  request,
   draftName,
   defaultValues,
   draftSchema,
@@ -45,10 +47,13 @@ export function useRequestForm<Kind extends OwnRequestKind, Values extends Field
 } {
   const { t } = useTranslation();
   const form = useForm({ defaultValues, resolver: zodResolver(schema) });
-  const draft = useFormDraft(`${kind}:${requestId ?? draftName ?? 'new'}`, form, draftSchema);
-  const { mutateAsync: saveRequest, isPending: isSending, error } = useSaveRequest(kind, requestId);
+  const draft = useFormDraft(`${kind}:${request?.id ?? draftName ?? 'new'}`, form, draftSchema);
+  // Read once: a rejection that arrives during an edit must not turn Save into a new request.
+  const [rejectedRequest] = useState(request?.status === 'rejected' ? request : undefined);
+  const editedId = rejectedRequest ? undefined : request?.id;
+  const { mutateAsync: saveRequest, isPending: isSending, error } = useSaveRequest(kind, editedId);
   const closeSentForm = useCloseSentForm(draft);
-  const isEdit = requestId !== undefined;
+  const isEdit = editedId !== undefined;
 
   // Awaited, since the callbacks of `mutate` do not run once the worker has left the screen.
   async function sendRequest(body: RequestBodies[Kind]): Promise<void> {
@@ -62,5 +67,8 @@ export function useRequestForm<Kind extends OwnRequestKind, Values extends Field
   }
 
   const submitForm = form.handleSubmit(sendRequest);
-  return { form, submission: { kind, isEdit, draft, isSending, error, submitForm } };
+  return {
+    form,
+    submission: { kind, isEdit, rejectedRequest, draft, isSending, error, submitForm },
+  };
 }

@@ -23,7 +23,7 @@ function ExpenseForm({ expense }: { expense?: ExpenseRead }): ReactElement {
   const defaultCurrency = useMembership().organisation.currency ?? '';
   const { form, submission } = useRequestForm({
     kind: 'expense',
-    requestId: expense?.id,
+    request: expense,
     defaultValues: getExpenseFormValues(expense, defaultCurrency),
     draftSchema: expenseDraftSchema,
     schema: createExpenseSchema(t),

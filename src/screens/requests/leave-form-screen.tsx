@@ -28,7 +28,7 @@ function LeaveForm({ leave }: { leave?: LeaveRequestRead }): ReactElement {
   const { organisation } = useMembership();
   const { form, submission } = useRequestForm({
     kind: 'leave',
-    requestId: leave?.id,
+    request: leave,
     defaultValues: getLeaveFormValues(leave),
     draftSchema: leaveDraftSchema,
     schema: createLeaveSchema(t, organisation),

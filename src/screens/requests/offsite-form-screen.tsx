@@ -35,7 +35,7 @@ function OffsiteForm({ offsite, punchAt }: OffsiteFormProps): ReactElement {
     : undefined;
   const { form, submission } = useRequestForm({
     kind: 'offsite',
-    requestId: offsite?.id,
+    request: offsite,
     draftName: punchWindow?.date,
     defaultValues: offsite
       ? offsiteDraftSchema.parse(offsite)

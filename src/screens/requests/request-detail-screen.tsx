@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PendingActions } from '@/components/requests/pending-actions';
 import { RequestDetails } from '@/components/requests/request-details';
 import { RequestProgress } from '@/components/requests/request-progress';
+import { ResendButton } from '@/components/requests/resend-button';
 import { WithdrawSheet } from '@/components/requests/withdraw-sheet';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { QueryBody } from '@/components/ui/scroll-body';
@@ -22,6 +23,7 @@ export function RequestDetailScreen({
   const { member } = useMembership();
   const query = useRequest(kind, requestId);
   const [withdrawalId, setWithdrawalId] = useState<string | null>(null);
+  const ownRequest = query.data?.memberId === member.id ? query.data : undefined;
   return (
     <StackScreen title={t(`requests.${kind}.title`)}>
       <QueryBody
@@ -40,9 +42,14 @@ export function RequestDetailScreen({
           </>
         )}
       </QueryBody>
-      {query.data?.status === 'pending' && query.data.memberId === member.id && (
+      {ownRequest?.status === 'pending' && (
         <ScreenFooter>
-          <PendingActions request={query.data} size="regular" onWithdraw={setWithdrawalId} />
+          <PendingActions request={ownRequest} size="regular" onWithdraw={setWithdrawalId} />
+        </ScreenFooter>
+      )}
+      {ownRequest?.status === 'rejected' && (
+        <ScreenFooter>
+          <ResendButton request={ownRequest} />
         </ScreenFooter>
       )}
       <WithdrawSheet
