@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 
 interface CorrectionOfferSheetProps {
   shiftId: string;
+  rejectionComment: string | undefined;
   isOpen: boolean;
   onClose: () => void;
 }
@@ -13,6 +14,7 @@ interface CorrectionOfferSheetProps {
 /** Follows the rejection of a punch, which changes no minutes by itself. */
 export function CorrectionOfferSheet({
   shiftId,
+  rejectionComment,
   isOpen,
   onClose,
 }: CorrectionOfferSheetProps): ReactElement {
@@ -28,7 +30,7 @@ export function CorrectionOfferSheet({
       cancelLabel={t('approvals.offer.cancel')}
       onConfirm={() => {
         onClose();
-        navigation.navigate('CorrectionForm', { shiftId });
+        navigation.navigate('CorrectionForm', { shiftId, reason: rejectionComment });
       }}
     />
   );

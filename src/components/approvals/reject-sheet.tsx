@@ -90,6 +90,7 @@ function RejectForm({ item, isOpen, onClose }: RejectFormProps): ReactElement {
       {item.type === 'punch' && (
         <CorrectionOfferSheet
           shiftId={item.punch.shiftId}
+          rejectionComment={rejection.variables?.comment ?? undefined}
           isOpen={isOfferOpen}
           onClose={() => {
             setIsOfferOpen(false);

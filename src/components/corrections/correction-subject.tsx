@@ -12,18 +12,20 @@ import { joinDetails } from '@/lib/details';
 /** The shift that a correction changes, as it is recorded now. */
 export function CorrectionSubject({ shift }: { shift: ShiftRead }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration } = useFormat();
+  const { formatDuration, formatTime } = useFormat();
   const formatTimeRange = useTimeRangeFormat();
-  const summary = joinDetails(
-    formatTimeRange(shift),
-    shift.netMin !== null && formatDuration(shift.netMin),
-  );
+  const subtitle =
+    shift.netMin === null
+      ? t('corrections.form.recordedStart', { time: formatTime(shift.startAt) })
+      : t('corrections.form.recorded', {
+          summary: joinDetails(formatTimeRange(shift), formatDuration(shift.netMin)),
+        });
   return (
     <Card className="py-1">
       <ListRow
         leading={<DateTile date={shift.date} />}
         title={shift.siteName}
-        subtitle={t('corrections.form.recorded', { summary })}
+        subtitle={subtitle}
       />
     </Card>
   );

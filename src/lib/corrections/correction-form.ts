@@ -28,10 +28,11 @@ export interface CorrectionPrefill extends Pick<CorrectionFormValues, 'site' | '
   endAt?: string | null;
   paidBreakMin?: number;
   unpaidBreakMin?: number;
+  reason?: string;
 }
 
 export function createFormValues(
-  { site, date, startAt, endAt, paidBreakMin, unpaidBreakMin }: CorrectionPrefill,
+  { site, date, startAt, endAt, paidBreakMin, unpaidBreakMin, reason = '' }: CorrectionPrefill,
   timeZone: string,
 ): CorrectionFormValues {
   const startTime = startAt ? getZonedTime(startAt, timeZone) : '';
@@ -47,7 +48,7 @@ export function createFormValues(
     endsNextDay: endDate > date && !mustEndNextDay({ startTime, endTime }),
     unpaidBreakMin: unpaidBreakMin ? String(unpaidBreakMin) : '',
     paidBreakMin: paidBreakMin ? String(paidBreakMin) : '',
-    reason: '',
+    reason,
   };
 }
 

@@ -45,9 +45,11 @@ export const corrections: Translation<typeof source> = {
     minutesInvalid: 'أدخل دقائق كاملة.',
     reason: 'السبب',
     reasonPlaceholder: 'ماذا حدث؟',
+    missedClockOut: 'لم يُسجَّل الانصراف في وقته.',
     reasonRequired: 'اذكر السبب.',
     breaksTooLong: 'الاستراحات أطول من الوردية.',
     recorded: 'المسجَّل الآن: {{summary}}',
+    recordedStart: 'سُجّل الحضور في {{time}}، بلا انصراف',
     stillOpen: 'ما زلت في الدوام',
     stillOpenHint:
       'تُغلق هذه الوردية عند الموافقة على التصحيح. لبدء وردية جديدة قبل ذلك سجّل انصرافك، وسيحلّ التصحيح محل ذلك الوقت.',

@@ -38,9 +38,11 @@ export const corrections = {
     minutesInvalid: 'Enter whole minutes.',
     reason: 'Reason',
     reasonPlaceholder: 'What happened?',
+    missedClockOut: 'Missed the clock-out.',
     reasonRequired: 'Give a reason.',
     breaksTooLong: 'The breaks are longer than the shift.',
     recorded: 'Recorded as {{summary}}',
+    recordedStart: 'Clocked in at {{time}}, no clock-out',
     stillOpen: 'You’re still on the clock',
     stillOpenHint:
       'This shift closes when the correction is approved. To start a new one sooner, clock out: the correction replaces that time.',

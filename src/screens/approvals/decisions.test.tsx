@@ -2,6 +2,7 @@ import { DECISION_ROUTE, rejectWithComment, renderQueue } from '@test/approvals-
 import { buildCorrectionItem, buildLeaveItem, buildPunchItem } from '@test/builders/approval';
 import { buildPage } from '@test/builders/page';
 import { buildLeaveRequest } from '@test/builders/request';
+import { buildShiftDetail } from '@test/builders/timesheet';
 import { buildApiError, failConnection } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
 import { screen } from '@testing-library/react-native';
@@ -109,6 +110,15 @@ test('rejecting a punch offers to correct its shift', async () => {
     name: 'CorrectionForm',
     params: { shiftId: 'shift-1' },
   });
+});
+
+test('the rejection’s comment is the correction’s initial reason', async () => {
+  await renderQueue([buildPunchItem()], { 'GET /shifts/{id}': buildShiftDetail() });
+  await rejectWithComment('You arrived at 09:30.');
+
+  await pressButton('Correct the shift');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('You arrived at 09:30.');
 });
 
 test('a correction refused for a locked day leads to the period lock', async () => {

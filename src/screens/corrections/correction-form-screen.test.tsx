@@ -9,6 +9,8 @@ import { buildApiError, failConnection } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
 import { pickDateTime, type RenderOptions, renderScreen } from '@test/render';
 
+const OPEN_SHIFT = { state: 'open', endAt: null, netMin: null } as const;
+
 interface FormOptions extends RenderOptions {
   params?: ReactNavigation.RootParamList['CorrectionForm'];
   shift?: Partial<ShiftDetail>;
@@ -180,4 +182,20 @@ test('a manager removes a shift with a reason', async () => {
   await userEvent.press(sheet.getByRole('button', { name: 'Remove shift' }));
 
   expect(getSentBody()).toMatchObject({ void: true, reason: 'Clocked in by mistake' });
+});
+
+test('an open shift is described by its clock-in', async () => {
+  await renderForm({ shift: OPEN_SHIFT });
+
+  expect(screen.getByText('Clocked in at 09:00, no clock-out')).toBeOnTheScreen();
+});
+
+test.each<[string, string, Partial<ShiftDetail>]>([
+  ['an open', 'Missed the clock-out.', OPEN_SHIFT],
+  ['an auto-closed', 'Missed the clock-out.', { autoClosed: true }],
+  ['a clocked-out', '', {}],
+])('the reason for %s shift starts as "%s"', async (_, expected, shift) => {
+  await renderForm({ shift });
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue(expected);
 });

@@ -30,16 +30,21 @@ function FormLoader<Data>({ query, getFormProps }: FormLoaderProps<Data>): React
   return <CorrectionForm key={JSON.stringify(formProps.prefill)} {...formProps} />;
 }
 
-function StoredShiftForm({ shiftId }: { shiftId: string }): ReactElement {
+function StoredShiftForm({ shiftId, reason }: { shiftId: string; reason?: string }): ReactElement {
+  const { t } = useTranslation();
   return (
     <FormLoader
       query={useShift(shiftId)}
-      getFormProps={(shift) => ({
-        owner: shift,
-        shift,
-        prefill: createShiftPrefill(shift),
-        draftName: shiftId,
-      })}
+      getFormProps={(shift) => {
+        const prefill = createShiftPrefill(shift);
+        const defaultReason = prefill.endAt === null ? t('corrections.form.missedClockOut') : '';
+        return {
+          owner: shift,
+          shift,
+          prefill: { ...prefill, reason: reason ?? defaultReason },
+          draftName: shiftId,
+        };
+      }}
     />
   );
 }
@@ -90,6 +95,8 @@ export function CorrectionFormScreen({
   /** With neither of the above, the form adds a shift: by default the member's own, today. */
   owner?: ShiftOwner;
   date?: string;
+  /** The initial reason for correcting `shiftId`. */
+  reason?: string;
 }>): ReactElement {
   const { member } = useMembership();
   const refusedPunch = usePunchQueue((queue) =>
@@ -97,7 +104,7 @@ export function CorrectionFormScreen({
   );
   const owner = params.owner ?? { memberId: member.id, memberName: member.name };
   if (params.shiftId !== undefined) {
-    return <StoredShiftForm shiftId={params.shiftId} />;
+    return <StoredShiftForm shiftId={params.shiftId} reason={params.reason} />;
   }
   if (refusedPunch !== undefined) {
     return <RefusedPunchForm owner={owner} punch={refusedPunch} />;
