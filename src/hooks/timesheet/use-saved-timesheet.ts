@@ -15,6 +15,7 @@ export function useSavedTimesheet(): void {
   const runningShifts = shift ? [shift] : [];
   useQueries({ queries: runningShifts.map(({ id }) => getShiftOptions({ path: { id } })) });
 
+  // `shift.id` is a dependency because an auto-closed shift can end without changing `weekNetMin`.
   useEffect(() => {
     if (weekStartDate !== undefined) {
       void queryClient.prefetchInfiniteQuery({
@@ -22,5 +23,5 @@ export function useSavedTimesheet(): void {
         ...CURSOR_PAGING,
       });
     }
-  }, [queryClient, weekStartDate, weekNetMin]);
+  }, [queryClient, weekStartDate, weekNetMin, shift?.id]);
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { ShiftRead } from '@/api/generated';
 import { sendQueuedPunches } from '@/stores/punch-sending';
@@ -9,6 +9,7 @@ import { type ApiRoutes, buildApiError, failConnection } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
 import { queuePunches } from '@test/punch-queue';
 import { advanceTime, type RenderOptions, renderScreen } from '@test/render';
+import { sendServerEvent } from '@test/server-events';
 
 function renderTimesheet(shifts: ShiftRead[], { routes, ...options }: RenderOptions = {}) {
   const openShift = shifts.find((shift) => shift.state !== 'closed') ?? null;
@@ -205,6 +206,31 @@ test('the running shift opens offline without having been opened before', async 
   await pressButton(/On clock/);
 
   expect(screen.getByText('Verified · 40 m from site')).toBeOnTheScreen();
+});
+
+test('a shift that ended with no minutes is in the saved week', async () => {
+  const { api, updateDevice } = await renderScreen(
+    'Tabs',
+    { screen: 'Clock' },
+    {
+      routes: {
+        'GET /clock': buildClock({ shift: buildShift() }),
+        'GET /shifts': buildTimesheet([]),
+      },
+    },
+  );
+  await advanceTime(100);
+  api.setRoutes({
+    'GET /clock': buildClock(),
+    'GET /shifts': buildTimesheet([buildClosedShift({ netMin: 0, autoClosed: true })]),
+  });
+  await sendServerEvent(api, { type: 'change', topic: 'shifts', own: true });
+  await advanceTime(100);
+  await updateDevice({ isOnline: false });
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Timesheet' }));
+
+  expect(await screen.findByText('Auto-closed')).toBeOnTheScreen();
 });
 
 test('the minutes of a running shift are shown beside the total', async () => {
