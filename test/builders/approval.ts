@@ -36,7 +36,14 @@ export function buildPunchItem(overrides: Partial<PunchApproval> = {}): PunchApp
     verdict: 'flagged',
     reasons: ['312 m outside site zone'],
   });
-  return { ...PENDING_ITEM, id: punch.id, type: 'punch', punch, ...overrides };
+  return {
+    ...PENDING_ITEM,
+    id: punch.id,
+    type: 'punch',
+    punch,
+    pendingOffsiteId: null,
+    ...overrides,
+  };
 }
 
 export function buildOffsiteItem(overrides: Partial<OffsiteApproval> = {}): OffsiteApproval {

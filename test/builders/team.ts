@@ -15,6 +15,7 @@ export function buildTeamMember(overrides: Partial<TeamMemberRead> = {}): TeamMe
     role: 'worker',
     presence: 'off',
     invitedAt: '2027-01-05T08:00:00Z',
+    hasSite: true,
     shiftSiteName: null,
     shiftStartAt: null,
     leaveEndDate: null,

@@ -6,13 +6,15 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, and_, func, select, true
+from sqlalchemy import Date, RowMapping, ScalarSelect, Select, Time, and_, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.approvals.queue import ENTRIES
 from shiftmark.leave.models import LeaveRequest
 from shiftmark.members.models import Member, MemberStatus
+from shiftmark.offsite.models import OffsiteRequest
 from shiftmark.punches.models import Punch
+from shiftmark.punches.reasons import ReasonCode
 from shiftmark.requests.models import IS_PENDING, ApprovalStatus
 from shiftmark.shifts.models import Shift
 
@@ -65,6 +67,24 @@ async def load_recent_punches(session: AsyncSession, entry_ids: Collection[UUID]
         .join_from(ENTRIES, punches, true())
         .where(ENTRIES.c.id.in_(entry_ids))
         .order_by(punches.c.sequence_number),
+    )
+
+
+def select_pending_offsite_id(time_zone: str) -> ScalarSelect[UUID]:
+    """Select a pending off-site request that would cover the enclosing statement's `Punch`."""
+    local_minute = func.date_trunc("minute", func.timezone(time_zone, Punch.at))
+    return (
+        select(OffsiteRequest.id)
+        .where(
+            Punch.reasons.contains([{"code": ReasonCode.OUTSIDE_ZONE}]),
+            OffsiteRequest.member_id == Punch.member_id,
+            IS_PENDING,
+            OffsiteRequest.date == local_minute.cast(Date),
+            local_minute.cast(Time).between(OffsiteRequest.from_time, OffsiteRequest.to_time),
+        )
+        .order_by(OffsiteRequest.created_at)
+        .limit(1)
+        .scalar_subquery()
     )
 
 

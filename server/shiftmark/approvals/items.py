@@ -12,6 +12,7 @@ from shiftmark.approvals.context import (
     load_concurrent_leaves,
     load_recent_punches,
     load_recent_shifts,
+    select_pending_offsite_id,
 )
 from shiftmark.approvals.queue import Entry
 from shiftmark.approvals.schemas import ApprovalRead
@@ -30,7 +31,7 @@ async def load_items(
         return []
     entry_ids = [entry.id for entry in entries]
     member_ids = {entry.member_id for entry in entries}
-    punches = await _load_punches(session, entry_ids)
+    punches = await _load_punches(session, entry_ids, time_zone=manager.organisation.time_zone)
     requests = await _load_requests(session, entry_ids)
     member_names = await _load_member_names(session, member_ids)
     recent_shifts = await load_recent_shifts(session, member_ids)
@@ -43,6 +44,7 @@ async def load_items(
 
     def build_item(entry: Entry) -> ApprovalRead:
         leaves = concurrent_leaves[entry.id]
+        punch, pending_offsite_id = punches.get(entry.id, (None, None))
         # `entry.type` selects the schema, which ignores the keys of the other types.
         return ITEM_ADAPTER.validate_python(
             {
@@ -51,7 +53,8 @@ async def load_items(
                 "is_own": entry.member_id == manager.id,
                 "recent_shifts": recent_shifts[entry.member_id],
                 "recent_punches": recent_punches[entry.id],
-                "punch": punches.get(entry.id),
+                "punch": punch,
+                "pending_offsite_id": pending_offsite_id,
                 "request": requests.get(entry.id),
                 "concurrent_leaves": leaves,
                 "concurrent_leave_count": leaves[0]["total_count"] if leaves else 0,
@@ -62,13 +65,15 @@ async def load_items(
     return [build_item(entry) for entry in entries if entry.id in punches or entry.id in requests]
 
 
-async def _load_punches(session: AsyncSession, ids: Collection[UUID]) -> dict[UUID, Punch]:
-    punches = await session.scalars(
-        select(Punch)
+async def _load_punches(
+    session: AsyncSession, ids: Collection[UUID], *, time_zone: str
+) -> dict[UUID, tuple[Punch, UUID | None]]:
+    rows = await session.execute(
+        select(Punch, select_pending_offsite_id(time_zone))
         .where(Punch.id.in_(ids))
         .options(joinedload(Punch.site), joinedload(Punch.reviewer))
     )
-    return {punch.id: punch for punch in punches}
+    return {punch.id: (punch, pending_offsite_id) for punch, pending_offsite_id in rows}
 
 
 async def _load_requests(session: AsyncSession, ids: Collection[UUID]) -> dict[UUID, Request]:

@@ -61,6 +61,9 @@ class ApprovalBase(Schema):
 class PunchApproval(ApprovalBase):
     type: Literal[ApprovalType.PUNCH]
     punch: PunchRead
+    pending_offsite_id: UUID | None = Field(
+        description="A pending off-site request whose approval would cover the punch."
+    )
 
 
 class OffsiteApproval(ApprovalBase):

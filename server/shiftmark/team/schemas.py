@@ -2,6 +2,8 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import Field
+
 from shiftmark.core.schemas import Schema
 from shiftmark.members.models import Role
 
@@ -21,6 +23,7 @@ class TeamMemberRead(Schema):
     role: Role
     presence: Presence
     invited_at: datetime
+    has_site: bool = Field(description="False when no unarchived site is assigned.")
     shift_site_name: str | None
     shift_start_at: datetime | None
     leave_end_date: date | None

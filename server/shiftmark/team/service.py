@@ -30,6 +30,14 @@ PRESENCE = case(
     else_=Presence.OFF.value,
 ).label("presence")
 
+HAS_SITE = (
+    select(SiteAssignment.site_id)
+    .join(Site)
+    .where(SiteAssignment.member_id == Member.id, ~Site.archived)
+    .exists()
+    .label("has_site")
+)
+
 BOARD_STATEMENT = select(
     Member.id,
     Member.name,
@@ -37,6 +45,7 @@ BOARD_STATEMENT = select(
     Member.role,
     func.coalesce(Member.invited_at, Member.created_at).label("invited_at"),
     PRESENCE,
+    HAS_SITE,
     select(Site.name).where(Site.id == Shift.site_id).label("shift_site_name"),
     Shift.start_at.label("shift_start_at"),
     LeaveRequest.end_date.label("leave_end_date"),

@@ -1,9 +1,12 @@
+import pytest
+
 from tests.approvals.builders import get_item, record_flagged_punch
 from tests.punches.builders import build_fix
 from tests.requests.builders import (
     approve_request,
     create_expense,
     create_leave_request,
+    create_offsite_request,
     reject_request,
 )
 
@@ -13,6 +16,30 @@ async def test_flagged_punch_has_its_worker_and_reason(phone, worker, manager_cl
 
     assert item["memberName"] == worker.name
     assert item["punch"]["reasons"] == ["300 m outside site zone"]
+
+
+@pytest.mark.parametrize(
+    ("time", "is_covered"), [("08:59", False), ("09:00", True), ("13:00", True), ("13:01", False)]
+)
+async def test_flagged_punch_names_the_pending_request_that_would_cover_it(
+    phone, worker_client, manager_client, time, is_covered
+):
+    offsite = await create_offsite_request(
+        worker_client, date="2027-03-01", fromTime="09:00", toTime="13:00"
+    )
+
+    item = await get_item(manager_client, await record_flagged_punch(phone, at=f"Mon {time}"))
+
+    assert item["pendingOffsiteId"] == (offsite["id"] if is_covered else None)
+
+
+async def test_flagged_punch_ignores_a_rejected_request(phone, worker_client, manager_client):
+    offsite = await create_offsite_request(worker_client, date="2027-03-01")
+    await reject_request(manager_client, offsite)
+
+    item = await get_item(manager_client, await record_flagged_punch(phone))
+
+    assert item["pendingOffsiteId"] is None
 
 
 async def test_expense_has_its_receipt(worker_client, manager_client):

@@ -189,3 +189,19 @@ async def test_returning_member_has_the_time_of_the_latest_invitation(manager_cl
         await invite_member(manager_client, worker.email)
 
     assert (await get_worker_row(manager_client))["invitedAt"] == "2027-03-08T08:00:00Z"
+
+
+@pytest.mark.parametrize(("archived", "expected"), [(False, True), (True, False)])
+async def test_member_has_a_site_unless_it_is_archived(
+    session, organisation, worker, manager_client, archived, expected
+):
+    await create_site(session, organisation, members=[worker], archived=archived)
+
+    assert (await get_worker_row(manager_client))["hasSite"] is expected
+
+
+@pytest.mark.usefixtures("worker")
+async def test_unassigned_member_has_no_site(session, organisation, manager, manager_client):
+    await create_site(session, organisation, members=[manager])
+
+    assert (await get_worker_row(manager_client))["hasSite"] is False

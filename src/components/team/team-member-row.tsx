@@ -32,8 +32,10 @@ export function TeamMemberRow({ member, nowMs }: TeamMemberRowProps): ReactEleme
   function describePresence(): string {
     const { shiftStartAt, shiftSiteName, leaveEndDate } = member;
     const role = t(`team.roles.${member.role}`);
+    const siteWarning = !member.hasSite && t('team.board.noSite');
     if (isInvited) {
-      return t('team.board.invitedAge', { age: format.formatAge(member.invitedAt, nowMs) });
+      const age = format.formatAge(member.invitedAt, nowMs);
+      return joinDetails(t('team.board.invitedAge', { age }), siteWarning);
     }
     if (shiftStartAt) {
       const isToday = format.getDate(shiftStartAt) === format.getDate(nowMs);
@@ -46,6 +48,7 @@ export function TeamMemberRow({ member, nowMs }: TeamMemberRowProps): ReactEleme
     return joinDetails(
       role,
       leaveEndDate && t('team.board.awayUntil', { date: format.formatDate(leaveEndDate) }),
+      siteWarning,
     );
   }
 

@@ -81,6 +81,11 @@ export const approvals: Translation<typeof source> = {
     placeholder: 'اذكر السبب والخطوة التالية',
     commentRequired: 'أضف تعليقًا يوضّح السبب.',
   },
+  pendingCover: {
+    title: 'طلب عمل خارج الموقع بانتظار القرار',
+    message: 'الموافقة عليه تعفي هذا التسجيل من تدقيق المسافة.',
+    action: 'مراجعة الطلب',
+  },
   offer: {
     title: 'تم رفض التسجيل',
     message: 'لم تتغير ساعات الوردية. إن كانت خاطئة فصحّح الوردية الآن.',

@@ -22,6 +22,7 @@ export const team: Translation<typeof source> = {
     workingSince: 'منذ {{time}}',
     workingSinceYesterday: 'منذ {{time}} أمس',
     awayUntil: 'حتى {{date}}',
+    noSite: 'لم يُعيَّن موقع',
     invitedAge: 'دُعي {{age}}',
     noMatch: {
       title: 'لا أحد يطابق البحث',

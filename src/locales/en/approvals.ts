@@ -71,6 +71,11 @@ export const approvals = {
     placeholder: 'Say why, and what to do next',
     commentRequired: 'Add a comment that says why.',
   },
+  pendingCover: {
+    title: 'An off-site request is waiting',
+    message: 'Approving it clears this punch’s distance flag.',
+    action: 'Review the request',
+  },
   offer: {
     title: 'Punch rejected',
     message: 'The shift’s hours haven’t changed. If they are wrong, correct the shift now.',

@@ -19,6 +19,7 @@ export const team = {
     workingSince: 'since {{time}}',
     workingSinceYesterday: 'since {{time}} yesterday',
     awayUntil: 'until {{date}}',
+    noSite: 'No site assigned',
     invitedAge: 'Invited {{age}}',
     noMatch: {
       title: 'Nobody matches',

@@ -116,3 +116,14 @@ test('an auto-closed shift can be corrected from its card', async () => {
 
   expect(navigation.getCurrentRoute()?.name).toBe('CorrectionForm');
 });
+
+test('a flagged punch leads to the off-site request that would cover it', async () => {
+  const { navigation } = await renderQueue([buildPunchItem({ pendingOffsiteId: 'offsite-1' })]);
+
+  await pressButton('Review the request');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ApprovalDetail',
+    params: { itemId: 'offsite-1' },
+  });
+});

@@ -29,6 +29,8 @@ test.each<[string, Partial<TeamMemberRead>]>([
   ],
   ['Manager · until 12 Jan', { presence: 'on_leave', role: 'manager', leaveEndDate: '2027-01-12' }],
   ['Invited 2 days ago', { presence: 'invited', invitedAt: '2027-01-05T08:00:00Z' }],
+  ['Worker · No site assigned', { hasSite: false }],
+  ['Invited 2 days ago · No site assigned', { presence: 'invited', hasSite: false }],
 ])('a row reads "%s"', async (expected, member) => {
   await renderTeam([buildTeamMember(member)]);
 
