@@ -78,6 +78,8 @@ def _render_invitation_mail(invitee: Member) -> Mail:
         ),
         highlight=invitee.email,
         footer=translate(
+            "Already in another organisation on Shiftmark? Ask its manager to remove you first, "
+            "or ask for an invitation to another address. "
             "Shiftmark never uses your location off the clock. "
             "If you don't know this organisation, ignore this e-mail."
         ),

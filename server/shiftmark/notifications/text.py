@@ -17,7 +17,9 @@ class Template(NamedTuple):
 TEMPLATES = {
     (NotificationKind.LONG_SHIFT, SubjectType.SHIFT): Template(
         mark_translatable("Still on the clock?"),
-        mark_translatable("You clocked in over 16 hours ago. Clock out if you've finished."),
+        mark_translatable(
+            "You clocked in over 16 hours ago. If you forgot to clock out, enter when you finished."
+        ),
     ),
     (NotificationKind.AUTO_CLOSED, SubjectType.SHIFT): Template(
         mark_translatable("Shift auto-closed"),

@@ -45,6 +45,14 @@ async def test_organisation_name_is_escaped_in_html(admin_client, services):
     assert "Join &lt;b&gt;Acme&lt;/b&gt; {0} on Shiftmark" in services.mail_sender.mails[0].html
 
 
+async def test_mail_tells_a_member_of_another_organisation_how_to_join(manager_client, services):
+    await invite_member(manager_client)
+
+    await run_mail_jobs(services)
+
+    assert "Ask its manager to remove you first" in services.mail_sender.mails[0].html
+
+
 async def test_mail_is_in_the_language_of_the_inviter(manager_client, services):
     manager_client.headers["Accept-Language"] = "ar"
     await invite_member(manager_client)

@@ -61,3 +61,14 @@ test('the server’s reminder is shown on a device that was too late to schedule
 
   expect(showNotification).toHaveBeenCalledTimes(1);
 });
+
+test('the reminder asks for the real end, since a clock-out now would be flagged', async () => {
+  const { scheduleNotification } = await renderOnClock();
+
+  expect(scheduleNotification).toHaveBeenCalledWith(
+    expect.objectContaining({
+      body: 'You clocked in over 16 hours ago. If you forgot to clock out, enter when you finished.',
+    }),
+    new Date(REMINDER_AT),
+  );
+});

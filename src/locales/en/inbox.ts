@@ -19,6 +19,6 @@ export const inbox = {
   },
   reminder: {
     title: 'Still on the clock?',
-    body: 'You clocked in over 16 hours ago. Clock out if you’ve finished.',
+    body: 'You clocked in over 16 hours ago. If you forgot to clock out, enter when you finished.',
   },
 } as const;
