@@ -4,7 +4,7 @@ const WORD_JOINER = '\u2060';
 
 // A longer word would not fit on one line with its number at 200% text.
 const NUMBER_BEFORE_SHORT_WORD = /(^|[^\d:])(\d{1,3}) (?=\S{1,9}(?!\S))/g;
-const LONG_EMAIL_ADDRESS = /(?=\S{17})\S+@\S+/g;
+const EMAIL_ADDRESS = /\S+@\S+/g;
 
 export function preventWrap(text: string): string {
   // A line can break after a dash even when a no-break space follows.
@@ -12,12 +12,13 @@ export function preventWrap(text: string): string {
 }
 
 /**
- * Keeps a number with its unit or month and a "·" with the word before it, and lets a long e-mail
- * address wrap before its "@" and dots.
+ * Keeps a number with its unit or month and a "·" with the word before it, and lets text wrap
+ * after an underscore and before the "@" and the dots of an e-mail address.
  */
 export function adjustLineBreaks(text: string): string {
   return text
-    .replace(LONG_EMAIL_ADDRESS, (address) => address.replace(/[@.]\b/g, `${ZERO_WIDTH_SPACE}$&`))
+    .replace(EMAIL_ADDRESS, (address) => address.replace(/[@.]\b/g, `${ZERO_WIDTH_SPACE}$&`))
+    .replaceAll('_', `_${ZERO_WIDTH_SPACE}`)
     .replace(NUMBER_BEFORE_SHORT_WORD, `$1$2${NO_BREAK_SPACE}`)
     .replaceAll(' · ', `${NO_BREAK_SPACE}· `);
 }

@@ -19,7 +19,7 @@ export function MemberHeader({ member }: { member: MemberDetailRead }): ReactEle
         {member.name}
       </Text>
       {hasDistinctEmail && (
-        <Text variant="paragraph" color="secondary" selectable className="max-w-full text-center">
+        <Text variant="paragraph" color="secondary" className="max-w-full text-center">
           {member.email}
         </Text>
       )}

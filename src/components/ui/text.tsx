@@ -15,7 +15,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   tab: 1.3,
 };
 
-export interface TextProps extends NativeTextProps {
+// Not selectable: a copy would include the invisible characters that control line breaks.
+export interface TextProps extends Omit<NativeTextProps, 'selectable'> {
   variant?: TextVariant;
   color?: ColorName;
   /** Gives every digit the same width, for timers and columns of figures. */
@@ -33,8 +34,6 @@ export function Text({
   const colors = useColors();
   const language = useLanguage();
   const isString = typeof children === 'string';
-  // Text that can be copied must not gain invisible characters.
-  const isAdjustable = isString && !props.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
@@ -47,7 +46,7 @@ export function Text({
       ]}
       {...props}
     >
-      {isAdjustable ? adjustLineBreaks(children) : children}
+      {isString ? adjustLineBreaks(children) : children}
     </NativeText>
   );
 }
