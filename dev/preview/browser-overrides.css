@@ -14,6 +14,11 @@ div {
   scrollbar-width: none;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* On a phone, a Text in a row wraps a long word instead of growing to fit it. */
 :where(div[dir]) {
   min-width: 0;

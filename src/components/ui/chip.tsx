@@ -18,7 +18,7 @@ export function Chip({ label, tone, icon, className }: ChipProps): ReactElement 
   return (
     <View
       className={clsx(
-        'max-w-full flex-row items-center gap-1 rounded-full px-2.5 py-[5px]',
+        'max-w-full flex-row items-center gap-1 rounded-card px-2.5 py-[5px]',
         TONE_FILL_CLASSES[tone],
         className,
       )}

@@ -4,7 +4,7 @@ import type { QueryState } from '@/api/paging';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SkeletonBlock } from '@/components/ui/skeleton';
-import { StackScreen } from '@/components/ui/stack-screen';
+import { StackScreen, type StackScreenProps } from '@/components/ui/stack-screen';
 
 function FieldsSkeleton(): ReactElement {
   return (
@@ -16,15 +16,14 @@ function FieldsSkeleton(): ReactElement {
   );
 }
 
-interface FormPlaceholderProps {
-  title: string;
+interface FormPlaceholderProps extends Pick<StackScreenProps, 'title' | 'backIcon'> {
   query: QueryState;
 }
 
 /** Replaces a form screen until `query` has the values that the form opens with. */
-export function FormPlaceholder({ title, query }: FormPlaceholderProps): ReactElement {
+export function FormPlaceholder({ query, ...screenProps }: FormPlaceholderProps): ReactElement {
   return (
-    <StackScreen title={title} backIcon="close">
+    <StackScreen backIcon="close" {...screenProps}>
       <ScrollBody>
         <QueryPlaceholder query={query} skeleton={<FieldsSkeleton />} />
       </ScrollBody>

@@ -4,8 +4,10 @@ import { Pressable, type PressableProps, View } from 'react-native';
 import { Chip, type ChipProps } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { useHasNarrowRows } from '@/hooks/use-has-narrow-rows';
 import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { stackDetails } from '@/lib/details';
 
 const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-3';
 
@@ -16,7 +18,7 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   leading?: ReactNode;
   /** Replaces the chevron that a row with `onPress` ends with. */
   trailing?: ReactNode;
-  /** Replaces the chevron too. At a large text size it moves under the subtitle. */
+  /** Replaces the chevron too. In a narrow row it moves under the subtitle. */
   chip?: ChipProps;
   /** At a large text size it moves under the subtitle. */
   value?: string;
@@ -37,6 +39,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const hasNarrowRows = useHasNarrowRows();
   const hasShortLines = useHasShortLines();
   const content = (
     <>
@@ -47,7 +50,7 @@ export function ListRow({
         </Text>
         {subtitle ? (
           <Text variant="caption" color="secondary">
-            {subtitle}
+            {isLargeText ? stackDetails(subtitle) : subtitle}
           </Text>
         ) : null}
         {value !== undefined && isLargeText && (
@@ -55,7 +58,7 @@ export function ListRow({
             {value}
           </Text>
         )}
-        {chip && isLargeText && <Chip {...chip} className="mt-1 self-start" />}
+        {chip && hasNarrowRows && <Chip {...chip} className="mt-1 self-start" />}
       </View>
       {value !== undefined && !isLargeText && (
         <Text variant="paragraph" color="secondary" numberOfLines={2} className="max-w-[40%]">
@@ -63,7 +66,7 @@ export function ListRow({
         </Text>
       )}
       {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
-      {chip && !isLargeText && <Chip {...chip} />}
+      {chip && !hasNarrowRows && <Chip {...chip} />}
       {trailing === undefined && !chip && onPress && <Icon name="chevronEnd" color="secondary" />}
     </>
   );

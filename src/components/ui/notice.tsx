@@ -33,6 +33,8 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const hasShortLines = useHasShortLines();
+  // In the neutral colour, the title and the actions would look disabled.
+  const emphasisColor = tone === 'neutral' ? 'foreground' : tone;
   useAnnouncement(isAnnounced ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
@@ -45,7 +47,7 @@ export function Notice({
         </View>
       )}
       <View className="flex-1">
-        <Text variant="rowTitle" color={tone}>
+        <Text variant="rowTitle" color={emphasisColor}>
           {title}
         </Text>
         {children}
@@ -63,7 +65,7 @@ export function Notice({
                 onPress={action.onPress}
                 className="min-h-11 min-w-11 max-w-full justify-center py-3 active:opacity-60"
               >
-                <Text variant="control" color={tone} className="underline">
+                <Text variant="control" color={emphasisColor} className="underline">
                   {action.label}
                 </Text>
               </Pressable>

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { TextField } from '@/components/ui/text-field';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 const MAX_SEARCH_LENGTH = 100;
 
 export interface SearchFieldProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, where it fits. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;
@@ -17,11 +18,12 @@ export interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const hasShortLines = useHasShortLines();
   return (
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={hasShortLines ? t('common.search') : props.label}
       icon="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { type ReactElement, type ReactNode, use, useState } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, type TextStyle, useWindowDimensions, View } from 'react-native';
 
 import {
   FIELD_BOX_CLASS,
@@ -23,6 +23,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<InputProps, 'style
   icon?: IconName;
   trailing?: ReactNode;
   textVariant?: TextVariant;
+  /** Wraps a long value instead of scrolling it sideways. The value has no line breaks. */
+  isWrapping?: boolean;
 }
 
 export function TextField({
@@ -35,6 +37,8 @@ export function TextField({
   icon,
   trailing,
   textVariant = 'body',
+  isWrapping = false,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -46,6 +50,15 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   const borderClass = isFocused ? 'border-foreground' : 'border-border';
+
+  function getHeightStyle(): TextStyle {
+    if (isWrapping) {
+      return { maxHeight: 128 * fontScale, paddingVertical: 14 };
+    }
+    return inputProps.multiline
+      ? { minHeight: 104 * fontScale, paddingVertical: 14 }
+      : { minHeight: 54, paddingVertical: 8 };
+  }
 
   return (
     <FieldFrame
@@ -63,6 +76,11 @@ export function TextField({
           placeholderTextColor={colors.secondary}
           cursorColor={colors.foreground}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          multiline={isWrapping}
+          submitBehavior={isWrapping ? 'blurAndSubmit' : undefined}
+          onChangeText={(text) => {
+            onChangeText?.(isWrapping ? text.replace(/[\r\n]+/g, ' ') : text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -74,8 +92,7 @@ export function TextField({
           style={{
             flex: 1,
             minWidth: 0,
-            minHeight: inputProps.multiline ? 104 * fontScale : 54,
-            paddingVertical: inputProps.multiline ? 14 : 8,
+            ...getHeightStyle(),
             outlineWidth: 0,
             outlineStyle: 'solid',
             fontFamily,

@@ -1,10 +1,11 @@
-import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { TeamMemberRead } from '@/api/generated';
-import { buildClockSite } from '@test/builders/clock';
 import { buildPage } from '@test/builders/page';
+import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
 import { buildTeamCounts, buildTeamMember } from '@test/builders/team';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderScreen } from '@test/render';
 import { sendServerEvent } from '@test/server-events';
 
@@ -12,11 +13,20 @@ function renderTeam(members = [buildTeamMember()], counts = buildTeamCounts()) {
   const routes = {
     'GET /team': buildPage(members),
     'GET /team/counts': counts,
-    'GET /sites': buildPage([buildClockSite({ id: 'site-1', name: 'Riverside Depot' })]),
+    'GET /sites': buildSitePage([buildSiteListItem({ id: 'site-1', name: 'Riverside Depot' })]),
   };
   const tab = { screen: 'Manage', params: { section: 'team' } } as const;
   return renderScreen('Tabs', tab, { role: 'manager', routes });
 }
+
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+// The Jest preset's font scale is 2.
+beforeEach(() => {
+  setFontScale(1);
+});
 
 test.each<[string, Partial<TeamMemberRead>]>([
   [
@@ -35,6 +45,14 @@ test.each<[string, Partial<TeamMemberRead>]>([
   await renderTeam([buildTeamMember(member)]);
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('at 200% text a row lists its details without a separator', async () => {
+  setFontScale(2);
+
+  await renderTeam([buildTeamMember({ hasSite: false })]);
+
+  expect(await screen.findByText('Worker\nNo site assigned')).toBeOnTheScreen();
 });
 
 test('a colleague’s punch updates the counts', async () => {
