@@ -96,3 +96,11 @@ test('picked coordinates suggest typing the street address', async () => {
 
   expect(screen.getByText(/type the street address and keep the pin/)).toBeOnTheScreen();
 });
+
+test('a pasted address of several lines becomes one line', async () => {
+  await renderSiteForm(null);
+
+  await enterAddress('4 Dock Street,\nHolbeck,\r\nLeeds');
+
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('4 Dock Street, Holbeck, Leeds');
+});

@@ -12,7 +12,7 @@ import type { SiteFormApi } from '@/hooks/sites/use-site-form';
 const MIN_SEARCH_LENGTH = 2;
 /** The field also takes map links, which are longer than any address. */
 const MAX_SEARCH_LENGTH = 2000;
-const AS_EDIT = { shouldDirty: true };
+const USER_EDIT_OPTIONS = { shouldDirty: true };
 
 export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
   const searchText = address.trim();
 
   function editAddress(text: string): void {
-    form.setValue('address', text, AS_EDIT);
+    form.setValue('address', text, USER_EDIT_OPTIONS);
     form.setValue('isAddressConfirmed', false);
     form.clearErrors('address');
   }
@@ -38,10 +38,10 @@ export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
   function pickSuggestion({ kind, label, lat, lon, isPartial }: AddressSuggestion): void {
     // A town or street that is only part of the typed address gives the position, not the text.
     const isTypedTextKept = isPartial && (kind === 'town' || kind === 'street');
-    form.setValue('address', isTypedTextKept ? searchText : label, AS_EDIT);
+    form.setValue('address', isTypedTextKept ? searchText : label, USER_EDIT_OPTIONS);
     setCoordinatesLabel(kind === 'coordinates' ? label : undefined);
     form.setValue('addressCentre', { lat, lon });
-    form.setValue('centre', { lat, lon }, AS_EDIT);
+    form.setValue('centre', { lat, lon }, USER_EDIT_OPTIONS);
     confirmAddress();
   }
 
@@ -54,6 +54,7 @@ export function AddressField({ form }: { form: SiteFormApi }): ReactElement {
         placeholder={t('sites.address.placeholder')}
         hint={address === coordinatesLabel ? t('sites.address.coordinatesHint') : undefined}
         icon="search"
+        isWrapping
         maxLength={MAX_SEARCH_LENGTH}
         autoComplete="off"
         autoCorrect={false}

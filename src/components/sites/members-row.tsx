@@ -42,14 +42,14 @@ export function MembersRow({ form }: { form: SiteFormApi }): ReactElement {
         title={count > 0 ? t('sites.members.titleWithCount', { count }) : t('sites.members.title')}
         query={query}
         search={{
-          label: t('sites.members.search'),
+          label: t('team.board.search'),
           value: searchText,
           onChangeText: setSearchText,
         }}
         choices={getPagedItems(query.data).map((member) => ({
           value: member.id,
           label: member.name,
-          subtitle: member.status === 'invited' ? t('sites.members.invited') : member.email,
+          subtitle: member.status === 'invited' ? t('team.presence.invited') : member.email,
           leading: <Initials name={member.name} />,
         }))}
         selectedValues={memberIds}

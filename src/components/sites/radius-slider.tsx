@@ -22,8 +22,8 @@ export function RadiusSlider({ radiusM, onChange }: RadiusSliderProps): ReactEle
   const stepIndex = findNearestStepIndex(radiusM);
   return (
     <View className="px-4 pb-1.5 pt-3.5">
-      <View aria-hidden className="flex-row justify-between gap-3">
-        <Text variant="strong" className="shrink">
+      <View aria-hidden className="flex-row items-center gap-3">
+        <Text variant="strong" className="flex-1">
           {t('sites.zone.radius')}
         </Text>
         <Text variant="strong" isTabular>

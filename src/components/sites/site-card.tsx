@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,8 @@ import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
+import { useHasNarrowRows } from '@/hooks/use-has-narrow-rows';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 
 function ZoneTile(): ReactElement {
   return (
@@ -46,28 +49,29 @@ function SiteChips({ site }: { site: SiteListItem }): ReactElement {
 export function SiteCard({ site }: { site: SiteListItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasNarrowRows = useHasNarrowRows();
+  const hasShortLines = useHasShortLines();
+  const tile = site.archived ? <IconTile icon="archive" isRound /> : <ZoneTile />;
   return (
     <Card
-      className="flex-row items-center gap-3"
+      className="gap-2"
       onPress={() => {
         navigation.navigate('SiteForm', { siteId: site.id });
       }}
     >
-      <View className="self-start">
-        {site.archived ? <IconTile icon="archive" isRound /> : <ZoneTile />}
-      </View>
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {site.name}
-        </Text>
-        <Text variant="caption" color="secondary" numberOfLines={2}>
-          {t('sites.address.text', { address: site.address })}
-        </Text>
-        <View className="flex-row flex-wrap gap-1.5 pt-2">
-          <SiteChips site={site} />
+      <View className="flex-row items-center gap-3">
+        {!hasShortLines && tile}
+        <View className="flex-1">
+          <Text variant="strong">{site.name}</Text>
+          <Text variant="caption" color="secondary">
+            {t('sites.address.text', { address: site.address })}
+          </Text>
         </View>
+        {!hasShortLines && <Icon name="chevronEnd" color="secondary" />}
       </View>
-      <Icon name="chevronEnd" color="secondary" />
+      <View className={clsx('flex-row flex-wrap gap-1.5', !hasNarrowRows && 'ps-14')}>
+        <SiteChips site={site} />
+      </View>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showFieldErrors } from '@/api/field-errors';
@@ -59,6 +59,7 @@ export function SiteForm({ site, defaultMemberIds }: SiteFormProps): ReactElemen
         label={t('sites.form.name')}
         placeholder={t('sites.form.namePlaceholder')}
         maxLength={MAX_SHORT_TEXT_LENGTH}
+        isWrapping
         autoCapitalize="words"
         returnKeyType="next"
         submitBehavior="submit"

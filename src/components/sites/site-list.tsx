@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { SitePage } from '@/api/generated';
 import { getPagedItems } from '@/api/paging';
 import { SiteCard } from '@/components/sites/site-card';
+import { SiteListSkeleton } from '@/components/sites/site-list-skeleton';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { SearchField } from '@/components/ui/search-field';
 import { useSites } from '@/hooks/sites/use-sites';
 
-export type SiteCounts = Pick<SitePage, 'activeCount' | 'archivedCount'>;
+type SiteCounts = Pick<SitePage, 'activeCount' | 'archivedCount'>;
 
 const NO_SITES: SiteCounts = { activeCount: 0, archivedCount: 0 };
 
@@ -53,6 +54,7 @@ export function SiteList({
         )
       }
       footer={searchText === '' && footer}
+      skeleton={<SiteListSkeleton />}
       empty={
         isSearchable ? (
           <EmptyState

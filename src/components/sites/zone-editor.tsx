@@ -10,15 +10,30 @@ import { SHADOWS } from '@/constants/colors';
 import type { SiteFormApi } from '@/hooks/sites/use-site-form';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { computeDistanceM } from '@/lib/geo';
 
 /** The caption covers the bottom of the map. */
 const MAP_INSETS = { top: 0, bottom: 12 };
 
+function FloatingCaption({ children }: { children: string }): ReactElement {
+  return (
+    <View className="pointer-events-none absolute bottom-2.5 end-2.5 start-2.5 flex-row">
+      <View
+        style={SHADOWS.floating}
+        className="shrink rounded-field border border-border bg-card px-3 py-1.5"
+      >
+        <Text variant="chip">{children}</Text>
+      </View>
+    </View>
+  );
+}
+
 export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormat();
   const { ZoneMap } = useAdapters().map;
+  const isLargeText = useIsLargeText();
   const { control } = form;
   const { value: centre, onChange: setCentre } = useController({ control, name: 'centre' }).field;
   const { value: radiusM, onChange: setRadiusM } = useController({
@@ -47,16 +62,7 @@ export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
           onCentreChange={setCentre}
           accessibilityLabel={t('sites.zone.map', { radius: formatDistance(radiusM) })}
         />
-        <View className="pointer-events-none absolute bottom-2.5 end-2.5 start-2.5 flex-row">
-          <View
-            style={SHADOWS.floating}
-            className="shrink rounded-field border border-border bg-card px-3 py-1.5"
-          >
-            <Text variant="chip" maxFontSizeMultiplier={1.3}>
-              {getCaption()}
-            </Text>
-          </View>
-        </View>
+        {!isLargeText && <FloatingCaption>{getCaption()}</FloatingCaption>}
         {movedM > 0 && (
           <View className="absolute end-2.5 top-2.5">
             <IconButton
@@ -70,6 +76,11 @@ export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
           </View>
         )}
       </View>
+      {isLargeText && (
+        <Text variant="caption" color="secondary" className="px-4 pt-3">
+          {getCaption()}
+        </Text>
+      )}
       <RadiusSlider radiusM={radiusM} onChange={setRadiusM} />
     </View>
   );

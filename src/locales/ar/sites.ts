@@ -50,7 +50,7 @@ export const sites: Translation<typeof source> = {
     newTitle: 'موقع جديد',
     editTitle: 'تعديل الموقع',
     name: 'الاسم',
-    namePlaceholder: 'الاسم الذي يعرفه به فريقك',
+    namePlaceholder: 'مثال: المستودع',
     nameRequired: 'أدخل اسمًا للموقع.',
     save: 'حفظ الموقع',
     saved: 'تم حفظ الموقع',
@@ -97,7 +97,7 @@ export const sites: Translation<typeof source> = {
     ipTitle: 'العنوان العام',
     ipMessage:
       'تخفي الهواتف اسم الشبكة عند رفض إذن الموقع، لكن عنوانها العام يظل صالحًا للمطابقة. أضفه فقط إذا كان مزوّد الخدمة يخصّصه لهذا الموقع وحده.',
-    addIp: 'إضافة العنوان العام لهذه الشبكة',
+    addIp: 'إضافة العنوان الحالي',
     problems: {
       notOnWifi: 'اتصل بشبكة واي فاي الموقع أولًا.',
       nameHidden: 'لا يُظهر هاتفك اسم الشبكة إلا عند السماح بالموقع الدقيق.',
@@ -109,7 +109,6 @@ export const sites: Translation<typeof source> = {
   members: {
     title: 'الموظفون',
     titleWithCount: 'الموظفون · {{count}}',
-    search: 'ابحث عن أشخاص',
     none: 'اختر من يمكنه تسجيل الحضور هنا',
     assigned_zero: '{{count}} موظف معيّن',
     assigned_one: 'موظف واحد معيّن',
@@ -117,6 +116,5 @@ export const sites: Translation<typeof source> = {
     assigned_few: '{{count}} موظفين معيّنين',
     assigned_many: '{{count}} موظفًا معيّنًا',
     assigned_other: '{{count}} موظف معيّن',
-    invited: 'مدعو',
   },
 };

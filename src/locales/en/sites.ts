@@ -39,7 +39,7 @@ export const sites = {
     newTitle: 'New site',
     editTitle: 'Edit site',
     name: 'Name',
-    namePlaceholder: 'What your team calls it',
+    namePlaceholder: 'e.g. Main Gate',
     nameRequired: 'Give the site a name.',
     save: 'Save site',
     saved: 'Site saved',
@@ -88,7 +88,7 @@ export const sites = {
     ipTitle: 'Public address',
     ipMessage:
       'Phones hide the network’s name when location is denied, but its public address still matches. Add it only if your provider gives it to this site alone.',
-    addIp: 'Add this network’s public address',
+    addIp: 'Add the current address',
     problems: {
       notOnWifi: 'Connect to the site’s Wi-Fi first.',
       nameHidden: 'Your phone shows the network’s name only with precise location allowed.',
@@ -100,10 +100,8 @@ export const sites = {
   members: {
     title: 'Workers',
     titleWithCount: 'Workers · {{count}}',
-    search: 'Search people',
     none: 'Choose who can clock in here',
     assigned_one: '{{count}} assigned',
     assigned_other: '{{count}} assigned',
-    invited: 'Invited',
   },
 } as const;

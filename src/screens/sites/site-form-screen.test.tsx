@@ -1,6 +1,6 @@
-import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
+import { invalidateMembersAndSites } from '@/hooks/team/invalidate-members-and-sites';
 import { RADIUS_STEPS_M } from '@/lib/sites/radius-steps';
 import { buildMember } from '@test/builders/account';
 import { buildPage } from '@test/builders/page';

@@ -12,7 +12,7 @@ function ExistingSiteForm({ siteId }: { siteId: string }): ReactElement {
   return query.data ? (
     <SiteForm site={query.data} />
   ) : (
-    <FormPlaceholder title={t('sites.form.editTitle')} query={query} />
+    <FormPlaceholder title={t('sites.form.editTitle')} backIcon="back" query={query} />
   );
 }
 

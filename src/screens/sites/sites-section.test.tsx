@@ -1,9 +1,9 @@
-import { buildTeamCounts } from '@test/builders/team';
-import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
+import { buildTeamCounts } from '@test/builders/team';
 import { type ApiAnswer, type ApiRequest, buildApiError } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { renderScreen } from '@test/render';
 
 const DEPOT = buildSiteListItem();

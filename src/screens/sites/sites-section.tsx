@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ArchivedSitesLink } from '@/components/sites/archived-sites-link';
+import { NoActiveSites } from '@/components/sites/no-active-sites';
 import { SiteList } from '@/components/sites/site-list';
 import { FirstInvitationCard } from '@/components/team/first-invitation-card';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
 import { Text } from '@/components/ui/text';
@@ -55,26 +54,7 @@ export function SitesSection(props: TabSectionProps): ReactElement {
           </View>
         )}
         renderEmpty={({ archivedCount }) => (
-          <View className="items-center">
-            <EmptyState
-              icon="addSite"
-              title={t(archivedCount > 0 ? 'sites.noneActive.title' : 'sites.empty.title')}
-              message={t(archivedCount > 0 ? 'sites.noneActive.message' : 'sites.empty.message')}
-              action={{ label: t('sites.add'), icon: 'add', onPress: openForm }}
-            />
-            <View className="-mt-4">
-              {archivedCount > 0 ? (
-                <ArchivedSitesLink count={archivedCount} />
-              ) : (
-                <Button
-                  label={t('sites.empty.import')}
-                  variant="plain"
-                  size="pill"
-                  onPress={openImport}
-                />
-              )}
-            </View>
-          </View>
+          <NoActiveSites archivedCount={archivedCount} onAdd={openForm} onImport={openImport} />
         )}
       />
     </TabScreen>
