@@ -15,14 +15,19 @@ export function MarkerDiagram({
 }: MarkerMapProps & DiagramProps): ReactElement {
   return (
     <DiagramFrame region={fitMarkerRegion(markers, focusedMarkerId)} {...diagramProps}>
-      {(projection) =>
-        markers.map((marker) => (
-          <DiagramItem key={marker.id} point={projection.project(marker)}>
-            <Pressable className="active:opacity-70" onPress={() => onMarkerPress(marker.id)}>
-              {marker.view}
-            </Pressable>
-          </DiagramItem>
-        ))
+      {(projection, { width, height }) =>
+        markers.map((marker) => {
+          const point = projection.project(marker);
+          // A marker outside the frame is clipped, but a screen reader would still focus it.
+          const isInFrame = Math.abs(point.x) <= width / 2 && Math.abs(point.y) <= height / 2;
+          return isInFrame ? (
+            <DiagramItem key={marker.id} point={point}>
+              <Pressable className="active:opacity-70" onPress={() => onMarkerPress(marker.id)}>
+                {marker.view}
+              </Pressable>
+            </DiagramItem>
+          ) : null;
+        })
       }
     </DiagramFrame>
   );

@@ -26,7 +26,7 @@ export function LiveMap({
   const hasSelection = positions.some((position) => position.memberId === selectedMemberId);
 
   return (
-    <View className="mx-5 mb-1 h-1/2 overflow-hidden rounded-hero bg-control">
+    <View className="mx-5 mb-2 mt-1 h-[45%] overflow-hidden rounded-hero bg-control">
       <MarkerMap
         accessibilityLabel={t('team.liveMap.mapLabel')}
         focusedMarkerId={hasSelection ? selectedMemberId : null}

@@ -19,9 +19,9 @@ export const team: Translation<typeof source> = {
     figure: '{{label}}: {{total}}',
     search: 'ابحث عن شخص',
     filterBySite: 'تصفية حسب الموقع',
-    workingSince: 'منذ {{time}}',
-    workingSinceYesterday: 'منذ {{time}} أمس',
-    awayUntil: 'حتى {{date}}',
+    workingSince: 'منذ\u00a0{{time}}',
+    workingSinceYesterday: 'منذ\u00a0{{time}} أمس',
+    awayUntil: 'حتى\u00a0{{date}}',
     noSite: 'لم يُعيَّن موقع',
     invitedAge: 'دُعي {{age}}',
     noMatch: {
@@ -49,6 +49,7 @@ export const team: Translation<typeof source> = {
   former: {
     emptyTitle: 'لم يغادر أحد',
     emptyMessage: 'يبقى من يغادر الفريق مدرجًا هنا، لتتمكن من تصحيح وردياته.',
+    noMatchMessage: 'جرّب اسمًا أو بريدًا إلكترونيًا آخر.',
   },
   fields: {
     role: 'الدور',
@@ -88,9 +89,17 @@ export const team: Translation<typeof source> = {
     action: 'إزالة من الفريق',
     title: 'إزالة {{name}}؟',
     message:
-      'ينتهي وصول {{name}} فورًا، وتُغلق الوردية المفتوحة وتُسحب الطلبات المعلّقة. تبقى الورديات السابقة في ملفات التصدير وضمن «الأعضاء السابقون».',
+      'ينتهي وصول هذا الشخص فورًا، وتُغلق الوردية المفتوحة وتُسحب الطلبات المعلّقة. تبقى الورديات السابقة في ملفات التصدير وضمن «الأعضاء السابقون».',
     confirm: 'إزالة',
     done: 'تمت إزالة {{name}}',
+  },
+  removeSelf: {
+    action: 'مغادرة هذه المؤسسة',
+    title: 'مغادرة هذه المؤسسة؟',
+    message:
+      'ينتهي وصولك فورًا، ويمكنك بعدها الانضمام إلى مؤسسة أخرى. إن كنت عضوها الوحيد فلن يستطيع أحد فتح سجلاتها مجددًا، فصدّرها أولًا.',
+    confirm: 'مغادرة المؤسسة',
+    done: 'غادرت المؤسسة',
   },
   revoke: {
     action: 'سحب الدعوة',

@@ -16,9 +16,9 @@ export const team = {
     figure: '{{label}}: {{total}}',
     search: 'Search people',
     filterBySite: 'Filter by site',
-    workingSince: 'since {{time}}',
-    workingSinceYesterday: 'since {{time}} yesterday',
-    awayUntil: 'until {{date}}',
+    workingSince: 'since\u00a0{{time}}',
+    workingSinceYesterday: 'since\u00a0{{time}} yesterday',
+    awayUntil: 'until\u00a0{{date}}',
     noSite: 'No site assigned',
     invitedAge: 'Invited {{age}}',
     noMatch: {
@@ -47,6 +47,7 @@ export const team = {
     emptyTitle: 'Nobody has left',
     emptyMessage:
       'People who leave the team stay listed here, so you can still correct their shifts.',
+    noMatchMessage: 'Try another name or e-mail address.',
   },
   fields: {
     role: 'Role',
@@ -71,8 +72,8 @@ export const team = {
     title: 'Team member',
     invitationTitle: 'Invitation',
     notJoined: 'Not joined yet',
-    removed: 'No longer on the team',
-    sharing: 'Shares live position',
+    removed: 'Former member',
+    sharing: 'Shares position',
     timesheet: 'Timesheet',
     timesheetHint: 'Shifts, hours and corrections',
     notSet: 'Not set',
@@ -87,9 +88,17 @@ export const team = {
     action: 'Remove from team',
     title: 'Remove {{name}}?',
     message:
-      '{{name}} loses access at once. An open shift is closed and pending requests are withdrawn. Past shifts stay in exports and under Former members.',
+      'They lose access at once. An open shift is closed and pending requests are withdrawn. Past shifts stay in exports and under Former members.',
     confirm: 'Remove',
     done: '{{name}} was removed',
+  },
+  removeSelf: {
+    action: 'Leave this organisation',
+    title: 'Leave this organisation?',
+    message:
+      'You lose access at once and can then join another. If you are its only member, nobody can open its records again, so export them first.',
+    confirm: 'Leave organisation',
+    done: 'You left the organisation',
   },
   revoke: {
     action: 'Revoke invitation',

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { MemberRead } from '@/api/generated';
 import { buildPage } from '@test/builders/page';
@@ -30,4 +30,21 @@ test('an empty list says that nobody has left', async () => {
   await renderFormerMembers([]);
 
   expect(await screen.findByText('Nobody has left')).toBeOnTheScreen();
+});
+
+test('an empty list has no search field', async () => {
+  await renderFormerMembers([]);
+  await screen.findByText('Nobody has left');
+
+  expect(screen.queryByLabelText('Search people')).not.toBeOnTheScreen();
+});
+
+test('a search without a match suggests another search', async () => {
+  const { api } = await renderFormerMembers([buildMemberDetail({ status: 'removed' })]);
+  const searchField = await screen.findByLabelText('Search people');
+  api.setRoutes({ 'GET /members': buildPage([]) });
+
+  await userEvent.paste(searchField, 'Zoe');
+
+  expect(await screen.findByText('Try another name or e-mail address.')).toBeOnTheScreen();
 });

@@ -16,14 +16,14 @@ export function FormerMembersScreen(): ReactElement {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = useMemberSearch({ searchText, status: 'removed' });
-  const members = getPagedItems(query.data);
-  const isSearching = searchText !== '';
+  const unfilteredQuery = useMemberSearch({ searchText: '', status: 'removed' });
+  const isSearchable = getPagedItems(unfilteredQuery.data).length > 0;
 
   return (
     <StackScreen title={t('team.menu.formerMembers')}>
       <QueryList
         query={query}
-        items={members}
+        items={getPagedItems(query.data)}
         isGrouped
         getKey={(member) => member.id}
         renderItem={(member) => (
@@ -37,17 +37,19 @@ export function FormerMembersScreen(): ReactElement {
           />
         )}
         header={
-          <SearchField
-            label={t('team.board.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          isSearchable && (
+            <SearchField
+              label={t('team.board.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )
         }
         empty={
           <EmptyState
-            icon={isSearching ? 'search' : 'people'}
-            title={t(isSearching ? 'team.board.noMatch.title' : 'team.former.emptyTitle')}
-            message={t('team.former.emptyMessage')}
+            icon={isSearchable ? 'search' : 'people'}
+            title={t(isSearchable ? 'team.board.noMatch.title' : 'team.former.emptyTitle')}
+            message={t(isSearchable ? 'team.former.noMatchMessage' : 'team.former.emptyMessage')}
           />
         }
       />

@@ -1,11 +1,11 @@
-import { invalidateOperations } from '@/api/query-client';
-import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
-import { pressButton } from '@test/interactions';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { Role } from '@/api/generated';
+import { invalidateOperations } from '@/api/query-client';
+import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
 import { buildMemberDetail } from '@test/builders/team';
 import { type ApiAnswer, buildApiError, failConnection } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderScreen } from '@test/render';
 
 const DEPOT = buildSiteListItem({ id: 'site-1', name: 'Riverside Depot' });

@@ -28,9 +28,14 @@ test('a position shows its age', async () => {
   expect(screen.getByText('Updated 3 min ago')).toBeOnTheScreen();
 });
 
+test('a position of 14 minutes ago is Live', async () => {
+  await renderLiveMap([buildLivePosition({ at: '2027-01-07T07:46:00Z' })]);
+
+  expect(screen.getByText('Live')).toBeOnTheScreen();
+});
+
 test('a position becomes Out of date after 15 minutes', async () => {
   await renderLiveMap([buildLivePosition({ at: '2027-01-07T07:46:00Z' })]);
-  expect(screen.getByText('Live')).toBeOnTheScreen();
 
   await advanceTime(MINUTE_MS);
 

@@ -52,7 +52,7 @@ export function LiveMapScreen(): ReactElement {
         }
         skeleton={
           <>
-            <SkeletonBlock className="h-96 rounded-hero" />
+            <SkeletonBlock className="aspect-square rounded-hero" />
             <SkeletonRows rowCount={3} isGrouped />
           </>
         }

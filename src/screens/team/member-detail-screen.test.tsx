@@ -1,15 +1,14 @@
-import { buildTimesheet } from '@test/builders/timesheet';
-import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { MemberDetailRead, Role } from '@/api/generated';
-import { buildClockSite } from '@test/builders/clock';
-import { buildPage } from '@test/builders/page';
+import { buildSiteListItem, buildSitePage } from '@test/builders/sites';
 import { buildMemberDetail } from '@test/builders/team';
+import { buildTimesheet } from '@test/builders/timesheet';
 import { buildApiError, failConnection } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderScreen } from '@test/render';
 
-const SITE = buildClockSite({ id: 'site-1', name: 'Riverside Depot' });
+const SITE = buildSiteListItem({ id: 'site-1', name: 'Riverside Depot' });
 
 async function renderMember(viewerRole: Role, overrides: Partial<MemberDetailRead> = {}) {
   const member = buildMemberDetail(overrides);
@@ -19,7 +18,7 @@ async function renderMember(viewerRole: Role, overrides: Partial<MemberDetailRea
     'DELETE /members/{id}': member,
     'POST /invitations/{id}/resend': null,
     'GET /shifts': buildTimesheet([], { netMin: 450 }),
-    'GET /sites': buildPage([SITE]),
+    'GET /sites': buildSitePage([SITE]),
     'PUT /sites/{id}/members/{memberId}': null,
     'DELETE /sites/{id}/members/{memberId}': null,
   };
@@ -95,10 +94,17 @@ test('an assignment that fails offline is undone', async () => {
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
 
-test('removal is sent only after its confirmation', async () => {
+test('an unconfirmed removal is not sent', async () => {
+  const { api } = await renderMember('manager');
+
+  await pressButton('Remove from team');
+
+  expect(api.getRequests('DELETE /members/member-2')).toHaveLength(0);
+});
+
+test('a confirmed removal is sent', async () => {
   const { api } = await renderMember('manager');
   await pressButton('Remove from team');
-  expect(api.getRequests('DELETE /members/member-2')).toHaveLength(0);
 
   await pressButton('Remove');
 

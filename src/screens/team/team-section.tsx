@@ -25,11 +25,11 @@ export function TeamSection(props: TabSectionProps): ReactElement {
   const [searchText, setSearchText] = useState('');
   const [site, setSite] = useState<MemberSiteRead>();
   const [presence, setPresence] = useState<Presence>();
-  const query = useDebouncedValue(searchText.trim()) || undefined;
-  const membersQuery = useTeamMembers({ query, siteId: site?.id, presence });
+  const debouncedSearchText = useDebouncedValue(searchText.trim()) || undefined;
+  const membersQuery = useTeamMembers({ query: debouncedSearchText, siteId: site?.id, presence });
   const countsQuery = useTeamCounts(site?.id);
   const counts = countsQuery.data;
-  const isFiltered = Boolean(query ?? site ?? presence);
+  const isFiltered = Boolean(debouncedSearchText ?? site ?? presence);
 
   function clearFilters(): void {
     setSearchText('');
