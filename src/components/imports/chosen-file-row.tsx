@@ -8,23 +8,17 @@ import { RowGroup } from '@/components/ui/row-group';
 
 interface ChosenFileRowProps {
   name: string;
-  isChecking: boolean;
   isApplying: boolean;
   onRemove: () => void;
 }
 
-export function ChosenFileRow({
-  name,
-  isChecking,
-  isApplying,
-  onRemove,
-}: ChosenFileRowProps): ReactElement {
+export function ChosenFileRow({ name, isApplying, onRemove }: ChosenFileRowProps): ReactElement {
   const { t } = useTranslation();
   return (
     <RowGroup>
       <ListRow
         title={name}
-        subtitle={t(isChecking ? 'imports.checking' : 'imports.notImported')}
+        subtitle={t('imports.notImported')}
         leading={<IconTile icon="document" />}
         trailing={
           <IconButton

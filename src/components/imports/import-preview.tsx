@@ -1,26 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ImportResult } from '@/api/generated';
+import { ImportCounts } from '@/components/imports/import-counts';
 import { ResultRows } from '@/components/imports/result-rows';
-import { HeroCard } from '@/components/ui/hero-card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Initials } from '@/components/ui/initials';
 import { Notice } from '@/components/ui/notice';
-import { Text } from '@/components/ui/text';
 import type { ImportKind } from '@/hooks/imports/use-import-file';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-const COUNT_NAMES = ['createdCount', 'updatedCount', 'unchangedCount'] as const;
-
-export function ImportPreview({
-  kind,
-  result,
-}: {
+interface ImportPreviewProps {
   kind: ImportKind;
   result: ImportResult;
-}): ReactElement {
+}
+
+export function ImportPreview({ kind, result }: ImportPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { createdCount, updatedCount } = result;
   const changeCount = createdCount + updatedCount;
@@ -29,16 +24,7 @@ export function ImportPreview({
   );
   return (
     <>
-      <HeroCard className="flex-row flex-wrap gap-3">
-        {COUNT_NAMES.map((countName) => (
-          <View key={countName} accessible className="min-w-16 grow">
-            <Text variant="title" isTabular>
-              {result[countName]}
-            </Text>
-            <Text variant="label">{t(`imports.counts.${countName}`)}</Text>
-          </View>
-        ))}
-      </HeroCard>
+      <ImportCounts result={result} />
       {result.ignoredColumns.length > 0 && (
         <Notice
           tone="warning"

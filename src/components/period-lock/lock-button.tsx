@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { showToast } from '@/components/ui/toast';
 import { useSetPeriodLock } from '@/hooks/period-lock/use-set-period-lock';
 import { useFormat } from '@/hooks/use-format';
+import { preventWrap } from '@/lib/line-breaks';
 
 interface LockButtonProps {
   lockDate: string;
@@ -24,7 +25,7 @@ export function LockButton({ lockDate, isDisabled }: LockButtonProps): ReactElem
   return (
     <>
       <Button
-        label={t('periodLock.lock', { date })}
+        label={t('periodLock.lock', { date: preventWrap(date) })}
         icon="lock"
         isDisabled={isDisabled}
         isBusy={mutation.isPending}

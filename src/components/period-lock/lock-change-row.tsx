@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
 import { addCalendarDays } from '@/lib/calendar';
 import { joinDetails } from '@/lib/details';
+import { preventWrap } from '@/lib/line-breaks';
 
 export function LockChangeRow({ change }: { change: PeriodLockChangeRead }): ReactElement {
   const { t } = useTranslation();
@@ -19,10 +20,9 @@ export function LockChangeRow({ change }: { change: PeriodLockChangeRead }): Rea
     if (lockedThrough === null) {
       return t('periodLock.history.unlockedAll');
     }
-    const firstUnlockedDate = addCalendarDays(lockedThrough, 1);
-    return isUnlock
-      ? t('periodLock.history.unlockedFrom', { date: formatDate(firstUnlockedDate, 'medium') })
-      : t('periodLock.locked', { date: formatDate(lockedThrough, 'medium') });
+    const boundaryDate = isUnlock ? addCalendarDays(lockedThrough, 1) : lockedThrough;
+    const date = preventWrap(formatDate(boundaryDate, 'medium'));
+    return t(isUnlock ? 'periodLock.history.unlockedFrom' : 'periodLock.locked', { date });
   }
 
   return (

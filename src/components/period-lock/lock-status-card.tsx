@@ -36,6 +36,7 @@ export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null
             icon="share"
             variant="inverse"
             size="pill"
+            className="grow"
             onPress={() => {
               navigation.navigate('Export', { lastDate: lockedThrough }, { pop: true });
             }}
@@ -45,6 +46,7 @@ export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null
             icon="unlock"
             variant="plain"
             size="pill"
+            className="grow border border-foreground"
             onPress={() => {
               setIsUnlocking(true);
             }}

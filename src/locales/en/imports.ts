@@ -34,7 +34,7 @@ export const imports = {
   chooseAgain: 'Choose a file again',
   removeFile: 'Remove the file',
   tooLarge: 'This file is over 5 MB. Split it and import each part.',
-  checking: 'Checking the rows…',
+  checking: 'Checking…',
   checked: 'Ready to import: {{createdCount}} new, {{updatedCount}} changed',
   notImported: 'Not imported yet',
   counts: { createdCount: 'New', updatedCount: 'Changed', unchangedCount: 'Unchanged' },

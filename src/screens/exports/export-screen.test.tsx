@@ -1,12 +1,18 @@
-import { pressButton } from '@test/interactions';
 import { screen, userEvent } from '@testing-library/react-native';
 
+import type { OrganisationRead } from '@/api/generated';
 import { buildMe, buildMember, buildOrganisation } from '@test/builders/account';
 import { API_URL } from '@test/fake-api';
+import { pressButton } from '@test/interactions';
 import { pickDateTime, type RenderOptions, renderScreen } from '@test/render';
 
 function renderExport(options: RenderOptions = {}) {
   return renderScreen('Export', undefined, { role: 'manager', ...options });
+}
+
+function renderForOrganisation(overrides: Partial<OrganisationRead>) {
+  const member = buildMember({ role: 'manager' });
+  return renderExport({ me: buildMe({ member, organisation: buildOrganisation(overrides) }) });
 }
 
 function pressExport() {
@@ -57,9 +63,7 @@ test.each([
   ['2026-12-31', 'This period is locked'],
   ['2026-12-30', 'This period isn’t locked'],
 ])('with a lock through %s December shows “%s”', async (lockedThrough, expectedText) => {
-  const organisation = buildOrganisation({ lockedThrough });
-
-  await renderExport({ me: buildMe({ member: buildMember({ role: 'manager' }), organisation }) });
+  await renderForOrganisation({ lockedThrough });
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -75,9 +79,7 @@ test('a failed download is reported and nothing is shared', async () => {
 });
 
 test('an organisation created this month starts on This month', async () => {
-  const organisation = buildOrganisation({ createdAt: '2027-01-04T08:00:00Z' });
-
-  await renderExport({ me: buildMe({ member: buildMember({ role: 'manager' }), organisation }) });
+  await renderForOrganisation({ createdAt: '2027-01-04T08:00:00Z' });
 
   expect(screen.getByRole('radio', { name: 'This month' })).toBeChecked();
 });

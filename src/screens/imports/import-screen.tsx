@@ -33,8 +33,9 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
     navigation.goBack();
   }
 
+  const chooseLabel = t(file ? 'imports.chooseAgain' : 'imports.chooseFile');
   const chooseButton: ButtonProps = {
-    label: t(file ? 'imports.chooseAgain' : 'imports.chooseFile'),
+    label: isChecking ? t('imports.checking') : chooseLabel,
     icon: 'upload',
     isBusy: isChecking,
     onPress: chooseFile,
@@ -54,12 +55,7 @@ export function ImportScreen({ route }: ImportScreenProps): ReactElement {
       submit={changeCount > 0 ? applyButton : chooseButton}
     >
       {file ? (
-        <ChosenFileRow
-          name={file.name}
-          isChecking={isChecking}
-          isApplying={isApplying}
-          onRemove={clearFile}
-        />
+        <ChosenFileRow name={file.name} isApplying={isApplying} onRemove={clearFile} />
       ) : (
         <>
           <SegmentedControl
