@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getMe, updateLivePosition, updateMe } from '@/api/generated';
+import { getMe, inviteMember, updateLivePosition, updateMe } from '@/api/generated';
 
 import {
   createEmail,
@@ -10,11 +10,23 @@ import {
   openManageSection,
   pressButton,
   recordPunch,
+  type Team,
   test,
+  type User,
 } from './support';
 
 function getWorkerRow(page: Page) {
   return page.getByRole('button', { name: /^Maya Lindqvist/ });
+}
+
+async function listInvitations({ client }: User) {
+  return (await getMe({ client })).data.invitations;
+}
+
+async function createInvitee({ manager }: Team) {
+  const invitee = await createUser(createEmail('Jon'));
+  await inviteMember({ client: manager.client, body: { email: invitee.email, role: 'worker' } });
+  return invitee;
 }
 
 test('the board follows a worker’s punches without a refresh', async ({ team, openApp, t }) => {
@@ -31,9 +43,8 @@ test('the board follows a worker’s punches without a refresh', async ({ team, 
   await expectAccessible(page);
 });
 
-test('a manager sends, resends and revokes an invitation', async ({ team, openApp, t }) => {
+test('a manager sends an invitation', async ({ team, openApp, t }) => {
   const invitee = await createUser(createEmail('Jon'));
-  const listInvitations = async () => (await getMe({ client: invitee.client })).data.invitations;
   const page = await openApp(team.manager);
   await openManageSection(page, t, 'team');
 
@@ -42,18 +53,35 @@ test('a manager sends, resends and revokes an invitation', async ({ team, openAp
   await expectAccessible(page);
   await pressButton(page, 'Send invitation');
   await pressButton(page, invitee.email);
+
   await expect(page.getByRole('button', { name: 'Sites Riverside Depot' })).toBeVisible();
-  expect(await listInvitations()).toHaveLength(1);
+  expect(await listInvitations(invitee)).toHaveLength(1);
+});
+
+test('a manager resends an invitation', async ({ team, openApp, t }) => {
+  const invitee = await createInvitee(team);
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'team');
+  await pressButton(page, invitee.email);
 
   const resendResponse = page.waitForResponse('**/resend');
   await pressButton(page, 'Resend invitation');
+
   expect((await resendResponse).status()).toBe(204);
+});
+
+test('a manager revokes an invitation', async ({ team, openApp, t }) => {
+  const invitee = await createInvitee(team);
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'team');
+  await pressButton(page, invitee.email);
 
   await pressButton(page, 'Revoke invitation');
   await page.getByRole('button', { name: 'Revoke', exact: true }).click();
+
   await expect(getWorkerRow(page)).toBeVisible();
   await expect(page.getByRole('button', { name: invitee.email })).toBeHidden();
-  expect(await listInvitations()).toEqual([]);
+  expect(await listInvitations(invitee)).toEqual([]);
 });
 
 test('a promotion gives the member the Manage tab at once', async ({ team, openApp, t }) => {

@@ -7,6 +7,7 @@ import {
   pressButton,
   test,
 } from '../support';
+import { holdRequests } from '../support/held-requests';
 
 const TEAM_CSV = `Email;Name;Employee number;Sites;Phone
 ana.ruiz@example.com;Ana Ruiz;0140;North Clinic;
@@ -45,6 +46,6 @@ test('import', async ({ openApp, t, captureScreen }) => {
   await captureResult('unchanged', 'email\nmaya@example.com', t('imports.allUnchanged'));
   await captureResult('file-refused', Buffer.from(TEAM_CSV, 'latin1'), 'UTF-8');
 
-  await page.route(`${API_URL}/imports/**`, () => {});
+  await holdRequests(page, `${API_URL}/imports/**`);
   await captureResult('checking', TEAM_CSV, t('imports.checking'));
 });

@@ -37,6 +37,11 @@ test('a period that is ready to lock', async ({ team, openApp, t, captureScreen 
   await expect(page.getByText(t('periodLock.ready'))).toBeVisible();
   await captureScreen(page, 'lock-ready');
 
+  await pressButton(page, t('periodLock.history.title'));
+  await expect(page.getByText(t('periodLock.history.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'lock-history-empty');
+  await pressButton(page, t('common.back'));
+
   await page.getByRole('button', { name: /\d{4}/ }).last().click();
   await expect(page.getByText(t('periodLock.confirm.message'))).toBeVisible();
   await captureScreen(page, 'lock-confirmation');

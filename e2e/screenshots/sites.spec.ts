@@ -1,14 +1,19 @@
+import { createSite, updateSite } from '@/api/generated';
+
 import {
   API_URL,
   createAdmin,
   expect,
   getDemoUser,
   openManageSection,
+  openSiteForm,
   pressButton,
   tapBesidePin,
   test,
+  updateSimulation,
 } from '../support';
 import { holdRequests } from '../support/held-requests';
+import { applyLongNames, LONG_SITE_NAME } from '../support/long-names';
 
 test('list and form of the demo company', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('manager'), { wifiName: 'Depot-5G' });
@@ -21,7 +26,7 @@ test('list and form of the demo company', async ({ openApp, t, captureScreen }) 
   await captureScreen(page, 'list-no-match');
 
   await page.getByLabel(t('sites.search')).fill('river');
-  await pressButton(page, new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
+  await openSiteForm(page, t);
   await expect(page.getByText(t('sites.zone.hint'))).toBeVisible();
   await captureScreen(page, 'form');
 
@@ -73,9 +78,10 @@ test('a first site', async ({ openApp, t, captureScreen }) => {
 });
 
 test('archiving', async ({ team, openApp, t, captureScreen }) => {
+  await applyLongNames(team);
   const page = await openApp(team.manager);
   await openManageSection(page, t, 'sites');
-  await pressButton(page, new RegExp(`Riverside Depot.*${t('sites.wifi.chip')}`));
+  await openSiteForm(page, t, LONG_SITE_NAME);
   await pressButton(page, t('sites.archive.action'));
   await captureScreen(page, 'archive-confirmation');
 
@@ -90,7 +96,43 @@ test('archiving', async ({ team, openApp, t, captureScreen }) => {
   await captureScreen(page, 'archived-list');
 });
 
-test('loading and failure', async ({ team, openApp, t, captureScreen }) => {
+test('a site with a long name beside an archived site', async ({
+  team,
+  openApp,
+  t,
+  captureScreen,
+}) => {
+  const { client } = team.manager;
+  await applyLongNames(team);
+  const { data: oldSite } = await createSite({
+    client,
+    body: { name: 'Old Yard', address: '3 Dock Street', lat: 40.41, lon: -3.7, radiusM: 100 },
+  });
+  await updateSite({ client, path: { id: oldSite.id }, body: { archived: true } });
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'sites');
+  await expect(page.getByText(t('sites.archive.link', { count: 1 }))).toBeVisible();
+  await captureScreen(page, 'list-long-name');
+
+  await openSiteForm(page, t, LONG_SITE_NAME);
+  await expect(page.getByText(t('sites.zone.hint'))).toBeVisible();
+  await captureScreen(page, 'form-long-name');
+
+  await updateSimulation(page, { isOffline: true });
+  await page.getByRole('textbox', { name: t('sites.address.label') }).fill('Calle Mayor 1');
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await captureScreen(page, 'form-search-failed');
+});
+
+test('a form that is loading', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.manager);
+  await holdRequests(page, `${API_URL}/sites/*`);
+  await openManageSection(page, t, 'sites');
+  await openSiteForm(page, t);
+  await captureScreen(page, 'form-loading');
+});
+
+test('a list that fails to load', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.manager);
   const failRequests = await holdRequests(page, `${API_URL}/sites*`);
   await openManageSection(page, t, 'sites');

@@ -1,19 +1,22 @@
-import { deleteMe, removeMember } from '@/api/generated';
+import { deleteMe, inviteMember, removeMember, updateMe } from '@/api/generated';
 
 import {
   addMember,
   API_URL,
   createAdmin,
+  createEmail,
   expect,
   getDemoUser,
   openManageSection,
   openTeamMenuItem,
   pressButton,
   pressSheetButton,
+  recordPunch,
   test,
   updateSimulation,
 } from '../support';
 import { holdRequests } from '../support/held-requests';
+import { applyLongNames, LONG_MEMBER_NAME, LONG_SITE_NAME } from '../support/long-names';
 
 test('the board', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'));
@@ -33,13 +36,37 @@ test('the board', async ({ openApp, captureScreen, t }) => {
   await page.getByLabel(t('team.board.search')).fill('Zoe');
   await expect(page.getByText(t('team.board.noMatch.title'))).toBeVisible();
   await captureScreen(page, 'board-no-match');
+});
 
-  await pressButton(page, t('team.board.noMatch.action'));
+test('long names', async ({ team, openApp, captureScreen, t }) => {
+  await applyLongNames(team);
+  await updateMe({ client: team.worker.client, body: { shareLiveLocation: true } });
+  await recordPunch(team.worker, team.site, 'in');
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'team');
+  await pressButton(page, t('team.board.filterBySite'));
+  await page.getByRole('radio', { name: LONG_SITE_NAME }).click();
+  await captureScreen(page, 'board-long-names');
+
+  await pressButton(page, LONG_MEMBER_NAME);
+  await expect(page.getByText(t('team.member.sharing'))).toBeVisible();
+  await captureScreen(page, 'member-long-name');
+
+  await pressButton(page, t('team.remove.action'));
+  await captureScreen(page, 'member-removal');
+});
+
+test('a new organisation’s board', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(await createAdmin());
+  await openManageSection(page, t, 'team');
+  await expect(page.getByText(t('team.board.alone.title'))).toBeVisible();
+  await captureScreen(page, 'board-empty');
+
   await updateSimulation(page, { isOffline: true });
   await captureScreen(page, 'board-offline');
 });
 
-test('a new organisation’s board', async ({ openApp, captureScreen, t }) => {
+test('a board that fails to load', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await createAdmin());
   const failRequests = await holdRequests(page, `${API_URL}/team{,/counts}`);
   await openManageSection(page, t, 'team');
@@ -48,11 +75,6 @@ test('a new organisation’s board', async ({ openApp, captureScreen, t }) => {
   failRequests();
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen(page, 'board-failed');
-
-  await page.unrouteAll();
-  await pressButton(page, t('common.retry'));
-  await expect(page.getByText(t('team.board.alone.title'))).toBeVisible();
-  await captureScreen(page, 'board-empty');
 });
 
 test('the invitation form', async ({ openApp, captureScreen, t }) => {
@@ -68,7 +90,7 @@ test('the invitation form', async ({ openApp, captureScreen, t }) => {
   await captureScreen(page, 'invite-refused');
 });
 
-test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
+test('a member', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'));
   await openManageSection(page, t, 'team');
   await pressButton(page, 'Aisha Rahman');
@@ -79,7 +101,6 @@ test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
     sites: t('team.fields.sites'),
     role: t('team.fields.role'),
     'employee-number': t('team.fields.employeeNumber'),
-    removal: t('team.remove.action'),
   };
   for (const [sheetName, buttonName] of Object.entries(sheetButtons)) {
     await pressButton(page, buttonName);
@@ -87,12 +108,20 @@ test('a member and an invitation', async ({ openApp, captureScreen, t }) => {
     await pressSheetButton(page, t('common.close'));
     await expect(page.getByRole('dialog')).toBeHidden();
   }
+});
 
-  await pressButton(page, t('common.back'));
-  await page.getByLabel(t('team.board.search')).fill('Yasmin');
-  await pressButton(page, 'Yasmin Farouk');
+test('an invitation without a name', async ({ team, openApp, captureScreen, t }) => {
+  const email = createEmail('Yasmin Farouk');
+  await inviteMember({ client: team.manager.client, body: { email, role: 'worker' } });
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'team');
+  await page.getByLabel(t('team.board.search')).fill('yasmin');
+  await pressButton(page, email);
   await expect(page.getByText(t('team.member.resend'))).toBeVisible();
   await captureScreen(page, 'member-invited');
+
+  await pressButton(page, t('team.revoke.action'));
+  await captureScreen(page, 'member-revocation');
 });
 
 test('a member with a long name who deleted their account', async ({
@@ -125,6 +154,11 @@ test('former members', async ({ team, openApp, captureScreen, t }) => {
   await pressButton(page, team.worker.email);
   await expect(page.getByText(t('team.member.removed'))).toBeVisible();
   await captureScreen(page, 'member-removed');
+
+  await pressButton(page, t('common.back'));
+  await page.getByRole('textbox', { name: t('team.board.search') }).fill('Zoe');
+  await expect(page.getByText(t('team.former.noMatchMessage'))).toBeVisible();
+  await captureScreen(page, 'former-no-match');
 });
 
 test('the live map', async ({ openApp, captureScreen, t }) => {

@@ -22,6 +22,11 @@ export async function openTeamMenuItem(
   await pressSheetButton(page, t(`team.menu.${item}Hint`));
 }
 
+/** Presses the card of a site with Wi-Fi. Its chip tells it from the site's button on Clock. */
+export function openSiteForm(page: Page, t: TFunction, siteName = 'Riverside Depot') {
+  return pressButton(page, new RegExp(`${siteName}.*${t('sites.wifi.chip')}`));
+}
+
 /** Hands `content` to the document picker of the Import screen. */
 export function chooseCsvFile(page: Page, t: TFunction, name: string, content: string | Buffer) {
   const buttonName = new RegExp(`${t('imports.chooseFile')}|${t('imports.chooseAgain')}`);
@@ -32,6 +37,7 @@ export function chooseCsvFile(page: Page, t: TFunction, name: string, content: s
 export async function tapBesidePin(page: Page, t: TFunction) {
   const radius = t('common.distance.metres', { metres: 100 });
   const map = page.getByRole('img', { name: t('sites.zone.map', { radius }) });
+  const width = await map.evaluate((element) => element.clientWidth);
   // The layer that takes the tap lies over the labelled image.
-  await map.click({ position: { x: 245, y: 80 }, force: true });
+  await map.click({ position: { x: width / 2 + 30, y: 80 }, force: true });
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { ElementHandle, Page } from '@playwright/test';
 
 const TRANSITION_DURATION_MS = 600;
 const LIST_RENDER_DURATION_MS = 200;
@@ -23,6 +23,19 @@ function findScrollView(page: Page) {
   );
 }
 
+/** Scrolls repeatedly, because a virtualised list grows as it measures its rows. */
+async function scrollToEnd(page: Page, scrollView: ElementHandle<Element>) {
+  const scrollOnce = () =>
+    scrollView.evaluate((element) => {
+      const previousTop = element.scrollTop;
+      element.scrollTop = element.scrollHeight;
+      return element.scrollTop - previousTop;
+    });
+  while ((await scrollOnce()) >= 1) {
+    await page.waitForTimeout(LIST_RENDER_DURATION_MS);
+  }
+}
+
 /** Saves `<basePath>.png`, and the end of a screen that scrolls as `<basePath>.end.png`. */
 export async function saveScreen(page: Page, basePath: string) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
@@ -31,8 +44,7 @@ export async function saveScreen(page: Page, basePath: string) {
   const scrollView = (await findScrollView(page)).asElement();
   if (!scrollView) return;
   const initialTop = await scrollView.evaluate((element) => element.scrollTop);
-  await scrollView.evaluate((element) => (element.scrollTop = element.scrollHeight));
-  await page.waitForTimeout(LIST_RENDER_DURATION_MS);
+  await scrollToEnd(page, scrollView);
   await saveScreenshot(page, `${basePath}.end.png`);
   await scrollView.evaluate((element, top) => (element.scrollTop = top), initialTop);
 }
