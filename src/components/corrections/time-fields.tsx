@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import type { CorrectionCreate } from '@/api/generated';
 import { NetTimePreview } from '@/components/corrections/net-time-preview';
-import { FieldRow } from '@/components/requests/field-row';
 import { LockedDayNotice } from '@/components/timesheet/locked-day-notice';
-import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field-row';
+import { FormDateTimeField } from '@/components/ui/form-date-time-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { ToggleRow } from '@/components/ui/toggle-row';
 import { useMembership } from '@/hooks/account/use-membership';
+import { useTimeZoneName } from '@/hooks/reference/use-time-zones';
 import { useFormat } from '@/hooks/use-format';
 import {
   type CorrectionFormValues,
@@ -34,6 +35,7 @@ interface TimeFieldsProps {
 export function TimeFields({ control, shiftId, submitError }: TimeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone, lockedThrough } = useMembership().organisation;
+  const timeZoneName = useTimeZoneName(timeZone);
   const { getToday } = useFormat();
   const [date, startTime, endTime, endsNextDay, unpaidBreakText, paidBreakText] = useWatch({
     control,
@@ -42,39 +44,36 @@ export function TimeFields({ control, shiftId, submitError }: TimeFieldsProps): 
 
   const isNextDayImplied = mustEndNextDay({ startTime, endTime });
 
-  function renderPicker(name: 'date' | 'startTime' | 'endTime'): ReactElement {
-    const modeProps =
-      name === 'date'
-        ? ({ mode: 'date', dateStyle: 'weekdayLong', maximumDate: getToday() } as const)
-        : ({ mode: 'time', className: 'flex-1' } as const);
-    return (
-      <Controller
-        control={control}
-        name={name}
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            {...modeProps}
-            label={t(`corrections.form.${name}`)}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-    );
-  }
-
   return (
     <>
-      {renderPicker('date')}
+      <FormDateTimeField
+        control={control}
+        name="date"
+        label={t('corrections.form.date')}
+        mode="date"
+        dateStyle="weekdayLong"
+        maximumDate={getToday()}
+      />
       {isDateLocked(date, lockedThrough) && <LockedDayNotice />}
       <FieldRow>
-        {renderPicker('startTime')}
-        {renderPicker('endTime')}
+        <FormDateTimeField
+          control={control}
+          name="startTime"
+          label={t('corrections.form.startTime')}
+          mode="time"
+          className="flex-1"
+        />
+        <FormDateTimeField
+          control={control}
+          name="endTime"
+          label={t('corrections.form.endTime')}
+          mode="time"
+          className="flex-1"
+        />
       </FieldRow>
       {timeZone !== DEVICE_TIME_ZONE && (
         <Text variant="caption" color="secondary">
-          {t('corrections.form.zoneHint', { zone: timeZone.replace(/_/g, ' ') })}
+          {t('corrections.form.zoneHint', { zone: timeZoneName })}
         </Text>
       )}
       <View className="-my-2">

@@ -3,10 +3,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { FieldRow } from '@/components/requests/field-row';
 import { OptionTiles } from '@/components/requests/option-tiles';
 import type { ChipProps } from '@/components/ui/chip';
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field-row';
 import { SelectField } from '@/components/ui/select-field';
 import { TextField } from '@/components/ui/text-field';
 import { EXPENSE_CATEGORY_STYLES } from '@/constants/request-styles';
@@ -107,6 +107,7 @@ export function ExpenseFields({ form }: { form: ExpenseFormState }): ReactElemen
         label={t('requests.expense.merchant')}
         placeholder={t('requests.expense.merchantExample')}
         icon="merchant"
+        isWrapping
         autoCapitalize="words"
         returnKeyType="done"
         maxLength={MAX_SHORT_TEXT_LENGTH}

@@ -3,8 +3,8 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { LeaveRequestCreate } from '@/api/generated';
-import { FieldRow } from '@/components/requests/field-row';
 import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field-row';
 import { Notice } from '@/components/ui/notice';
 import { useMembership } from '@/hooks/account/use-membership';
 import type { LeaveFormValues } from '@/lib/requests/leave-form';

@@ -9,7 +9,7 @@ import type { DateStyle } from '@/lib/date-format';
 
 const DEFAULT_TIME = '09:00';
 
-interface DateTimeFieldProps
+export interface DateTimeFieldProps
   extends
     Omit<PickerFieldProps, 'text' | 'onPress'>,
     Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {

@@ -74,6 +74,19 @@ test('an end that is not after the start is refused in place', async () => {
   expect(await screen.findByText('Choose a time after the start.')).toBeOnTheScreen();
 });
 
+test('an earlier start clears the error of the end', async () => {
+  await openFilledForm();
+  await pressButton(/^To:/);
+  await pickDateTime('09:00');
+  await pressButton('Send for approval');
+  await screen.findByText('Choose a time after the start.');
+
+  await pressButton(/^From:/);
+  await pickDateTime('08:00');
+
+  expect(screen.queryByText('Choose a time after the start.')).toBeNull();
+});
+
 test('a field error from the server is shown', async () => {
   await openFilledForm(
     buildApiError(422, 'invalid_input', 'Check it.', { date: 'Too far ahead.' }),

@@ -1,14 +1,12 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { OffsiteRequestRead } from '@/api/generated';
 import { EditedRequest } from '@/components/requests/edited-request';
-import { FieldRow } from '@/components/requests/field-row';
 import { RequestFormFrame } from '@/components/requests/request-form-frame';
-import { DateTimeField } from '@/components/ui/date-time-field';
+import { FieldRow } from '@/components/ui/field-row';
+import { FormDateTimeField } from '@/components/ui/form-date-time-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Text } from '@/components/ui/text';
 import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/constants/text-limits';
@@ -44,31 +42,30 @@ function OffsiteForm({ offsite, punchAt }: OffsiteFormProps): ReactElement {
     schema: createOffsiteSchema(t),
   });
 
-  function renderPicker(name: 'date' | 'fromTime' | 'toTime'): ReactElement {
-    return (
-      <Controller
-        control={form.control}
-        name={name}
-        rules={{ deps: 'toTime' }}
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            label={t(`requests.offsite.${name}`)}
-            mode={name === 'date' ? 'date' : 'time'}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-    );
-  }
-
   return (
     <RequestFormFrame submission={submission}>
-      {renderPicker('date')}
+      <FormDateTimeField
+        control={form.control}
+        name="date"
+        label={t('requests.offsite.date')}
+        mode="date"
+      />
       <FieldRow>
-        <View className="flex-1">{renderPicker('fromTime')}</View>
-        <View className="flex-1">{renderPicker('toTime')}</View>
+        <FormDateTimeField
+          control={form.control}
+          name="fromTime"
+          label={t('requests.offsite.fromTime')}
+          dependentName="toTime"
+          mode="time"
+          className="flex-1"
+        />
+        <FormDateTimeField
+          control={form.control}
+          name="toTime"
+          label={t('requests.offsite.toTime')}
+          mode="time"
+          className="flex-1"
+        />
       </FieldRow>
       <Text variant="caption" color="secondary">
         {t('requests.offsite.coverHint')}
@@ -79,6 +76,7 @@ function OffsiteForm({ offsite, punchAt }: OffsiteFormProps): ReactElement {
         label={t('requests.offsite.place')}
         placeholder={t('requests.offsite.placeExample')}
         icon="pin"
+        isWrapping
         maxLength={MAX_SHORT_TEXT_LENGTH}
         returnKeyType="next"
         submitBehavior="submit"
