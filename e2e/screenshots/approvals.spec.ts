@@ -4,15 +4,15 @@ import type { TFunction } from 'i18next';
 import {
   type ApprovalRead,
   createLeaveRequest,
+  createOffsiteRequest,
   updateLeaveRequest,
-  updateSite,
   withdrawRequest,
 } from '@/api/generated';
 import { APPROVAL_TYPES } from '@/constants/approval-styles';
+import { getZonedDate } from '@/lib/date-format';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/durations';
 
 import {
-  addMember,
   API_URL,
   expect,
   getDemoUser,
@@ -21,9 +21,11 @@ import {
   pressSheetButton,
   recordPunch,
   test,
+  TIME_ZONE,
   updateSimulation,
 } from '../support';
 import { holdRequests } from '../support/held-requests';
+import { applyLongNames, LONG_SITE_NAME } from '../support/long-names';
 import { LEAVE } from '../support/requests';
 
 async function filterByType(page: Page, t: TFunction, type: ApprovalRead['type']) {
@@ -54,7 +56,7 @@ test('a receipt', async ({ openApp, t, captureScreen }) => {
   await openManageSection(page, t, 'approvals');
   await filterByType(page, t, 'expense');
   await pressButton(page, t('requests.receipt.title'));
-  await expect(page.getByText(t('files.openFailed'))).toBeVisible();
+  await expect(page.getByText(t('files.loadFailedHint'))).toBeVisible();
   await captureScreen(page, 'receipt-failed');
 
   await page.unrouteAll();
@@ -64,15 +66,8 @@ test('a receipt', async ({ openApp, t, captureScreen }) => {
 });
 
 test('long names', async ({ team, openApp, t, captureScreen }) => {
-  const worker = await addMember(team.manager, 'Alexandra Konstantinidou-Fernández de la Vega');
-  const { data: site } = await updateSite({
-    client: team.manager.client,
-    path: { id: team.site.id },
-    body: {
-      name: 'Hospital Universitario Gregorio Marañón, outpatient wing',
-      memberIds: [worker.member.id],
-    },
-  });
+  const { worker, site } = team;
+  await applyLongNames(team);
   await recordPunch(worker, site, 'in', { at: new Date(Date.now() - 20 * MINUTE_MS) });
   await recordPunch(worker, site, 'out', { position: 'far', mocked: true });
   const page = await openApp(team.manager);
@@ -83,7 +78,7 @@ test('long names', async ({ team, openApp, t, captureScreen }) => {
   await filterByType(page, t, 'leave');
   await pressButton(page, t('approvals.filter.title'));
   await pressSheetButton(page, t('approvals.filter.allSites'));
-  await page.getByRole('radio', { name: site.name }).click();
+  await page.getByRole('radio', { name: LONG_SITE_NAME }).click();
   await pressSheetButton(page, t('common.done'));
   await expect(page.getByText(t('approvals.noMatch.title'))).toBeVisible();
   await captureScreen(page, 'no-match');
@@ -111,7 +106,6 @@ test('rejecting a punch', async ({ team, openApp, t, captureScreen }) => {
       position,
     });
   }
-  await createLeaveRequest({ client: team.manager.client, body: LEAVE });
   const page = await openApp(team.manager);
   await openManageSection(page, t, 'approvals');
   await expect(page.getByText(t('approvals.chart.thisOne'))).toBeVisible();
@@ -128,8 +122,32 @@ test('rejecting a punch', async ({ team, openApp, t, captureScreen }) => {
   await pressSheetButton(page, t('approvals.reject'));
   await expect(page.getByText(t('approvals.offer.message'))).toBeVisible();
   await captureScreen(page, 'correction-offer');
+});
 
-  await pressSheetButton(page, t('approvals.offer.cancel'));
+test('a punch with a pending off-site request', async ({ team, openApp, t, captureScreen }) => {
+  const at = new Date();
+  await recordPunch(team.worker, team.site, 'in', { at, position: 'outside' });
+  await createOffsiteRequest({
+    client: team.worker.client,
+    body: {
+      date: getZonedDate(at.getTime(), TIME_ZONE),
+      fromTime: '00:00',
+      toTime: '23:59',
+      place: LONG_SITE_NAME,
+      reason: 'Covering the morning round for a colleague who is off sick.',
+    },
+  });
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'approvals');
+  await expect(page.getByText(t('approvals.pendingCover.title'))).toBeVisible();
+  await captureScreen(page, 'pending-cover');
+});
+
+test('an own item', async ({ team, openApp, t, captureScreen }) => {
+  await createLeaveRequest({ client: team.manager.client, body: LEAVE });
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'approvals');
+  await expect(page.getByText(t('approvals.own.title'))).toBeVisible();
   await captureScreen(page, 'own-item');
 });
 
@@ -182,6 +200,9 @@ test('loading, failed and offline', async ({ openApp, t, captureScreen }) => {
   await pressButton(page, t('common.retry'));
   await expect(page.getByRole('button', { name: t('approvals.selection.start') })).toBeVisible();
   await updateSimulation(page, { isOffline: true });
-  await pressButton(page, `${t('approvals.approve')}:`);
   await captureScreen(page, 'offline');
+
+  await pressButton(page, `${t('approvals.approve')}:`);
+  await page.getByRole('alert').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'offline-approval');
 });

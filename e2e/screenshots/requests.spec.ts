@@ -57,12 +57,16 @@ test('lists and details', async ({ openApp, t, captureScreen }) => {
 test('a pending request', async ({ openApp, t, captureScreen }) => {
   const page = await openApp(await getDemoUser('worker'));
   await openRequestsTab(page, t, 'expense');
-  await pressButton(page, t('requests.edit'));
-  await expect(page.getByText(t('requests.receipt.idle'))).toBeVisible();
-  await captureScreen(page, 'edit');
-  await pressButton(page, t('common.back'));
+  await waitForText(page, t('requests.expense.pendingTotal'));
   await updateSimulation(page, { isOffline: true });
   await captureScreen(page, 'list-offline');
+
+  await updateSimulation(page, { isOffline: false });
+  await pressButton(page, t('requests.edit'));
+  await waitForText(page, t('requests.receipt.idle'));
+  await captureScreen(page, 'edit');
+
+  await pressButton(page, t('common.back'));
   await pressButton(page, t('requests.withdrawal.action'));
   await captureScreen(page, 'withdraw');
 });

@@ -34,14 +34,19 @@ export function ConcurrentLeaves({ leaves, totalCount }: ConcurrentLeavesProps):
       title={t('approvals.leave.alsoOff')}
       message={hiddenCount > 0 ? t('approvals.leave.more', { hiddenCount }) : null}
     >
-      {leaves.map(({ id, memberName: name, startDate, endDate, isPending }) => (
-        <Text key={id} variant="caption" color="leave">
-          {t(isPending ? 'approvals.leave.requested' : 'approvals.leave.approved', {
-            name,
-            dates: formatDateRange(startDate, endDate),
-          })}
-        </Text>
-      ))}
+      {leaves.map(({ id, memberName, startDate, endDate, isPending }) => {
+        const dates = formatDateRange(startDate, endDate);
+        return (
+          <View key={id} accessible className="flex-row flex-wrap gap-x-2">
+            <Text variant="label" color="leave" className="shrink">
+              {memberName}
+            </Text>
+            <Text variant="caption" color="leave" className="shrink">
+              {isPending ? t('approvals.leave.requested', { dates }) : dates}
+            </Text>
+          </View>
+        );
+      })}
     </Notice>
   );
 }

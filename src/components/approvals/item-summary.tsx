@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,10 +10,14 @@ import { summariseItem } from '@/lib/approvals/item-summary';
 
 export function ItemSummary({ item }: { item: ApprovalRead }): ReactElement {
   const { t } = useTranslation();
-  const { title, subtitle } = summariseItem(item, t, useFormat());
+  const { titles, subtitle } = summariseItem(item, t, useFormat());
   return (
-    <View className="shrink grow">
-      <Text variant={item.type === 'expense' ? 'title' : 'header'}>{title}</Text>
+    <View className={clsx('shrink grow', titles.length > 1 && 'gap-2')}>
+      {titles.map((title) => (
+        <Text key={title} variant={item.type === 'expense' ? 'title' : 'header'}>
+          {title}
+        </Text>
+      ))}
       <Text variant="caption" color="secondary">
         {subtitle}
       </Text>

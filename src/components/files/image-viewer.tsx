@@ -9,9 +9,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ZoomView } from '@/components/files/zoom-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { ScrollBody } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
 import { PALETTES } from '@/constants/colors';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { ColorScope } from '@/providers/color-scope';
+
+function LoadFailure({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const title = t('common.loadFailed');
+  const message = t('files.loadFailedHint');
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <ScrollBody>
+      <EmptyState
+        icon="offline"
+        title={title}
+        message={message}
+        action={{ label: t('common.retry'), icon: 'retry', variant: 'secondary', onPress: onRetry }}
+      />
+    </ScrollBody>
+  );
+}
 
 interface ImageViewerProps {
   source: ImageSource;
@@ -42,7 +61,7 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
               {title}
             </Text>
           </View>
-          <View className="flex-1 justify-center">
+          <View className="flex-1">
             {status === 'loading' && (
               <View className="absolute inset-0 justify-center">
                 <ActivityIndicator
@@ -52,17 +71,9 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
               </View>
             )}
             {status === 'failed' ? (
-              <EmptyState
-                icon="offline"
-                title={t('common.loadFailed')}
-                message={t('files.openFailed')}
-                action={{
-                  label: t('common.retry'),
-                  icon: 'retry',
-                  variant: 'secondary',
-                  onPress: () => {
-                    setStatus('loading');
-                  },
+              <LoadFailure
+                onRetry={() => {
+                  setStatus('loading');
                 }}
               />
             ) : (

@@ -12,7 +12,7 @@ function TotalsColumn({ label, totals }: { label: string; totals: CurrencyTotal[
   const { formatMoney } = useFormat();
   const amounts = totals.map(({ total, currency }) => formatMoney(total, currency));
   return (
-    <View accessible className="grow gap-0.5">
+    <View accessible className="max-w-full grow gap-0.5">
       <Text variant="label">{label}</Text>
       {(amounts.length > 0 ? amounts : [t('requests.expense.noTotal')]).map((amount) => (
         <Text key={amount} variant="heading" isTabular>

@@ -69,7 +69,12 @@ export function ReceiptField({ receipt, onOpenCamera }: ReceiptFieldProps): Reac
             <AttachmentThumbnail file={attachment} title={title} className={photoSizeClass} />
           ) : (
             <View className={`overflow-hidden rounded-tile bg-control ${photoSizeClass}`}>
-              <Image alt={title} source={{ uri: attachment.uri }} style={StyleSheet.absoluteFill} />
+              <Image
+                accessible
+                accessibilityLabel={title}
+                source={{ uri: attachment.uri }}
+                style={StyleSheet.absoluteFill}
+              />
             </View>
           )}
           <View className={isLargeText ? undefined : '-mb-2.5 flex-1'}>

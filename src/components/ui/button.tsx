@@ -17,10 +17,10 @@ const VARIANTS = {
 } as const;
 
 const SIZES = {
-  pill: { boxClass: 'min-h-11 rounded-full px-4', textVariant: 'rowTitle' },
-  small: { boxClass: 'min-h-12 rounded-field px-3', textVariant: 'rowTitle' },
-  regular: { boxClass: 'min-h-14 rounded-button px-6', textVariant: 'strong' },
-  large: { boxClass: 'min-h-[68px] rounded-hero px-6', textVariant: 'header' },
+  pill: { boxClass: 'min-h-11 rounded-full', paddingClass: 'px-4', textVariant: 'rowTitle' },
+  small: { boxClass: 'min-h-12 rounded-field', paddingClass: 'px-3', textVariant: 'rowTitle' },
+  regular: { boxClass: 'min-h-14 rounded-button', paddingClass: 'px-6', textVariant: 'strong' },
+  large: { boxClass: 'min-h-[68px] rounded-hero', paddingClass: 'px-6', textVariant: 'header' },
 } as const;
 
 export interface ButtonProps {
@@ -51,7 +51,7 @@ export function Button({
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { fillClass, color } = VARIANTS[variant];
-  const { boxClass, textVariant } = SIZES[size];
+  const { boxClass, paddingClass, textVariant } = SIZES[size];
   return (
     <Pressable
       role="button"
@@ -65,6 +65,7 @@ export function Button({
         'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
         fillClass,
         boxClass,
+        isLargeText && size === 'regular' ? 'px-4' : paddingClass,
         isDisabled && 'opacity-50',
         className,
       )}

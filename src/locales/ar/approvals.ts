@@ -38,8 +38,7 @@ export const approvals: Translation<typeof source> = {
   leave: {
     nobodyElse: 'لا أحد آخر في إجازة حينها',
     alsoOff: 'في إجازة حينها أيضًا',
-    approved: '{{dates}} · {{name}}',
-    requested: '{{dates}} · {{name}} (قيد الانتظار)',
+    requested: '{{dates}} (قيد الانتظار)',
     more: 'و{{hiddenCount}} أخرى',
   },
   own: {

@@ -31,8 +31,7 @@ export const approvals = {
   leave: {
     nobodyElse: 'Nobody else is off then',
     alsoOff: 'Also off then',
-    approved: '{{name}} · {{dates}}',
-    requested: '{{name}} · {{dates}} (requested)',
+    requested: '{{dates}} (requested)',
     more: 'and {{hiddenCount}} more',
   },
   own: {

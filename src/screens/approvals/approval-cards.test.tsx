@@ -62,7 +62,8 @@ test('a leave request names who else is off', async () => {
     buildLeaveItem({ concurrentLeaves: [CONCURRENT_LEAVE], concurrentLeaveCount: 1 }),
   ]);
 
-  expect(await screen.findByText('Amira Haddad · 17–18 Feb')).toBeOnTheScreen();
+  expect(await screen.findByText('Amira Haddad')).toBeOnTheScreen();
+  expect(screen.getByText('17–18 Feb')).toBeOnTheScreen();
 });
 
 test('a leave request counts the absences that it does not name', async () => {
