@@ -1,4 +1,5 @@
 import type { ShiftRead } from '@/api/generated';
+import { LONG_SHIFT_MS } from '@/lib/clock/clock-view';
 import { applyQueuedPunches, type LocalShift } from '@/lib/clock/local-shifts';
 import type { CorrectionPrefill } from '@/lib/corrections/correction-form';
 import { getZonedDate } from '@/lib/date-format';
@@ -24,6 +25,10 @@ function createPrefill(shift: ShiftRead | LocalShift): CorrectionPrefill {
 /** The end of an auto-closed shift is not when the work ended. */
 function getKnownEnd(shift: ShiftRead): string | null {
   return shift.autoClosed && !shift.corrected ? null : shift.endAt;
+}
+
+export function hasMissedClockOut(shift: ShiftRead, nowMs: number): boolean {
+  return getKnownEnd(shift) === null && nowMs - Date.parse(shift.startAt) > LONG_SHIFT_MS;
 }
 
 export function createShiftPrefill(shift: ShiftRead): CorrectionPrefill {

@@ -194,8 +194,14 @@ test.each<[string, string, Partial<ShiftDetail>]>([
   ['an open', 'Missed the clock-out.', OPEN_SHIFT],
   ['an auto-closed', 'Missed the clock-out.', { autoClosed: true }],
   ['a clocked-out', '', {}],
-])('the reason for %s shift starts as "%s"', async (_, expected, shift) => {
-  await renderForm({ shift });
+])('a day later, the reason for %s shift starts as "%s"', async (_, expected, shift) => {
+  await renderForm({ shift, now: '2027-01-07T08:00:00Z' });
 
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue(expected);
+});
+
+test('a shift that began an hour ago has not missed its clock-out', async () => {
+  await renderForm({ shift: OPEN_SHIFT, now: '2027-01-06T09:00:00Z' });
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('');
 });

@@ -11,7 +11,13 @@ import { useRecentShifts } from '@/hooks/corrections/use-recent-shifts';
 import { useRefusedPunches } from '@/hooks/corrections/use-refused-punches';
 import { useShift } from '@/hooks/timesheet/use-shift';
 import { useFormat } from '@/hooks/use-format';
-import { createShiftPrefill, resolveRefusedPunch } from '@/lib/corrections/prefill';
+import { useNow } from '@/hooks/use-now';
+import {
+  createShiftPrefill,
+  hasMissedClockOut,
+  resolveRefusedPunch,
+} from '@/lib/corrections/prefill';
+import { HOUR_MS } from '@/lib/durations';
 import type { ShiftOwner } from '@/lib/timesheet/shift-owner';
 import { type QueuedPunch, usePunchQueue } from '@/stores/punch-queue';
 
@@ -32,16 +38,18 @@ function FormLoader<Data>({ query, getFormProps }: FormLoaderProps<Data>): React
 
 function StoredShiftForm({ shiftId, reason }: { shiftId: string; reason?: string }): ReactElement {
   const { t } = useTranslation();
+  const nowMs = useNow(HOUR_MS);
   return (
     <FormLoader
       query={useShift(shiftId)}
       getFormProps={(shift) => {
-        const prefill = createShiftPrefill(shift);
-        const defaultReason = prefill.endAt === null ? t('corrections.form.missedClockOut') : '';
+        const defaultReason = hasMissedClockOut(shift, nowMs)
+          ? t('corrections.form.missedClockOut')
+          : '';
         return {
           owner: shift,
           shift,
-          prefill: { ...prefill, reason: reason ?? defaultReason },
+          prefill: { ...createShiftPrefill(shift), reason: reason ?? defaultReason },
           draftName: shiftId,
         };
       }}
