@@ -35,7 +35,7 @@ export function MemberDetails({ member }: { member: MemberDetailRead }): ReactEl
           <EmployeeNumberRow member={member} />
         </RowGroup>
       )}
-      {!isRemoved && canManage && member.id !== viewer.id && (
+      {!isRemoved && canManage && (
         <RowGroup>
           <RemoveMemberRow member={member} />
         </RowGroup>

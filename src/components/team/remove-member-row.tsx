@@ -7,15 +7,18 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { showToast } from '@/components/ui/toast';
+import { useMembership } from '@/hooks/account/use-membership';
 import { useRemoveMember } from '@/hooks/team/use-remove-member';
 
-/** Removes an active member or revokes an invitation, after a confirmation. */
+/** Removes an active member, who can be the viewer, or revokes an invitation, after a confirmation. */
 export function RemoveMemberRow({ member }: { member: MemberDetailRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const removal = useRemoveMember(member.id);
   const [isOpen, setIsOpen] = useState(false);
-  const action = member.status === 'invited' ? 'revoke' : 'remove';
+  const isSelf = member.id === useMembership().member.id;
+  const colleagueAction = member.status === 'invited' ? 'revoke' : 'remove';
+  const action = isSelf ? 'removeSelf' : colleagueAction;
 
   function confirmRemoval(): void {
     removal.mutate(undefined, {
