@@ -52,6 +52,8 @@ export function Button({
   const isLargeText = useIsLargeText();
   const { fillClass, color } = VARIANTS[variant];
   const { boxClass, paddingClass, textVariant } = SIZES[size];
+  // With neither a fill nor its icon, the label would look like a heading.
+  const isUnderlined = variant === 'plain' && isLargeText;
   return (
     <Pressable
       role="button"
@@ -74,7 +76,11 @@ export function Button({
       {!isBusy && !isLargeText && icon && (
         <Icon name={icon} color={color} size={size === 'large' ? 24 : 20} />
       )}
-      <Text variant={textVariant} color={color} className="shrink text-center">
+      <Text
+        variant={textVariant}
+        color={color}
+        className={clsx('shrink text-center', isUnderlined && 'underline')}
+      >
         {label}
       </Text>
     </Pressable>

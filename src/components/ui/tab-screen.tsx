@@ -35,7 +35,7 @@ export function TabScreen({ title, actions, toolbar, children }: TabScreenProps)
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <View className="gap-3 px-5 py-2">
-        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <Text role="heading" variant="title" className="shrink grow">
             {title}
           </Text>
