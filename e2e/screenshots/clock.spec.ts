@@ -200,7 +200,9 @@ test('a rejected punch with two reasons', async ({ team, openApp, t, captureScre
     clockOffsetMin: 60,
     notificationAccess: 'denied',
   });
-  const punchResponse = page.waitForResponse(`${API_URL}/punches`);
+  const punchResponse = page.waitForResponse(
+    (response) => response.url() === `${API_URL}/punches` && response.ok(),
+  );
   await pressButton(page, t('clock.punch.out'));
   const { punch } = (await (await punchResponse).json()) as PunchResult;
   await expect(page.getByText(t('clock.result.flaggedMessage'))).toBeVisible();

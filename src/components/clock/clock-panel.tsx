@@ -68,7 +68,8 @@ export function ClockPanel({
 
   return (
     <View
-      style={[SHADOWS.floating, { paddingBottom: tabBarHeight }]}
+      // Not an array: NativeWind would append each `className` to the memoised instance.
+      style={{ ...SHADOWS.floating, paddingBottom: tabBarHeight }}
       className={clsx(
         '-mx-px shrink rounded-t-panel border-x border-t border-border bg-card',
         !isMapVisible && 'mt-3 grow',

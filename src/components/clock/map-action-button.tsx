@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
 import type { MapAction } from '@/hooks/clock/use-map-actions';
-import { useHasShortLines } from '@/hooks/use-has-short-lines';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 
 interface MapActionButtonProps extends MapAction {
   /** Whether the button is over the map. Otherwise it is in the panel, and fills its row. */
@@ -19,7 +19,7 @@ export function MapActionButton({
   onPress,
   isFloating = false,
 }: MapActionButtonProps): ReactElement {
-  const hasShortLines = useHasShortLines();
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -31,8 +31,8 @@ export function MapActionButton({
         isFloating ? 'px-4' : 'grow px-3',
       )}
     >
-      {!hasShortLines && <Icon name={icon} color="info" />}
-      <Text variant="control" className={clsx('shrink', hasShortLines && 'text-center')}>
+      {!isLargeText && <Icon name={icon} color="info" />}
+      <Text variant="control" className={clsx('shrink', isLargeText && 'text-center')}>
         {label}
       </Text>
     </Pressable>

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/details';
+import { preventWrap } from '@/lib/line-breaks';
 
 /** The shift that a correction changes, as it is recorded now. */
 export function CorrectionSubject({ shift }: { shift: ShiftRead }): ReactElement {
@@ -18,7 +19,10 @@ export function CorrectionSubject({ shift }: { shift: ShiftRead }): ReactElement
     shift.netMin === null
       ? t('corrections.form.recordedStart', { time: formatTime(shift.startAt) })
       : t('corrections.form.recorded', {
-          summary: joinDetails(formatTimeRange(shift), formatDuration(shift.netMin)),
+          summary: joinDetails(
+            preventWrap(formatTimeRange(shift)),
+            preventWrap(formatDuration(shift.netMin)),
+          ),
         });
   return (
     <Card className="py-1">

@@ -73,8 +73,8 @@ export function ShiftRow({ shift, hasPendingCorrection, nowMs }: ShiftRowProps):
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <View
             className={clsx(
-              'shrink grow flex-row flex-wrap gap-x-2',
-              isLargeText ? 'basis-full' : 'basis-28',
+              'shrink grow flex-row flex-wrap',
+              isLargeText ? 'basis-full gap-x-4' : 'basis-28 gap-x-2',
             )}
           >
             <Text variant="caption" color="secondary" className="shrink">

@@ -9,7 +9,6 @@ import { useTimeRangeFormat } from '@/hooks/timesheet/use-time-range-format';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { countNetMinutes, type LocalShift } from '@/lib/clock/local-shifts';
-import { joinDetails } from '@/lib/details';
 import { MINUTE_MS } from '@/lib/durations';
 import { listShiftSegments, type TimedPunch } from '@/lib/timesheet/shift-segments';
 import type { TimeStatus } from '@/lib/timesheet/shift-status';
@@ -44,9 +43,12 @@ export function ShiftTotalsCard({
         <Text variant="display" isTabular testID="shift-net-time">
           {formatDuration(shift.netMin ?? countNetMinutes(shift, nowMs))}
         </Text>
-        <Text variant="caption" color="secondary">
-          {joinDetails(memberName, !shift.stored?.voided && formatTimeRange(shift))}
-        </Text>
+        {memberName !== undefined && <Text variant="label">{memberName}</Text>}
+        {!shift.stored?.voided && (
+          <Text variant="caption" color="secondary">
+            {formatTimeRange(shift)}
+          </Text>
+        )}
       </View>
       {otherStatuses.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">
