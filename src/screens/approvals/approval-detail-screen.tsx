@@ -7,7 +7,7 @@ import { ApprovalSkeleton } from '@/components/approvals/approval-skeleton';
 import { PunchOutcome } from '@/components/approvals/punch-outcome';
 import { RejectSheet } from '@/components/approvals/reject-sheet';
 import { RequestProgress } from '@/components/requests/request-progress';
-import { QueryBody } from '@/components/ui/scroll-body';
+import { QueryBody } from '@/components/ui/query-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useApproval } from '@/hooks/approvals/use-approval';
 import { useRejection } from '@/hooks/approvals/use-rejection';

@@ -7,7 +7,7 @@ import { RefusedPunches } from '@/components/clock/refused-punches';
 import { SiteClock } from '@/components/clock/site-clock';
 import { InboxButton } from '@/components/inbox/inbox-button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { QueryBody } from '@/components/ui/scroll-body';
+import { QueryBody } from '@/components/ui/query-body';
 import { SkeletonBlock } from '@/components/ui/skeleton';
 import { TabScreen } from '@/components/ui/tab-screen';
 import { useMembership } from '@/hooks/account/use-membership';

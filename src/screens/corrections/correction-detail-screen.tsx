@@ -9,7 +9,7 @@ import { CorrectionReason } from '@/components/corrections/correction-reason';
 import { ShiftLink } from '@/components/corrections/shift-link';
 import { RequestProgress } from '@/components/requests/request-progress';
 import { Card } from '@/components/ui/card';
-import { QueryBody } from '@/components/ui/scroll-body';
+import { QueryBody } from '@/components/ui/query-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useCorrection } from '@/hooks/corrections/use-correction';
 import { isDirectCorrection } from '@/lib/corrections/direct-correction';

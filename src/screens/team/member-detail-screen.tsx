@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberDetails } from '@/components/team/member-details';
-import { QueryBody } from '@/components/ui/scroll-body';
+import { QueryBody } from '@/components/ui/query-body';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useMember } from '@/hooks/team/use-member';
