@@ -1,7 +1,7 @@
 from datetime import UTC, datetime, timedelta
 from functools import cache
 from importlib.resources import files
-from unicodedata import normalize
+from unicodedata import combining, normalize
 from zoneinfo import ZoneInfo
 
 from babel import Locale
@@ -58,8 +58,8 @@ def find_currency(country: str) -> str | None:
 
 
 def _get_sort_key(item: ReferenceItemRead) -> str:
-    # Decomposed, an accented letter sorts with its base letter.
-    return normalize("NFD", item.name)
+    # Without its combining marks, an accented letter sorts as its base letter.
+    return "".join(char for char in normalize("NFD", item.name) if not combining(char))
 
 
 @cache

@@ -30,6 +30,13 @@ async def test_names_follow_accept_language(non_member_client, path, code, expec
     assert items[code]["name"] == expected_name
 
 
+async def test_accented_letter_sorts_as_its_base_letter(non_member_client):
+    countries = await fetch_items_by_code(non_member_client, "/countries")
+
+    names = [country["name"] for country in countries.values()]
+    assert names[:3] == ["Afghanistan", "Åland Islands", "Albania"]
+
+
 async def test_withdrawn_currency_is_not_listed(non_member_client):
     assert "ESP" not in await fetch_items_by_code(non_member_client, "/currencies")
 
