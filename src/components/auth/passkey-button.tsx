@@ -14,7 +14,7 @@ function OutcomeNotice({ signIn }: { signIn: PasskeySignInMutation }): ReactElem
   return (
     <Notice
       tone={signIn.isError ? 'danger' : 'info'}
-      icon="passkey"
+      icon={signIn.isError ? 'error' : 'info'}
       title={t(signIn.isError ? 'auth.signIn.passkeyFailed' : 'auth.signIn.passkeyCancelled')}
       message={t('auth.signIn.passkeyFallback')}
       isAnnounced

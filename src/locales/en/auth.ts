@@ -8,7 +8,7 @@ export const auth = {
     title: 'Sign in',
     message: 'Use the e-mail address your manager invited, or any address to set up a new team.',
     email: 'E-mail',
-    emailInvalid: 'Enter an e-mail address, like name@example.com.',
+    emailInvalid: 'Enter an e-mail address, like:\nname@example.com',
     sendCode: 'Send me a code',
     enterLatestCode: 'Enter the latest code',
     usePasskey: 'Use a passkey',
@@ -17,7 +17,7 @@ export const auth = {
     passkeyFallback: 'Try again, or sign in with a code.',
   },
   code: {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     message: 'We sent a six-digit code to this address. It works for 10 minutes.',
     label: 'Sign-in code',
     incomplete: 'Enter all six digits.',

@@ -24,7 +24,7 @@ async function renderCodeScreen(routes: ApiRoutes = {}) {
   });
   await userEvent.paste(await screen.findByLabelText('E-mail'), 'maya@example.com');
   await pressButton('Send me a code');
-  await screen.findByText('Check your e-mail');
+  await screen.findByText('Check your inbox');
   return phone;
 }
 

@@ -9,13 +9,24 @@ import { Button } from '@/components/ui/button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Text } from '@/components/ui/text';
 import { useCodeEntry } from '@/hooks/auth/use-code-entry';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import { formatBase60 } from '@/lib/auth/time-text';
 
 export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
   const { t } = useTranslation();
   const { email } = route.params;
   const entry = useCodeEntry(email);
+  const hasShortLines = useHasShortLines();
   if (entry.lockSeconds > 0) return <CodeLockoutView remainingSeconds={entry.lockSeconds} />;
+
+  const explanation = (
+    <>
+      <Text variant="paragraph" color="secondary">
+        {t('auth.code.message')}
+      </Text>
+      <Text variant="strong">{email}</Text>
+    </>
+  );
 
   return (
     <FormScreen
@@ -31,10 +42,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
         <Text role="heading" variant="title">
           {t('auth.code.title')}
         </Text>
-        <Text variant="paragraph" color="secondary">
-          {t('auth.code.message')}
-        </Text>
-        <Text variant="strong">{email}</Text>
+        {!hasShortLines && explanation}
       </View>
       <CodeField code={entry.code} error={entry.codeError} onChangeText={entry.changeCode} />
       {entry.resendSeconds > 0 ? (
@@ -51,6 +59,8 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
           onPress={entry.resendCode}
         />
       )}
+      {/* Above the boxes, it would push them and their error off the screen. */}
+      {hasShortLines && explanation}
     </FormScreen>
   );
 }

@@ -30,7 +30,7 @@ test('a code is requested for the trimmed address', async () => {
 
   await submitEmail(' maya@example.com ');
 
-  expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
+  expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
   expect(api.getRequests('POST /auth/code/request')).toMatchObject([
     { body: { email: 'maya@example.com' } },
   ]);
