@@ -10,6 +10,7 @@ import {
   updateSimulation,
 } from '../support';
 import { holdRequests } from '../support/held-requests';
+import { LONG_MEMBER_NAME } from '../support/long-names';
 
 test('unread and read notifications', async ({ openApp, captureScreen, t }) => {
   for (const role of ['worker', 'manager'] as const) {
@@ -37,7 +38,7 @@ test('loading, failed and empty', async ({ team, openApp, captureScreen, t }) =>
 });
 
 test('a new request and its subject', async ({ team, openApp, captureScreen, t }) => {
-  const { client } = await addMember(team.manager, 'Greta Lindholm-Fernández de Córdoba');
+  const { client } = await addMember(team.manager, LONG_MEMBER_NAME);
   const body = { type: 'annual', startDate: '2030-03-04', endDate: '2030-03-08' } as const;
   await createLeaveRequest({ client, body });
   const page = await openApp(team.manager, { notificationAccess: 'undetermined' });

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,16 +33,13 @@ export function IdentityCard(): ReactElement {
           <Text variant={isLargeText ? 'strong' : 'heading'}>{member.name}</Text>
           <Text variant="caption">{email}</Text>
         </View>
-        <View
-          className={clsx(
-            'gap-2 border-t border-onAccent/10 pt-3',
-            isLargeText ? 'items-start' : 'flex-row items-center',
-          )}
-        >
-          {!isLargeText && <Icon name="organisation" size={18} />}
-          <Text variant="control" className="shrink grow">
-            {organisation.name}
-          </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-2 border-t border-onAccent/10 pt-3">
+          <View className="max-w-full flex-row items-center gap-2">
+            {!isLargeText && <Icon name="organisation" size={18} />}
+            <Text variant="control" className="shrink">
+              {organisation.name}
+            </Text>
+          </View>
           <View className="rounded-full bg-onAccent px-2.5 py-[5px]">
             <Text variant="chip" color="accent">
               {t(`team.roles.${member.role}`)}

@@ -26,7 +26,7 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
       <ColorScope scheme="dark" className="px-5">
         <View
           style={SHADOWS.floating}
-          className="flex-row items-center gap-2.5 rounded-field bg-control px-4 py-3"
+          className="flex-row items-center gap-2.5 rounded-field border border-secondary/30 bg-control px-4 py-3"
         >
           <Icon name={TOAST_ICONS[tone]} color={tone} />
           <Text variant="control" className="shrink">

@@ -118,7 +118,7 @@ export const profile = {
     colleagues: { title: 'Other workers', body: 'They see nothing about you.' },
     crashReports: {
       title: 'Crash reports',
-      body: 'If the app crashes, a technical report may go to Google’s Firebase Crashlytics. It has no name, e-mail address or location.',
+      body: 'If the app crashes, a technical report may go to Google’s Firebase Crashlytics. It has no name, e-\u2060mail address or location.',
     },
   },
   myData: {
