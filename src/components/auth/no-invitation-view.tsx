@@ -10,11 +10,13 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { showErrorToast, showToast } from '@/components/ui/toast';
 import { useMe } from '@/hooks/account/use-me';
+import { useLastOrganisation } from '@/hooks/auth/use-last-organisation';
 
 export function NoInvitationView({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const meQuery = useMe();
+  const { name: organisation } = useLastOrganisation();
 
   async function checkInvitations(): Promise<void> {
     const { data: me, error } = await meQuery.refetch();
@@ -26,7 +28,12 @@ export function NoInvitationView({ email }: { email: string }): ReactElement {
   }
 
   return (
-    <HeroScreen title={t('auth.welcome.title')} message={t('auth.welcome.message')}>
+    <HeroScreen
+      title={
+        organisation ? t('auth.welcome.removedTitle', { organisation }) : t('auth.welcome.title')
+      }
+      message={t(organisation ? 'auth.welcome.removedMessage' : 'auth.welcome.message')}
+    >
       <UnrecordedPunchesNotice />
       <Button
         label={t('auth.welcome.createOrganisation')}

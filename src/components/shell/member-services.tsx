@@ -1,4 +1,5 @@
 import { useLanguageSync } from '@/hooks/account/use-language-sync';
+import { useLastOrganisationSync } from '@/hooks/auth/use-last-organisation';
 import { useBackgroundSharing } from '@/hooks/clock/use-background-sharing';
 import { usePunchSending } from '@/hooks/clock/use-punch-sending';
 import { useSavedTimesheet } from '@/hooks/timesheet/use-saved-timesheet';
@@ -8,6 +9,7 @@ export function MemberServices(): null {
   usePunchSending();
   useBackgroundSharing();
   useLanguageSync();
+  useLastOrganisationSync();
   useSavedTimesheet();
   return null;
 }

@@ -47,8 +47,10 @@ export const auth: Translation<typeof englishAuth> = {
     askManager: 'اطلب من مديرك أن يدعو:\n{{email}}',
     checkInvitations: 'التحقق من وصول دعوة',
     noInvitation: 'لم تصل دعوة بعد.',
+    removedTitle: 'لم تعد ضمن {{organisation}}',
+    removedMessage: 'تمت إزالتك من الفريق أو غادرته. تبقى ساعاتك المسجّلة في سجلاته.',
     unrecordedTitle: 'لم يُسجَّل بعض وقتك',
-    unrecordedMessage: 'لم تعد ضمن ذلك الفريق. أبلغ مديرك السابق بهذه الأوقات.',
+    unrecordedMessage: 'أبلغ مديرك السابق بهذه الأوقات.',
   },
   join: {
     title: 'انضم إلى {{organisation}}',

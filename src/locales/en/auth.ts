@@ -45,8 +45,11 @@ export const auth = {
     askManager: 'Ask your manager to invite:\n{{email}}',
     checkInvitations: 'Check for an invitation',
     noInvitation: 'No invitation yet.',
+    removedTitle: 'You’re no longer in {{organisation}}',
+    removedMessage:
+      'You were removed from the team, or you left it. Your recorded hours stay in its timesheets.',
     unrecordedTitle: 'Some of your time wasn’t recorded',
-    unrecordedMessage: 'You’re no longer in that team. Give these times to your former manager.',
+    unrecordedMessage: 'Give these times to your former manager.',
   },
   join: {
     title: 'Join {{organisation}}',

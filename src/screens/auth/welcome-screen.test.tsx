@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { InvitationRead } from '@/api/generated';
+import { refreshMe } from '@/hooks/auth/refresh-me';
 import { buildMe } from '@test/builders/account';
 import { buildApiError } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
@@ -81,6 +82,16 @@ test('checking says when there is still no invitation', async () => {
   await pressButton('Check for an invitation');
 
   expect(await screen.findByText('No invitation yet.')).toBeOnTheScreen();
+});
+
+test('a member who is removed is told so', async () => {
+  const { api } = await renderApp();
+  await screen.findByRole('tab', { name: 'Clock' });
+  api.setRoutes({ 'GET /me': buildInvitee([]) });
+
+  await act(refreshMe);
+
+  expect(await screen.findByText('You’re no longer in Harbour Logistics')).toBeOnTheScreen();
 });
 
 test('a removed member sees the punches that were never sent', async () => {
