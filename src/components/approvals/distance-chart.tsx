@@ -51,6 +51,7 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
   const isLargeText = useIsLargeText();
   const heights = computeDotHeights(punches);
   const currentPunch = punches.find(({ id }) => id === itemId);
+  const isSummaryInline = isLargeText && !currentPunch;
   const labelledPunch = findLabelledPunch(punches, itemId);
   const flaggedCount = punches.filter(({ verdict }) => verdict === 'flagged').length;
   const [radiusM, otherRadiusM] = new Set(punches.map((punch) => punch.radiusM));
@@ -99,13 +100,15 @@ export function DistanceChart({ punches, itemId }: DistanceChartProps): ReactEle
       </View>
       <View className={isLargeText ? 'flex-col-reverse pt-1' : 'flex-row gap-3 pt-1'}>
         <Text variant="caption" color="secondary" className="shrink">
-          {joinDetails(title, preventWrap(zone))}
+          {joinDetails(title, preventWrap(zone), isSummaryInline && preventWrap(flaggedSummary))}
         </Text>
-        <View className="ms-auto">
-          <Text variant="caption" color="secondary">
-            {currentPunch ? t('approvals.chart.thisOne') : flaggedSummary}
-          </Text>
-        </View>
+        {!isSummaryInline && (
+          <View className="ms-auto">
+            <Text variant="caption" color="secondary">
+              {currentPunch ? t('approvals.chart.thisOne') : flaggedSummary}
+            </Text>
+          </View>
+        )}
       </View>
     </View>
   );

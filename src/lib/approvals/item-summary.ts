@@ -27,9 +27,15 @@ export function summariseItem(
       };
     }
     case 'expense': {
-      const { title, subtitle } = summariseRequest(item.request, t, format);
-      const category = t(`requests.expense.categories.${item.request.category}`);
-      return { titles: [title], subtitle: joinDetails(category, subtitle) };
+      const { total, currency, category, spentOn, merchant } = item.request;
+      return {
+        titles: [format.formatMoney(total, currency)],
+        subtitle: joinDetails(
+          t(`requests.expense.categories.${category}`),
+          format.formatDateRange(spentOn, spentOn),
+          merchant,
+        ),
+      };
     }
     case 'offsite':
     case 'leave': {
