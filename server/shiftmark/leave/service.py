@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from babel.dates import format_interval
@@ -15,7 +16,7 @@ from shiftmark.leave.errors import (
 )
 from shiftmark.leave.models import LeaveRequest
 from shiftmark.leave.schemas import LeaveRequestCreate, LeaveRequestUpdate
-from shiftmark.leave.working_days import count_working_days
+from shiftmark.leave.working_days import list_working_dates
 from shiftmark.members.models import Member
 from shiftmark.organisations.models import Organisation
 from shiftmark.requests.models import ApprovalStatus
@@ -69,8 +70,9 @@ async def ensure_no_overlap(session: AsyncSession, leave: LeaveRequest) -> None:
 
 
 async def _prepare_leave(session: AsyncSession, leave: LeaveRequest, *, member: Member) -> None:
-    """Validate a new or edited `leave` and set its `days`."""
-    leave.days = _count_leave_days(leave, member.organisation)
+    """Validate a new or edited `leave` and set its `working_dates` and `days`."""
+    leave.working_dates = _list_leave_dates(leave, member.organisation)
+    leave.days = len(leave.working_dates)
     await ensure_no_overlap(session, leave)
     if leave.document_key is not None:
         await lock_own_file(
@@ -81,17 +83,17 @@ async def _prepare_leave(session: AsyncSession, leave: LeaveRequest, *, member: 
         )
 
 
-def _count_leave_days(leave: LeaveRequest, organisation: Organisation) -> int:
+def _list_leave_dates(leave: LeaveRequest, organisation: Organisation) -> list[date]:
     if leave.end_date < leave.start_date:
         raise DateOrderError
     if (leave.end_date - leave.start_date).days >= MAX_CALENDAR_DAY_COUNT:
         raise LeaveTooLongError
-    day_count = count_working_days(
+    working_dates = list_working_dates(
         leave.start_date,
         leave.end_date,
         working_days=organisation.working_days,
         holidays=set(organisation.holidays),
     )
-    if day_count == 0:
+    if not working_dates:
         raise NoWorkingDaysError
-    return day_count
+    return working_dates

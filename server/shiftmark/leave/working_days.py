@@ -1,16 +1,16 @@
-"""The working-day count of a date range. The app repeats it in src/lib/working-days.ts."""
+"""The working days of a date range. The app repeats their count in src/lib/working-days.ts."""
 
 from collections.abc import Collection
 from datetime import date, timedelta
 
 
-def count_working_days(
+def list_working_dates(
     start_date: date, end_date: date, *, working_days: Collection[int], holidays: Collection[date]
-) -> int:
-    """Count the working days from `start_date` to `end_date`, both included.
+) -> list[date]:
+    """Return the working days from `start_date` to `end_date`, both included.
 
     `working_days` holds ISO weekdays, 1 (Monday) to 7.
     """
     day_count = (end_date - start_date).days + 1
     days = (start_date + timedelta(days=offset) for offset in range(day_count))
-    return sum(day.isoweekday() in working_days and day not in holidays for day in days)
+    return [day for day in days if day.isoweekday() in working_days and day not in holidays]

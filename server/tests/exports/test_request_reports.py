@@ -3,6 +3,13 @@ import pytest
 from tests.exports.builders import export_column, export_rows
 from tests.requests.builders import approve_request, create_expense, create_leave_request
 from tests.support.builders import update_row
+from tests.support.responses import read_json
+
+
+async def export_march_and_april_days(client):
+    [march_row] = await export_rows(client, "leave", ("2027-03-01", "2027-03-31"))
+    [april_row] = await export_rows(client, "leave", ("2027-04-01", "2027-04-30"))
+    return march_row["days_in_range"], april_row["days_in_range"]
 
 
 async def test_leave_over_a_weekend_counts_working_days(manager_client, worker_client):
@@ -16,10 +23,31 @@ async def test_leave_over_a_month_end_is_split_between_the_months(manager_client
     leave = await create_leave_request(worker_client, startDate="2027-03-29", endDate="2027-04-02")
     await approve_request(manager_client, leave)
 
-    [march_row] = await export_rows(manager_client, "leave")
-    [april_row] = await export_rows(manager_client, "leave", ("2027-04-01", "2027-04-30"))
+    assert await export_march_and_april_days(manager_client) == ("3", "2")
 
-    assert (march_row["days_in_range"], april_row["days_in_range"]) == ("3", "2")
+
+@pytest.mark.parametrize(
+    "calendar", [{"workingDays": [1, 2, 3, 4]}, {"holidays": ["2027-03-30"]}], ids=str
+)
+async def test_leave_keeps_its_split_when_the_calendar_changes(
+    admin_client, worker_client, calendar
+):
+    leave = await create_leave_request(worker_client, startDate="2027-03-29", endDate="2027-04-02")
+    await approve_request(admin_client, leave)
+
+    read_json(await admin_client.patch("/organisation", json=calendar))
+
+    assert await export_march_and_april_days(admin_client) == ("3", "2")
+
+
+async def test_edited_leave_is_split_by_its_new_dates(manager_client, worker_client):
+    leave = await create_leave_request(worker_client, startDate="2027-03-29", endDate="2027-04-02")
+    new_dates = {"startDate": "2027-03-31", "endDate": "2027-04-06"}
+
+    edited_leave = read_json(await worker_client.patch(f"/leave/{leave['id']}", json=new_dates))
+    await approve_request(manager_client, edited_leave)
+
+    assert await export_march_and_april_days(manager_client) == ("1", "4")
 
 
 async def test_leave_keeps_its_approved_days_when_the_working_week_changes(

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, select
+from sqlalchemy import ColumnElement, Select, and_, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from shiftmark.exports.csv_format import Row
@@ -15,7 +15,6 @@ from shiftmark.exports.reports.requests import (
     fetch_requests,
 )
 from shiftmark.leave.models import LeaveRequest
-from shiftmark.leave.working_days import count_working_days
 
 COLUMNS = (
     LeaveRequest.type,
@@ -29,19 +28,23 @@ COLUMNS = (
 async def fetch_approved_leave(
     session: AsyncSession, scope: ExportScope, member_ids: list[UUID]
 ) -> Sequence[RequestValues]:
-    statement = select(*COLUMNS).select_from(LeaveRequest).where(_build_filter(scope))
+    days_in_range = _build_days_in_range(scope).label("days_in_range")
+    statement = (
+        select(*COLUMNS, days_in_range).select_from(LeaveRequest).where(_build_filter(scope))
+    )
     return await fetch_requests(session, statement, member_ids, order_by=LeaveRequest.start_date)
 
 
-def count_days_in_range(leave: RequestValues, scope: ExportScope) -> float:
-    # The stored count is the one on screen, even if the working days have changed since.
-    if scope.start_date <= leave.start_date and leave.end_date <= scope.end_date:
-        return float(leave.days)
-    return count_working_days(
-        max(leave.start_date, scope.start_date),
-        min(leave.end_date, scope.end_date),
-        working_days=scope.organisation.working_days,
-        holidays=scope.organisation.holidays,
+def _build_days_in_range(scope: ExportScope) -> ColumnElement[int]:
+    """Only leave that crosses an end of the range needs the subquery."""
+    is_wholly_in_range = and_(
+        LeaveRequest.start_date >= scope.start_date, LeaveRequest.end_date <= scope.end_date
+    )
+    working_date = func.unnest(LeaveRequest.working_dates).column_valued()
+    day_count = select(func.count()).where(working_date.between(scope.start_date, scope.end_date))
+    return case(
+        (is_wholly_in_range, func.cardinality(LeaveRequest.working_dates)),
+        else_=day_count.scalar_subquery(),
     )
 
 
@@ -68,7 +71,7 @@ async def _fetch_rows(
             leave.start_date,
             leave.end_date,
             f"{leave.days:g}",
-            f"{count_days_in_range(leave, scope):g}",
+            leave.days_in_range,
             leave.note,
         )
         for leave in await fetch_approved_leave(session, scope, member_ids)

@@ -18,7 +18,7 @@ from shiftmark.exports.report import (
     build_closed_shift_filter,
     build_member_filter,
 )
-from shiftmark.exports.reports.leave import LEAVE_REPORT, count_days_in_range, fetch_approved_leave
+from shiftmark.exports.reports.leave import LEAVE_REPORT, fetch_approved_leave
 from shiftmark.exports.reports.shifts import SHIFTS_REPORT
 from shiftmark.members.models import Member, MemberStatus
 from shiftmark.shifts.enums import ShiftReviewStatus
@@ -40,7 +40,7 @@ HEADER = (
 class MemberTotals:
     net_min: int = 0
     overtime_min: int = 0
-    leave_days: float = 0
+    leave_days: int = 0
     unreviewed_count: int = 0
 
     def build_cells(self) -> Row:
@@ -49,7 +49,7 @@ class MemberTotals:
             self.net_min - self.overtime_min,
             self.overtime_min,
             format_hours(self.net_min),
-            f"{self.leave_days:g}",
+            self.leave_days,
             self.unreviewed_count,
         )
 
@@ -79,7 +79,7 @@ async def _fetch_rows(
             threshold_min=scope.organisation.weekly_overtime_min,
         )
     for leave in await fetch_approved_leave(session, scope, member_ids):
-        totals_by_member_id[leave.member_id].leave_days += count_days_in_range(leave, scope)
+        totals_by_member_id[leave.member_id].leave_days += leave.days_in_range
     members = await session.execute(
         select(Member.id, *MEMBER_COLUMNS)
         .where(build_member_filter(member_ids))
