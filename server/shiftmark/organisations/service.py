@@ -7,7 +7,7 @@ from shiftmark.members.models import Member, MemberStatus, Role
 from shiftmark.members.rules import check_user_has_no_membership
 from shiftmark.organisations.models import Organisation
 from shiftmark.organisations.schemas import OrganisationCreate, OrganisationUpdate
-from shiftmark.reference.service import find_country, find_currency
+from shiftmark.reference.service import find_country, find_currency, resolve_time_zone
 
 
 async def create_organisation(
@@ -38,7 +38,9 @@ def update_organisation(
 def _build_organisation(body: OrganisationCreate) -> Organisation:
     """Default the country to that of the time zone, and the currency to that of the country."""
     organisation = Organisation(**body.model_dump(exclude={"member_name"}))
-    organisation.country = body.country or find_country(body.time_zone)
+    # Other phones can reject an alias that the admin's phone reports.
+    organisation.time_zone = resolve_time_zone(body.time_zone)
+    organisation.country = body.country or find_country(organisation.time_zone)
     if organisation.country and not body.currency:
         organisation.currency = find_currency(organisation.country)
     return organisation

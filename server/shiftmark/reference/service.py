@@ -12,12 +12,15 @@ from babel.numbers import get_currency_name, get_territory_currencies
 from shiftmark.core.translation import Language, translate
 from shiftmark.reference.schemas import ReferenceItemRead, TimeZoneRead
 
+UTC_ZONES = {"Etc/UTC", "Etc/GMT"}
+
 
 def list_time_zones(language: Language) -> list[TimeZoneRead]:
     now = datetime.now(UTC)
     locale = Locale(language)
     items = [TimeZoneRead(code="UTC", name="UTC", utc_offset_min=0)]
-    for zone, country in _load_countries_by_zone().items():
+    for code, country in _load_countries_by_zone().items():
+        zone = _load_zone(code)
         name = translate(
             "{city}, {country}",
             city=get_timezone_location(zone, locale, return_city=True).rpartition("/")[2],
@@ -25,7 +28,7 @@ def list_time_zones(language: Language) -> list[TimeZoneRead]:
         )
         offset = now.astimezone(zone).utcoffset() or timedelta()
         offset_min = offset // timedelta(minutes=1)
-        items.append(TimeZoneRead(code=zone.key, name=name, utc_offset_min=offset_min))
+        items.append(TimeZoneRead(code=code, name=name, utc_offset_min=offset_min))
     return sorted(items, key=_get_sort_key)
 
 
@@ -46,11 +49,23 @@ def list_currencies(language: Language) -> list[ReferenceItemRead]:
     ]
 
 
+def resolve_time_zone(code: str) -> str:
+    """Return the listed zone that `code` is an alias of, or else `code`.
+
+    CLDR's aliases stay within a country, whereas tzdata links Africa/Asmera to Africa/Nairobi.
+    """
+    listed_codes = _load_countries_by_zone().keys()
+    if code in listed_codes:
+        return code
+    target: str = get_global("zone_aliases").get(code, code)
+    if target in UTC_ZONES:
+        return "UTC"
+    return target if target in listed_codes else code
+
+
 def find_country(time_zone: str) -> str | None:
-    """Return the country of `time_zone`, which may be an alias. A zone such as UTC has none."""
-    canonical_zone = get_global("zone_aliases").get(time_zone, time_zone)
-    country = get_global("zone_territories").get(canonical_zone)
-    return country if country in _load_countries_by_zone().values() else None
+    """Return the country of a listed `time_zone`. A zone such as UTC has none."""
+    return _load_countries_by_zone().get(time_zone)
 
 
 def find_currency(country: str) -> str | None:
@@ -63,8 +78,14 @@ def _get_sort_key(item: ReferenceItemRead) -> str:
 
 
 @cache
-def _load_countries_by_zone() -> dict[ZoneInfo, str]:
+def _load_zone(code: str) -> ZoneInfo:
+    # ZoneInfo itself keeps only eight unreferenced zones.
+    return ZoneInfo(code)
+
+
+@cache
+def _load_countries_by_zone() -> dict[str, str]:
     """Read IANA's zone.tab, which lists each country's zones without their aliases."""
     lines = (files("tzdata.zoneinfo") / "zone.tab").read_text(encoding="utf-8").splitlines()
     rows = (line.split("\t") for line in lines if not line.startswith("#"))
-    return {ZoneInfo(code): country for country, _coordinates, code, *_ in rows}
+    return {code: country for country, _coordinates, code, *_ in rows}

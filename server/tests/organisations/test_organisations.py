@@ -55,8 +55,31 @@ async def test_concurrent_creations_make_one_organisation(non_member_client):
     assert sorted(response.status_code for response in responses) == [201, 409]
 
 
-async def test_time_zone_alias_is_accepted(non_member_client):
-    assert (await post_organisation(non_member_client, timeZone="Asia/Calcutta")).status_code == 201
+@pytest.mark.parametrize(
+    ("alias", "expected_zone"),
+    [
+        ("Asia/Calcutta", "Asia/Kolkata"),
+        ("Canada/Pacific", "America/Vancouver"),
+        ("US/Pacific", "America/Los_Angeles"),
+        ("America/Buenos_Aires", "America/Argentina/Buenos_Aires"),
+        ("Africa/Asmera", "Africa/Asmara"),
+        ("Etc/UTC", "UTC"),
+        ("GMT", "UTC"),
+    ],
+)
+async def test_time_zone_alias_is_stored_as_its_listed_zone(
+    non_member_client, alias, expected_zone
+):
+    created = read_json(await post_organisation(non_member_client, timeZone=alias))
+
+    assert created["timeZone"] == expected_zone
+
+
+@pytest.mark.parametrize("time_zone", ["Europe/Oslo", "UTC", "Etc/GMT+5"])
+async def test_listed_zone_or_fixed_offset_is_stored_as_sent(non_member_client, time_zone):
+    created = read_json(await post_organisation(non_member_client, timeZone=time_zone))
+
+    assert created["timeZone"] == time_zone
 
 
 @pytest.mark.parametrize(

@@ -78,3 +78,16 @@ def test_stored_leave_keeps_its_columns_and_gains_one_date_per_day(
     assert fetch_row(revision_0003_url, "SELECT * FROM leave_requests") == stored_leave | {
         "working_dates": [date(2027, 3, day) for day in expected_days_of_month]
     }
+
+
+@pytest.mark.parametrize(
+    ("time_zone", "expected_zone"),
+    [("Canada/Pacific", "America/Vancouver"), ("Europe/Oslo", "Europe/Oslo")],
+)
+def test_stored_organisation_gets_its_listed_time_zone(revision_0003_url, time_zone, expected_zone):
+    stored_organisation = insert_organisation(revision_0003_url, time_zone=time_zone)
+
+    migrate_database(revision_0003_url)
+
+    organisation = fetch_row(revision_0003_url, "SELECT * FROM organisations")
+    assert organisation == stored_organisation | {"time_zone": expected_zone}
