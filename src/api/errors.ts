@@ -7,6 +7,7 @@ const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).nullish(),
+  details: z.record(z.string(), z.string()).optional(),
 });
 
 export type Refusal = z.infer<typeof errorBodySchema> & { status: number };

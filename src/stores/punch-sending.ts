@@ -18,6 +18,7 @@ import {
 import { loadSessionToken, useSession } from '@/stores/session';
 
 const MAX_CLOCK_DRIFT_MS = MINUTE_MS;
+const SEND_TIME_MISMATCH = 'send_time_mismatch';
 
 function createPunchBody(punch: QueuedPunch, uptimeMs: number): PunchCreate {
   const { localId, kind, siteId, breakPaid, deviceAt, fix, mocked, wifiName, onWifi } = punch;
@@ -43,15 +44,18 @@ function createPunchBody(punch: QueuedPunch, uptimeMs: number): PunchCreate {
 async function postPunch(
   adapters: Adapters,
   punch: QueuedPunch,
-  { checkSendTime }: { checkSendTime: boolean },
+  delayCheck: Pick<PunchCreate, 'checkSendTime' | 'resendBy'>,
 ): Promise<PunchResult> {
   // Otherwise the request would wait for the keychain with `deviceSentAt` already set.
   await loadSessionToken(adapters.tokenStorage);
+  if (punch.email !== useSession.getState().email) {
+    throw new Error('The account that made the punch has signed out');
+  }
   // On iOS, axios's timeout limits only idle time. This timer also fires when a suspended app resumes.
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const body = { ...createPunchBody(punch, adapters.system.getUptimeMs()), checkSendTime };
+    const body = { ...createPunchBody(punch, adapters.system.getUptimeMs()), ...delayCheck };
     return (await createPunch({ body, signal: controller.signal })).data;
   } finally {
     clearTimeout(timer);
@@ -60,24 +64,28 @@ async function postPunch(
 
 /**
  * The server cannot tell a delayed request from a wrong device clock, and would record the punch
- * late. It refuses both at first. In a request that follows its answer at once, only the
- * clock can differ.
+ * late. It refuses both at first, with a deadline on its own clock. In a request that meets the
+ * deadline, only the device clock can differ.
  */
 async function submitPunch(adapters: Adapters, punch: QueuedPunch): Promise<PunchResult> {
   try {
     return await postPunch(adapters, punch, { checkSendTime: true });
   } catch (error) {
-    if (getRefusal(error)?.code !== 'send_time_mismatch') {
+    const refusal = getRefusal(error);
+    if (refusal?.code !== SEND_TIME_MISMATCH) {
       throw error;
     }
-    return postPunch(adapters, punch, { checkSendTime: false });
+    return postPunch(adapters, punch, { resendBy: refusal.details?.resendBy });
   }
 }
 
 /** Returns the server's message when sending the same punch again cannot succeed. */
 function getFinalRefusalMessage(error: unknown): string | null {
   const refusal = getRefusal(error);
-  const isFinal = refusal !== null && refusal.status < 500 && ![401, 429].includes(refusal.status);
+  if (refusal === null || refusal.code === SEND_TIME_MISMATCH) {
+    return null;
+  }
+  const isFinal = refusal.status < 500 && ![401, 429].includes(refusal.status);
   return isFinal ? (Object.values(refusal.fields ?? {})[0] ?? refusal.message) : null;
 }
 

@@ -25,11 +25,15 @@ logger = structlog.get_logger()
 
 
 class ErrorBody(TypedDict):
-    """Clients branch on `code` and show `message`. `fields` maps an input name to its message."""
+    """Clients branch on `code` and show `message`. `fields` maps an input name to its message.
+
+    `details` holds the values that a client needs to act on some codes.
+    """
 
     code: str
     message: str
     fields: NotRequired[dict[str, str]]
+    details: NotRequired[dict[str, str]]
 
 
 ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -64,6 +68,8 @@ async def handle_exception(connection: HTTPConnection, exception: Exception) -> 
             _add_validation_messages(body, exception)
         elif error.field:
             body["fields"] = {error.field: body["message"]}
+    if error.details:
+        body["details"] = error.details
     return JSONResponse(body, error.status_code, error.headers, background=error.background_tasks)
 
 

@@ -21,6 +21,7 @@ class ApiError(Exception):
     def __init__(self, **values: object) -> None:
         super().__init__(self.code)
         self.values = values
+        self.details: dict[str, str] = {}
         self.headers: dict[str, str] = {}
         self.background_tasks: BackgroundTasks | None = None
 

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from shiftmark.core.errors import ConflictError, InvalidInputError
 from shiftmark.core.translation import mark_translatable
 
@@ -11,6 +13,10 @@ class PunchTooOldError(InvalidInputError):
 class SendTimeMismatchError(ConflictError):
     code = "send_time_mismatch"
     message = mark_translatable("This punch was delayed, or the phone's clock is wrong.")
+
+    def __init__(self, *, resend_by: datetime) -> None:
+        super().__init__()
+        self.details["resendBy"] = resend_by.isoformat()
 
 
 class PunchConflictError(ConflictError):

@@ -11,7 +11,13 @@ MAX_PUNCH_AGE = timedelta(days=366)
 def check_send_time(*, device_sent_at: datetime, received_at: datetime) -> None:
     """Refuse a delayed request, whose delay `compute_punch_time` would read as a clock offset."""
     if abs(received_at - device_sent_at) > LATENCY_TOLERANCE:
-        raise SendTimeMismatchError
+        raise SendTimeMismatchError(resend_by=received_at + LATENCY_TOLERANCE)
+
+
+def check_resend_time(*, resend_by: datetime, received_at: datetime) -> None:
+    """Refuse a delayed resend. `resend_by` is server time, so the device clock may be wrong."""
+    if received_at > resend_by:
+        raise SendTimeMismatchError(resend_by=received_at + LATENCY_TOLERANCE)
 
 
 def compute_punch_time(

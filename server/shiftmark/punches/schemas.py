@@ -60,7 +60,12 @@ class PunchCreate(Schema):
     check_send_time: bool = Field(
         default=False,
         description="Refuses a request received over 60 s from `deviceSentAt` with 409 "
-        "`send_time_mismatch`. Send the punch again at once without the check.",
+        "`send_time_mismatch`. Send the punch again at once with `resendBy`.",
+    )
+    resend_by: AwareDatetime | None = Field(
+        default=None,
+        description="The `details.resendBy` of a `send_time_mismatch`, in place of "
+        "`checkSendTime`. A request received after it is refused in the same way.",
     )
     clock_changed: bool = False
     fix: PunchFix | None = None

@@ -11,7 +11,12 @@ from shiftmark.punches.cover import cover_punch
 from shiftmark.punches.enums import PunchKind
 from shiftmark.punches.evaluation import evaluate_punch
 from shiftmark.punches.models import Punch
-from shiftmark.punches.punch_time import check_send_time, compute_punch_time, enforce_punch_order
+from shiftmark.punches.punch_time import (
+    check_resend_time,
+    check_send_time,
+    compute_punch_time,
+    enforce_punch_order,
+)
 from shiftmark.punches.reasons import ReasonCode
 from shiftmark.punches.records import PunchRecord, ShiftRecord
 from shiftmark.punches.schemas import PunchCreate
@@ -48,7 +53,9 @@ async def record_punch(
     if context.repeated_punch_shift_id is not None:
         return await _load_stored_punch(session, context.repeated_punch_shift_id, report.local_id)
 
-    if report.check_send_time:
+    if report.resend_by is not None:
+        check_resend_time(resend_by=report.resend_by, received_at=received_at)
+    elif report.check_send_time:
         check_send_time(device_sent_at=report.device_sent_at, received_at=received_at)
     at = compute_punch_time(
         device_at=report.device_at, device_sent_at=report.device_sent_at, received_at=received_at
