@@ -6,6 +6,8 @@ import { Button } from '@/components/ui/button';
 import { type Choice, ChoiceRow } from '@/components/ui/choice-row';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 
+export const MAX_UNSEARCHED_CHOICE_COUNT = 7;
+
 export interface ChoiceSheetProps<Value> extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
   choices: readonly Choice<Value>[];
   selectedValues: readonly Value[];

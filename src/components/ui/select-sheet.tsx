@@ -2,11 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Choice } from '@/components/ui/choice-row';
-import { ChoiceSheet, type ChoiceSheetProps } from '@/components/ui/choice-sheet';
+import {
+  ChoiceSheet,
+  type ChoiceSheetProps,
+  MAX_UNSEARCHED_CHOICE_COUNT,
+} from '@/components/ui/choice-sheet';
 import { SearchSheet } from '@/components/ui/search-sheet';
 import { matchesSearch } from '@/lib/search';
-
-const MAX_UNSEARCHED_CHOICE_COUNT = 7;
 
 /** A sheet for a complete list of choices, with a search field when the list is long. */
 export function SelectSheet<Value extends string | number>(

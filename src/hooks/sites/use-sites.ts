@@ -13,19 +13,16 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 interface SiteFilter {
   searchText?: string;
   isArchived?: boolean;
-  isEnabled?: boolean;
 }
 
 export function useSites({
   searchText = '',
   isArchived = false,
-  isEnabled = true,
 }: SiteFilter = {}): UseInfiniteQueryResult<InfiniteData<SitePage>, unknown> {
   const query = useDebouncedValue(searchText.trim());
   return useInfiniteQuery({
     ...listSitesInfiniteOptions({ query: { query, archived: isArchived } }),
     ...CURSOR_PAGING,
-    enabled: isEnabled,
     placeholderData: keepPreviousData,
     meta: { isTransient: query !== '' },
   });

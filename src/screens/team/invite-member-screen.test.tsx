@@ -118,3 +118,18 @@ test('the site picker of an organisation without sites says where to add one', a
 
   expect(await screen.findByText(/Add one under Manage › Sites/)).toBeOnTheScreen();
 });
+
+test.each([
+  [7, 0],
+  [8, 1],
+])('the picker of %i sites has %i search fields', async (siteCount, expectedCount) => {
+  const sites = Array.from({ length: siteCount }, (_, index) =>
+    buildSiteListItem({ id: `site-${index}` }),
+  );
+  await renderForm('manager', buildMemberDetail(), sites);
+  await advanceTime(1);
+
+  await pressButton('Sites: Choose');
+
+  expect(screen.queryAllByLabelText('Search sites')).toHaveLength(expectedCount);
+});
