@@ -110,6 +110,15 @@ test('a member', async ({ openApp, captureScreen, t }) => {
   }
 });
 
+test('an admin who leaves', async ({ openApp, captureScreen, t }) => {
+  const admin = await createAdmin();
+  const page = await openApp(admin);
+  await openManageSection(page, t, 'team');
+  await pressButton(page, admin.member.name);
+  await pressButton(page, t('team.removeSelf.action'));
+  await captureScreen(page, 'member-self-removal');
+});
+
 test('an invitation without a name', async ({ team, openApp, captureScreen, t }) => {
   const email = createEmail('Yasmin Farouk');
   await inviteMember({ client: team.manager.client, body: { email, role: 'worker' } });
@@ -152,7 +161,7 @@ test('former members', async ({ team, openApp, captureScreen, t }) => {
   await captureScreen(page, 'former');
 
   await pressButton(page, team.worker.email);
-  await expect(page.getByText(t('team.member.removed'))).toBeVisible();
+  await expect(page.getByText(t('team.member.removed'), { exact: true })).toBeVisible();
   await captureScreen(page, 'member-removed');
 
   await pressButton(page, t('common.back'));

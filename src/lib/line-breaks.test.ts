@@ -7,7 +7,7 @@ test.each([
   expect(adjustLineBreaks(text)).toBe(expected);
 });
 
-test.each(['09:41 at the depot', '2027 was busy', '3 corrections', 'XCover6 Pro'])(
+test.each(['09:41 at the depot', '2027 was busy', '3 corrections', 'UTF-8 text', 'XCover6 Pro'])(
   'a line can end after the number in "%s"',
   (text) => {
     expect(adjustLineBreaks(text)).toBe(text);

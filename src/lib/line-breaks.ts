@@ -3,7 +3,7 @@ const ZERO_WIDTH_SPACE = '\u200b';
 const WORD_JOINER = '\u2060';
 
 // A longer word would not fit on one line with its number at 200% text.
-const NUMBER_BEFORE_SHORT_WORD = /(^|[^\w:])(\d{1,3}) (?=\S{1,9}(?!\S))/g;
+const NUMBER_BEFORE_SHORT_WORD = /(^|[^\w:-])(\d{1,3}) (?=\S{1,9}(?!\S))/g;
 const EMAIL_ADDRESS = /\S+@\S+/g;
 
 export function preventWrap(text: string): string {

@@ -21,7 +21,7 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactElement
           className={
             isLargeText
               ? 'flex-row flex-wrap items-center gap-x-3'
-              : 'min-w-[27%] grow items-center'
+              : 'min-w-[33%] grow items-center'
           }
         >
           <Text variant="title" isTabular>

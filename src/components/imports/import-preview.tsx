@@ -55,7 +55,7 @@ export function ImportPreview({ kind, result }: ImportPreviewProps): ReactElemen
         rows={result.changes.map(({ row, name, detail, isNew }) => ({
           rowNumber: row,
           title: name,
-          subtitle: detail === name ? null : detail,
+          subtitle: detail === name ? null : t('sites.address.text', { address: detail }),
           leading: kind === 'members' ? <Initials name={name} /> : <IconTile icon="site" />,
           chip: isNew
             ? { label: t('imports.counts.createdCount'), tone: 'success' }

@@ -44,9 +44,9 @@ export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null
           <Button
             label={t('periodLock.unlock.open')}
             icon="unlock"
-            variant="plain"
+            variant="outline"
             size="pill"
-            className="grow border border-foreground"
+            className="grow"
             onPress={() => {
               setIsUnlocking(true);
             }}

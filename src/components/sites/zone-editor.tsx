@@ -64,7 +64,7 @@ export function ZoneEditor({ form }: { form: SiteFormApi }): ReactElement {
         />
         {!isLargeText && <FloatingCaption>{getCaption()}</FloatingCaption>}
         {movedM > 0 && (
-          <View className="absolute end-2.5 top-2.5">
+          <View className="absolute end-2.5 top-2.5 rounded-full border border-border">
             <IconButton
               icon="history"
               variant="floating"

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/details';
+import { preventWrap } from '@/lib/line-breaks';
 
 const PRESENCE_TONES: Record<Presence, Tone> = {
   on_clock: 'success',
@@ -32,7 +33,7 @@ export function TeamMemberRow({ member, nowMs }: TeamMemberRowProps): ReactEleme
   function describePresence(): string {
     const { shiftStartAt, shiftSiteName, leaveEndDate } = member;
     const role = t(`team.roles.${member.role}`);
-    const siteWarning = !member.hasSite && t('team.board.noSite');
+    const siteWarning = !member.hasSite && preventWrap(t('team.board.noSite'));
     if (isInvited) {
       const age = format.formatAge(member.invitedAt, nowMs);
       return joinDetails(t('team.board.invitedAge', { age }), siteWarning);

@@ -13,6 +13,7 @@ const VARIANTS = {
   secondary: { fillClass: 'bg-control', color: 'foreground' },
   inverse: { fillClass: 'bg-foreground', color: 'card' },
   danger: { fillClass: 'bg-dangerFill', color: 'danger' },
+  outline: { fillClass: 'border border-foreground', color: 'foreground' },
   plain: { fillClass: 'bg-page/0', color: 'foreground' },
 } as const;
 

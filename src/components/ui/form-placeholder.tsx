@@ -18,14 +18,19 @@ function FieldsSkeleton(): ReactElement {
 
 interface FormPlaceholderProps extends Pick<StackScreenProps, 'title' | 'backIcon'> {
   query: QueryState;
+  skeleton?: ReactElement;
 }
 
 /** Replaces a form screen until `query` has the values that the form opens with. */
-export function FormPlaceholder({ query, ...screenProps }: FormPlaceholderProps): ReactElement {
+export function FormPlaceholder({
+  query,
+  skeleton,
+  ...screenProps
+}: FormPlaceholderProps): ReactElement {
   return (
     <StackScreen backIcon="close" {...screenProps}>
       <ScrollBody>
-        <QueryPlaceholder query={query} skeleton={<FieldsSkeleton />} />
+        <QueryPlaceholder query={query} skeleton={skeleton ?? <FieldsSkeleton />} />
       </ScrollBody>
     </StackScreen>
   );

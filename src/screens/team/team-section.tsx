@@ -11,7 +11,7 @@ import { TeamMemberRow } from '@/components/team/team-member-row';
 import { TeamSearch } from '@/components/team/team-search';
 import { Notice } from '@/components/ui/notice';
 import { QueryList } from '@/components/ui/query-list';
-import { SkeletonBlock } from '@/components/ui/skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { TabScreen, type TabSectionProps } from '@/components/ui/tab-screen';
 import { useTeamCounts, useTeamMembers } from '@/hooks/team/use-team-board';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -50,7 +50,11 @@ export function TeamSection(props: TabSectionProps): ReactElement {
         renderItem={(member) => <TeamMemberRow member={member} nowMs={nowMs} />}
         header={
           <>
-            {countsQuery.isPending && <SkeletonBlock className="h-[88px] rounded-hero" />}
+            {countsQuery.isPending && (
+              <Skeleton>
+                <SkeletonBlock className="h-[88px] rounded-hero" />
+              </Skeleton>
+            )}
             {counts && (
               <PresenceSummary counts={counts} selectedPresence={presence} onSelect={setPresence} />
             )}
