@@ -86,3 +86,19 @@ def test_plain_tax_line_suggests_dollars_only_to_a_european_organisation(home_co
 
 def test_currency_from_a_plain_tax_line_is_unsure():
     assert "currency" in read_lines("Tax | 1.00", "Total | 9.00").unsure_fields
+
+
+@pytest.mark.parametrize(
+    ("address", "expected"),
+    [("Auckland, 0632", "NZD"), ("Sheung Wan, Hong Kong", "HKD"), ("CH-8400 Winterthur", "CHF")],
+)
+def test_address_gives_the_currency_of_a_purchase_abroad(address, expected):
+    assert read_lines("Blue Heron", address, "Total | 9.00", home_country="ES").currency == expected
+
+
+def test_city_in_the_name_is_no_purchase_abroad():
+    assert read_lines("Cafe London", "Total | 9.00", home_country="ES").currency == "EUR"
+
+
+def test_telephone_number_after_tl_is_no_amount_in_lira():
+    assert read_lines("Total | 9.00", "CIF A28581882 TL986417000").currency == "EUR"

@@ -36,6 +36,10 @@ TOTAL_LINE = "Total | 9.00"
         "Mar1827 12:07PM",
         "20270318 11:23",
         "18/O3/2O27",
+        "145 772 18 03 27 16:46",
+        "Mar 18 12:47:59 2027",
+        "18 Mar:27 20:30",
+        "18 de marzc 2027",
     ],
 )
 def test_date_format_is_parsed(printed):

@@ -27,6 +27,9 @@ def read_merchant(*header_lines):
         "Store 613",
         "Buy one get one free",
         "Qty Amt Inc. Tax",
+        "# PLRCHASE",
+        "CARTE BANCAIRE EMV",
+        "RE-PRINT",
     ],
 )
 def test_line_that_is_no_name_is_skipped(first_line):
@@ -42,6 +45,9 @@ def test_line_that_is_no_name_is_skipped(first_line):
         "Blue Heron (728515-M)",
         "Blue Heron | 31802016",
         "Blue Heron 617-555-0188",
+        "Blue Heron Tel. 0107670800",
+        "Blue Heron winkel 1007",
+        "Blue Heron - 1987",
     ],
 )
 def test_text_around_the_name_is_dropped(printed):
@@ -132,3 +138,51 @@ def test_large_note_in_the_top_margin_is_skipped():
 
 def test_large_left_aligned_name_is_no_margin_note():
     assert read_merchant("# Blue Heron", "Fresh every morning") == "Blue Heron"
+
+
+def test_poorly_read_lines_of_handwriting_are_skipped():
+    note = [
+        TextBox("Van hlre", start=150 - 110j, end=300 - 110j, height=50, score=0.85),
+        TextBox("Dept 4", start=150 - 55j, end=300 - 55j, height=50, score=0.88),
+    ]
+    boxes = [*note, *build_boxes("Blue Heron", *BODY_LINES)]
+
+    assert extract_fields(boxes, home_country="ES", today=TODAY).merchant == "Blue Heron"
+
+
+def test_small_text_beside_the_paper_is_skipped():
+    key_label = TextBox("Page Up", start=-300 - 50j, end=-230 - 50j, height=14)
+    boxes = [key_label, *build_boxes("Blue Heron", *BODY_LINES)]
+
+    assert extract_fields(boxes, home_country="ES", today=TODAY).merchant == "Blue Heron"
+
+
+@pytest.mark.parametrize(
+    ("footer_lines", "expected"),
+    [
+        (["Issued by: Blue Heron Ltd"], "Blue Heron Ltd"),
+        (["www.blueheron.es"], "Blueheron"),
+        (["Find your Blue Heron at", "www.blueheron.es"], "Blue Heron"),
+    ],
+)
+def test_name_is_taken_from_the_footer_when_the_header_has_none(footer_lines, expected):
+    assert read_lines(*BODY_LINES, *footer_lines).merchant == expected
+
+
+def test_mail_provider_is_not_the_merchant():
+    assert read_lines(*BODY_LINES, "heron77@gmail.com").merchant is None
+
+
+def test_web_address_tells_the_name_from_its_branch():
+    assert read_merchant("Blue Heron - North Quay", "www.blueheron.es") == "Blue Heron"
+
+
+def test_town_is_not_joined_to_the_name():
+    assert read_merchant("# HERON", "# VALENCIA") == "HERON"
+
+
+@pytest.mark.parametrize(
+    ("printed", "expected"), [("Heron Gri11", "Heron Grill"), ("BLUE HER0N", "BLUE HERON")]
+)
+def test_digit_misread_for_a_letter_is_corrected(printed, expected):
+    assert read_merchant(printed) == expected

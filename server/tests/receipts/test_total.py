@@ -210,3 +210,23 @@ def test_suggested_tip_without_a_tip_label_is_not_included(tip_lines):
 
 def test_request_for_suggestions_is_no_tip_heading():
     assert read_lines("Suggestions welcome", "Total incl. 20% VAT | 9.00").total == Decimal(9)
+
+
+def test_total_of_a_table_row_is_its_last_column():
+    assert read_lines("Summe | 55,43 | 9,64 | 65,07").total == Decimal("65.07")
+
+
+def test_total_of_one_category_is_not_the_total():
+    fields = read_lines("Cola | 4.90", "Steak | 60.00", "Drinks total | 4.90", "Total | 70.68")
+
+    assert fields.total == Decimal("70.68")
+
+
+def test_misread_last_letter_of_a_label_is_no_thousands_digit():
+    assert read_lines("Tota1 598,00").total == Decimal("598.00")
+
+
+def test_repeated_largest_amount_is_the_total_of_a_receipt_without_labels():
+    fields = read_lines("18/03/2027", "Dosa | 85.00", "163.00", "Rs.163.00")
+
+    assert fields.total == Decimal("163.00")

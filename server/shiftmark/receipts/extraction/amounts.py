@@ -13,7 +13,7 @@ from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role, classify_lab
 from shiftmark.receipts.extraction.layout import Line
 
 # An amount is not part of a longer number, a date, a time or a percentage.
-INTEGER_PART = r"(?<!\d)(?<!\d[.,/:\-])(?:\d{1,3}(?:[.,' ]\d{3}){1,2}|\d{1,7})"
+INTEGER_PART = r"(?<!\d)(?<!\d[.,/:\-])(?:(?<![a-z]{3})\d{1,3}(?:[.,' ]\d{3}){1,2}|\d{1,7})"
 OMITTED_ZERO = r"(?<=[ $\-])(?=\.\d)"
 AMOUNT_END = r"(?!\d|[.,/:\-]\d| ?%)"
 WHOLE_AMOUNT = rf"{INTEGER_PART}{AMOUNT_END}(?=\D{{0,6}}$)"
@@ -22,6 +22,7 @@ MISREAD_ZERO_PATTERN = re.compile(r"O(?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[
 LOCAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[€'](?=\d\d(?![\d.,]))")
 MINUS_PATTERN = re.compile(r"(?<![\w\-])-[$£€]?$")
 COLUMN_END_PATTERN = re.compile(r"\d {2}")
+TABLE_ROW_PATTERN = re.compile(r"\D+[\d., ]+")
 WORD_PATTERN = re.compile(r"[^\W\d_]{4}")
 TIP_HEADING_PATTERN = compile_keywords(
     "suggested, suggestion, suggestions, tip guide, gratuity guide, quick guide, your convenience"
@@ -74,7 +75,7 @@ def _match_lines(lines: Sequence[Line], pattern: str) -> Iterator[Amount]:
             # An amount alone on its line belongs to the label above it.
             yield replace(amounts[0], role=classify_label(previous_label))
         else:
-            yield from amounts
+            yield from _label_last_column(amounts, line)
         previous_label = "" if amounts else line.text
 
 
@@ -86,6 +87,19 @@ def _match_line(line: Line, line_index: int, pattern: str) -> Iterator[Amount]:
         if price.amount is not None:
             yield Amount(price.amount, _find_role(text[label_start : match.start()]), line_index)
         label_start = match.end()
+
+
+def _label_last_column(amounts: list[Amount], line: Line) -> list[Amount]:
+    """Give a table row's label to its sum, as in "Total  10.00  2.10  12.10"."""
+    match amounts:
+        case [first, *middle, last] if (
+            first.role in (*TOTAL_ROLES, Role.SUBTOTAL)
+            and last.value > first.value
+            and TABLE_ROW_PATTERN.fullmatch(line.text)
+        ):
+            return [replace(first, role=Role.UNRELATED), *middle, replace(last, role=first.role)]
+        case _:
+            return amounts
 
 
 def _find_role(preceding_text: str) -> Role:

@@ -3,10 +3,14 @@
 import re
 from collections import Counter
 from collections.abc import Iterator, Sequence
+from itertools import takewhile
+
+from babel import Locale
 
 from shiftmark.receipts.extraction.finding import Finding
 from shiftmark.receipts.extraction.keywords import compile_keywords
 from shiftmark.receipts.extraction.layout import Line
+from shiftmark.receipts.extraction.towns import find_final_town
 
 # Names of taxes, company registers and legal forms. The likeliest country comes first.
 KEYWORDS_BY_COUNTRIES = {
@@ -17,24 +21,31 @@ KEYWORDS_BY_COUNTRIES = {
     "SE DK": "moms",
     "CZ SK": "dph",
     "AE": "dubai, abu dhabi, sharjah, uae",
-    "AU": "abn",
+    "AR": "c u i t",
+    "AU": "abn, nsw, qld",
+    "AU NZ": "eftpos",
     "BR": "cnpj",
-    "CA": "hst, tvq",
-    "DK": "cvr",
+    "CA": "hst, t v q, interac",
+    "CL": "r u t, boleta",
+    "DK": "cvr nr, momsnr, i alt",
+    "DO": "itbis, rnc",
+    "EE": "kmkr, kokku",
     "ES PT": "nif",
     "FI": "alv, yhteensä",
     "FR": "siret",
     "HR": "oib",
     "HU": "áfa, adószám, összesen",
-    "IN": "gstin, cgst, pvt ltd",
-    "MX": "rfc",
+    "IN": "gstin, gstn, fssai, bangalore, cgst, pvt ltd",
+    "LT": "pvm",
+    "LV": "pvn",
+    "MX": "r f c, s a de c v",
     "MY": "sdn bhd, berhad",
     "MY ID SG BN": "jalan, jln, taman",
-    "NO": "mva",
+    "NO": "mva, foretaksregisteret",
     "PL": "ptu, paragon fiskalny",
     "RO": "bon fiscal",
     "SA": "riyadh, jeddah, saudi arabia",
-    "SG": "pte ltd",
+    "SG": "pte ltd, uen, s'pore",
     "TR": "kdv, topkdv",
     "US": "sales tax, gallons, price/gal",
     "JP": "消費税, 領収書, 領収証",
@@ -44,7 +55,10 @@ US_STATES = """AL AK AZ AR CA CO CT DC DE FL GA HI IA ID IL IN KS KY LA MA MD ME
 # Postal codes, VAT numbers and telephone numbers with a national format.
 FORMAT_BY_COUNTRIES = {
     "US": re.compile(rf"[A-Za-z]{{4}}[, ]+(?:{'|'.join(US_STATES.split())})[.,\s]+\d{{5}}\b"),
-    "CA": re.compile(r"\b[A-Z]\d[A-Z] \d[A-Z]\d\b"),
+    "CA": re.compile(r"\b[A-Z]\d[A-Z] \d[A-Z]\d\b|, (?:AB|BC|MB|NS|ON|QC|SK)\b|\d{9} ?RT ?0001"),
+    "CH": re.compile(r"\bCH-\d{4}\b"),
+    "SG": re.compile(r"(?i)singapore \d{6}|GST.{0,10}\b(?:19|20)-?\d{7}-?[A-Z]\b"),
+    "NZ": re.compile(r"GST\D{0,8}\d{2,3}-\d{3}-\d{3}\b"),
     "GB": re.compile(
         r"\b[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}$|VAT\D{0,16}\b\d{3} ?\d{3} ?\d ?\d\d$",
         re.MULTILINE,
@@ -66,7 +80,16 @@ COUNTRY_BY_DOMAIN = {
     "uk": "GB",
     "ca": "CA",
 }
+COUNTRY_BY_NAME = {
+    Locale("en").territories[country].lower().removesuffix(" sar china"): country
+    for country in COUNTRY_BY_DOMAIN.values()
+}
 
+# A country is named after a town, or before a postal code. Elsewhere "Turkey" is a sandwich.
+COUNTRY_NAME_PATTERN = re.compile(
+    rf"(?:[a-z]{{3}}[,.] ?|^(?=.*\d))({'|'.join(COUNTRY_BY_NAME)})(?:\W*$|\W+\w*\d\w{{3,}}$)",
+    re.MULTILINE,
+)
 KEYWORD_PATTERN_BY_COUNTRIES = {
     countries: compile_keywords(keywords) for countries, keywords in KEYWORDS_BY_COUNTRIES.items()
 }
@@ -80,22 +103,41 @@ VAT_NUMBER_PATTERN = re.compile(
 # European receipts name their value-added tax. A plain "Tax" line there suggests a US receipt.
 EUROPEAN_COUNTRIES = """AT BE BG CH CY CZ DE DK EE ES FI FR GB GR HR HU IE IS IT LI LT LU LV MT NL
     NO PL PT RO SE SI SK"""
-PLAIN_TAX_PATTERN = re.compile(r"tax\W+\d+\.\d\d")
+PLAIN_TAX_PATTERN = re.compile(r"(?:total )?tax(?: total)?\W+\d+\.\d\d")
+# The first line is the name, which may be that of a distant city. Smaller towns are also words.
+ADDRESS_LINES = slice(1, 8)
+MIN_CITY_POPULATION = 400_000
+SALE_PATTERN = re.compile(r"\d[.,:]\d\d\b")
 
 
 def find_country(lines: Sequence[Line], *, home_country: str | None) -> Finding[str] | None:
     """Return the country with the most clues. `home_country` only breaks a tie."""
-    votes = Counter(_find_clues(lines))
-    if votes:
-        country = max(votes, key=lambda country: (votes[country], country == home_country))
+    clues = list(_find_clues(lines))
+    city_countries = _find_city_countries(lines)
+    if clues:
+        votes = Counter(country for clue in clues for country in clue.split())
+        country = max(
+            votes,
+            key=lambda each: (votes[each], each == home_country, each in clues + city_countries),
+        )
         return Finding(country, is_confirmed=True)
+    if city_countries and home_country not in city_countries:
+        return Finding(city_countries[-1], is_confirmed=False)
     has_plain_tax = any(PLAIN_TAX_PATTERN.fullmatch(line.normalised_text) for line in lines)
     if has_plain_tax and home_country in EUROPEAN_COUNTRIES.split():
         return Finding("US", is_confirmed=False)
     return Finding(home_country, is_confirmed=False) if home_country else None
 
 
+def _find_city_countries(lines: Sequence[Line]) -> list[str]:
+    """Return the country of each large city that ends a line of the address."""
+    header = takewhile(lambda line: not SALE_PATTERN.search(line.text), lines[ADDRESS_LINES])
+    towns = filter(None, (find_final_town(line.text) for line in header))
+    return [town.country for town in towns if town.population >= MIN_CITY_POPULATION]
+
+
 def _find_clues(lines: Sequence[Line]) -> Iterator[str]:
+    """Yield the space-separated countries that each clue points to."""
     text = "\n".join(line.text for line in lines)
     normalised_text = "\n".join(line.normalised_text for line in lines)
     yield from sorted(set(VAT_NUMBER_PATTERN.findall(text)))
@@ -103,9 +145,11 @@ def _find_clues(lines: Sequence[Line]) -> Iterator[str]:
         yield COUNTRY_BY_CALLING_CODE[calling_code]
     for domain in sorted(set(DOMAIN_PATTERN.findall(normalised_text))):
         yield COUNTRY_BY_DOMAIN[domain]
+    for name in sorted(set(COUNTRY_NAME_PATTERN.findall(normalised_text))):
+        yield COUNTRY_BY_NAME[name]
     for countries, pattern in FORMAT_BY_COUNTRIES.items():
         if pattern.search(text):
-            yield from countries.split()
+            yield countries
     for countries, pattern in KEYWORD_PATTERN_BY_COUNTRIES.items():
         if pattern.search(normalised_text):
-            yield from countries.split()
+            yield countries

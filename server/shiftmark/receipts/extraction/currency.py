@@ -30,7 +30,7 @@ CURRENCY_CODES = frozenset(
     for territory in get_global("territory_currencies")
     for currency in get_territory_currencies(territory)
 )
-TOKEN_PATTERN = re.compile(r"[^\W\d_]+\$?|[^\w\s]")
+TOKEN_PATTERN = re.compile(r"\b[A-Za-z]{1,2}\$|[^\W\d_]+|[^\w\s]")
 TOTAL_LINE_WEIGHT = 3
 MIN_WEIGHT = 2
 
@@ -46,7 +46,7 @@ def find_currency(
         for currencies in dict.fromkeys(_find_markers(line, role)):
             weights[currencies] += TOTAL_LINE_WEIGHT if is_total_line else 1
 
-    printed = max(weights, key=lambda each: _rank_marker(each, weights[each]), default=None)
+    printed = max(weights, key=lambda each: _rank_marker(each, weights), default=None)
     if printed is None:
         return local
     if local and local.value in printed:
@@ -61,9 +61,16 @@ def find_currency(
     return Finding(printed[0], is_confirmed=len(printed) == 1 and weights[printed] >= MIN_WEIGHT)
 
 
-def _rank_marker(currencies: tuple[str, ...], weight: int) -> tuple[bool, int]:
-    """Rank a well-attested code such as CAD above a shared symbol such as $."""
-    return len(currencies) == 1 and weight >= TOTAL_LINE_WEIGHT, weight
+def _rank_marker(currencies: tuple[str, ...], weights: Counter[tuple[str, ...]]) -> int:
+    """Return a marker's weight. A well-attested code such as CAD also gets that of "$"."""
+    if weights[currencies] < TOTAL_LINE_WEIGHT:
+        return weights[currencies]
+    dollars = tuple(CURRENCIES_BY_SYMBOL["$"].split())
+    return sum(
+        weight
+        for other, weight in weights.items()
+        if set(currencies) <= set(other) or other == dollars
+    )
 
 
 def _find_local_currency(country: Finding[str] | None, today: date) -> Finding[str] | None:
@@ -88,4 +95,9 @@ def _find_markers(line: Line, role: Role) -> Iterator[tuple[str, ...]]:
 def _is_beside_amount(token: str, text: str) -> bool:
     """Return whether `token` touches a number, or heads a column as in "Amount (RM)"."""
     marker = re.escape(token)
-    return bool(re.search(rf"{marker}[ .:)]*\d|\d[ ,\-]*{marker}|\({marker}\)|^{marker}$", text))
+    return bool(
+        re.search(
+            rf"{marker}[ .:)]*\d(?!\d{{7}})|\d[ ,\-]*{marker}(?!\d{{3}})|\({marker}\)|^{marker}$",
+            text,
+        )
+    )

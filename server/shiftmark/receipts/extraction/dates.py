@@ -10,7 +10,7 @@ from babel.dates import get_month_names
 from babel.numbers import get_territory_currencies
 
 from shiftmark.receipts.extraction.finding import Finding
-from shiftmark.receipts.extraction.keywords import compile_keywords
+from shiftmark.receipts.extraction.keywords import compile_keywords, correct_word
 from shiftmark.receipts.extraction.layout import Line, normalise_text
 
 MAX_AGE = timedelta(days=25 * 365)
@@ -39,9 +39,9 @@ MONTH_NAME = rf"(?P<month>{'|'.join(sorted(MONTH_BY_NAME, key=len, reverse=True)
 # A date starts its number, unless its full form is joined to one, as in "#000418/03/2027".
 DATE_START = r"(?:(?<!\d)(?<!\d\.)|(?=\d\d\W\d\d\W20\d\d))"
 # A date ends its number, unless it is in full form or joined to a time, as in "18-03-2711:23".
-DATE_END = r"(?:(?![\d:])|(?=\d\d?:\d\d)|(?<=\d\d/\d\d/20\d\d)(?!:))"
+DATE_END = r"(?:(?![\d:])|(?=\d\d?:\d\d)|(?<=\d\d[./\-]20\d\d)(?!:))"
 YEAR = rf"(?P<year>20\d\d|\d\d(?![.,/\-]\d+(?![\d:]))){DATE_END}"
-GAP = r"[ .,/'\-]*"
+GAP = r"[ .,:/'\-]*"
 NUMERIC_PATTERN = re.compile(
     rf"{DATE_START}{DAY} ?(?P<separator>[./\-]) ?{MONTH} ?(?P=separator) ?{YEAR}"
 )
@@ -51,27 +51,31 @@ UNAMBIGUOUS_PATTERNS = [
     re.compile(rf"(?<!\d)(?P<year>20\d\d)(?:[./\-]|nian) ?{MONTH}(?:[./\-]|yue) ?{DAY}{DATE_END}"),
     re.compile(rf"(?<!\d){DAY}(?:st|nd|rd|th| de)?{GAP}{MONTH_NAME}(?: de)?{GAP}{YEAR}"),
     re.compile(rf"(?<![a-z]){MONTH_NAME}{GAP}{DAY}(?:st|nd|rd|th)?[ .,/'\-]+{YEAR}"),
+    re.compile(rf"(?<![a-z]){MONTH_NAME} {DAY} \d\d?:[\d:]+ (?P<year>20\d\d)\b"),
     # OCR loses the apostrophe of "Mar18'27 11:23". The time tells it from "Mar 2027".
     re.compile(rf"(?<![a-z]){MONTH_NAME} ?(?P<day>\d\d)\W?(?P<year>\d\d)(?= ?\d\d?:\d\d)"),
     re.compile(r"(?<!\d)(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)(?= \d\d?:\d\d)"),
 ]
+SPACED_YEAR = r"(?<=\d\d \d\d )\d\d(?= \d\d?:\d\d)"
 # With a separator missing or misread, digits are a date only beside a date label or a time.
 LOOSE_PATTERN = re.compile(
     rf"(?<![\da-z])(?P<day>[0-3]\d)\W?(?P<month>[0-3]\d)\W?"
-    rf"(?P<year>20\d\d|(?<=[./\-]\d\d[./\-])\d\d(?![./\-]\d)){DATE_END}"
+    rf"(?P<year>20\d\d|(?<=[./\-]\d\d[./\-])\d\d(?![./\-]\d)|{SPACED_YEAR}){DATE_END}"
 )
 MISREAD_TEXT_REPLACEMENTS = {
     re.compile(r"(?<=[\d/])o(?=[\d/])|\bo(?=\d[./\-])"): "0",
-    re.compile(r"(?<!\d)0(?=ct)|(?<=n)0(?=v)"): "o",
+    re.compile(r"(?<!\d)0(?=[ck]t)|(?<=n)0(?=v)"): "o",
     re.compile(r"(?<=ju)[1i](?!n|l)"): "l",
 }
+WORD_BEFORE_YEAR_PATTERN = re.compile(r"[a-z]{5,}(?=(?: \d\d?,)? 20\d\d)")
 TIME_PATTERN = re.compile(r"\d[:h][0-5]\d")
 DATE_LABEL_PATTERN = compile_keywords(
     "date, datum, fecha, data, dato, tarih, tarikh, pvm, departure, check out, abreise"
 )
 OTHER_DATE_PATTERN = compile_keywords(
     """expires, expiry, exp, valid, until, due, before, return, returns, since, arrival, entry,
-    check in, gültig, bis, vom, anreise, valable, jusqu, válido, hasta, entro, geldig, öppet köp"""
+    check in, gültig, bis, vom, anreise, valable, jusqu, válido, hasta, entro, geldig, öppet köp,
+    indtil, ważny, platí do, till"""
 )
 
 
@@ -107,7 +111,7 @@ def find_date(
 def _correct_misread_text(text: str) -> str:
     for pattern, replacement in MISREAD_TEXT_REPLACEMENTS.items():
         text = pattern.sub(replacement, text)
-    return text
+    return WORD_BEFORE_YEAR_PATTERN.sub(lambda match: correct_word(match[0], MONTH_BY_NAME), text)
 
 
 def _is_plausible(value: date, today: date) -> bool:

@@ -7,7 +7,7 @@ from shiftmark.receipts.extraction.country import find_country
 from shiftmark.receipts.extraction.currency import find_currency
 from shiftmark.receipts.extraction.dates import find_date
 from shiftmark.receipts.extraction.layout import TextBox, group_lines
-from shiftmark.receipts.extraction.merchant import find_merchant
+from shiftmark.receipts.extraction.merchant.selection import find_merchant
 from shiftmark.receipts.extraction.total import find_total, has_payment_label
 
 

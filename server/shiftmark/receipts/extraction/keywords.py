@@ -1,4 +1,8 @@
 import re
+from collections.abc import Collection
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
 
 from shiftmark.receipts.extraction.layout import normalise_text
 
@@ -21,6 +25,14 @@ def compile_keywords(keywords: str) -> re.Pattern[str]:
         r"[ .\-]*".join(map(re.escape, phrase.split())) for phrase in split_keywords(keywords)
     )
     return re.compile(rf"(?<![a-z])(?:{'|'.join(phrases)})(?![a-z])", re.IGNORECASE)
+
+
+def correct_word(word: str, known_words: Collection[str]) -> str:
+    """Return the known word that is one misread character from `word`, or else `word`."""
+    nearest = process.extractOne(
+        word, list(known_words), scorer=Levenshtein.distance, score_cutoff=1
+    )
+    return nearest[0] if nearest else word
 
 
 def join_spaced_letters(text: str) -> str:

@@ -3,11 +3,9 @@
 import re
 from enum import Enum, auto
 
-from rapidfuzz import process
-from rapidfuzz.distance import Levenshtein
-
 from shiftmark.receipts.extraction.keywords import (
     compile_keywords,
+    correct_word,
     join_spaced_letters,
     split_keywords,
 )
@@ -39,37 +37,42 @@ KEYWORDS_BY_ROLE = {
     Role.AMOUNT_DUE: """grand total, final total, rounded total, total rounded, after rounding,
         after adj, after adjustment, nett total, total due, amount due, balance due, amt due,
         bal due, please pay, total payable, amount payable, amt payable, payable amount,
-        net payable, πληρωτέο, to pay, zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag,
-        à payer, à régler, total ttc, a pagar, importe total, totale complessivo, da pagare,
-        te betalen, do zapłaty, k úhradě, k platbě, na úhradu, att betala, at betale, å betale,
-        maksettava, fizetendő, de plată, za platiti, za plačilo, genel toplam""",
+        net payable, πληρωτέο, to pay, zu zahlen, zu bezahlen, total cost, zahlbetrag, endbetrag,
+        endsumme, rechnungsbetrag, à payer, à régler, total ttc, a pagar, importe total,
+        totale complessivo, da pagare, te betalen, do zapłaty, k úhradě, k platbě, na úhradu,
+        att betala, at betale, å betale, maksettava, fizetendő, de plată, za platiti, za plačilo,
+        genel toplam, net ttc, montant ttc, samaksai, apmaksai, mokėti, maksta, tasuda, net amount,
+        net amt, bill amount""",
     Role.CHANGE: """change, rückgeld, wechselgeld, zurück, restgeld, retour, rendu, monnaie, cambio,
         devolución, resto, troco, wisselgeld, terug, reszta, vráceno, vrátit, tillbaka, växel,
-        byttepenge, tilbake, takaisin, visszajáró, para üstü, baki, kembali, お釣り, お釣, 找零""",
+        byttepenge, tilbake, takaisin, tagasi, atlikums, grąža, visszajáró, para üstü, baki,
+        kembali, お釣り, お釣, 找零""",
     Role.ROUNDING: """rounding, round, rnd, adj, adjustment, rundung, arrondi, redondeo,
         arrotondamento, afronding, zaokrouhlení, avrundning, öresavrundning, kerekítés""",
     Role.DISCOUNT: """discount, disc, saving, savings, saved, coupon, rabatt, rabat, nachlass,
         ersparnis, remise, descuento, ahorro, desconto, sconto, korting, voordeel, sleva, opust""",
-    Role.SUBTOTAL: """sub total, sub ttl, sub/ttl, sub tot, subtl, taxable, zwischensumme, netto,
-        nettobetrag, nettoumsatz, sous total, ht, base, total líquido, základ, imponibile,
+    Role.SUBTOTAL: """sub total, sub ttl, sub/ttl, sub tot, pre tax, subtl, taxable, zwischensumme,
+        netto, nettobetrag, nettoumsatz, sous total, ht, base, total líquido, základ, imponibile,
         subtotale, subtotaal, mezisoučet, delsumma, opodatkowana, ara toplam, 小計, 小计""",
     Role.TAX: """tax, taxes, vat, gst, sst, hst, pst, cgst, sgst, mwst, ust, steuer, tva, tps, tvq,
         iva, igic, impuesto, impuestos, cuota, mehrwertsteuer, umsatzsteuer, btw, ptu, dph, moms,
-        mva, alv, áfa, pdv, ddv, kdv, topkdv, 消費税""",
+        mva, alv, pvn, pvm, käibemaks, itbis, áfa, pdv, ddv, kdv, topkdv, 消費税""",
     Role.SURCHARGE: """tip, gratuity, grat, service, svc, srv, surcharge, trinkgeld, pourboire,
         propina, servicio, servizio, coperto, gorjeta, fooi, dricks""",
     Role.CASH: """cash, tender, tendered, received, accepted, bar, bargeld, barzahlung, gegeben,
         espèces, efectivo, entregado, contanti, contante, dinheiro, numerário, contant, gotówka,
-        hotovost, kontant, käteinen, készpénz, numerar, nakit, tunai, お預り, 現金, 现金""",
+        hotovost, kontant, käteinen, készpénz, numerar, skaidra nauda, grynieji, sularaha, gotovina,
+        nakit, tunai, お預り, 現金, 现金""",
     Role.PAYMENT: """paid, payment, card, credit, debit, visa, mastercard, master, maestro, amex,
         contactless, cashless, discover, american express, eftpos, ec, dankort, swish, girocard,
         karte, kreditkarte, kartenzahlung, carte, cb, paiement, tarjeta, pagado, carta, bancomat,
         pagato, pagamento, cartão, multibanco, pin, pinnen, betaald, karta, kort, bankkort, kortti,
-        bankkártya""",
-    Role.TOTAL: """total, totl, ttl, amount, amt, balance, due, summe, gesamt, betrag, brutto,
-        montant, importe, totale, importo, totaal, bedrag, suma, razem, celkem, spolu, celkom,
-        totalt, summa, sum, i alt, belopp, yhteensä, összesen, ukupno, skupaj, kokku, toplam,
-        jumlah, σύνολο, 合計, 合计, 总计, total amount, total sales, net total, total eur""",
+        bankkártya, bank, betalingskort, pangakaart, eft, purchase, fare, osto, köp, kjøp""",
+    Role.TOTAL: """total, totl, ttl, tot, tl, kopā, iš viso, valor, monto, kwota, amount, amt,
+        balance, due, summe, gesamt, betrag, brutto, montant, importe, totale, importo, totaal,
+        bedrag, suma, razem, celkem, spolu, celkom, totalt, summa, sum, i alt, belopp, yhteensä,
+        összesen, ukupno, skupaj, kokku, toplam, jumlah, σύνολο, 合計, 合计, 总计, total amount,
+        total sales, net total, total eur""",
 }
 PATTERN_BY_ROLE = {role: compile_keywords(keywords) for role, keywords in KEYWORDS_BY_ROLE.items()}
 # German joins words, as in "Rechnungssumme".
@@ -99,7 +102,8 @@ KNOWN_WORDS = sorted(
 
 
 def classify_label(label: str) -> Role:
-    text = re.sub(r"[a-z01]{5,}", _correct_word, join_spaced_letters(normalise_text(label)))
+    text = join_spaced_letters(normalise_text(label))
+    text = re.sub(r"[a-z01]{5,}", lambda match: correct_word(match[0], KNOWN_WORDS), text)
     roles = (role for role, pattern in PATTERN_BY_ROLE.items() if pattern.search(text))
     role = next(roles, Role.TOTAL if COMPOUND_TOTAL_PATTERN.search(text) else Role.ITEM)
     if role not in (Role.TAX, Role.SURCHARGE, Role.DISCOUNT, Role.TOTAL):
@@ -110,9 +114,3 @@ def classify_label(label: str) -> Role:
     if total_match and INCLUDING_PATTERN.search(text, total_match.end()):
         return Role.TOTAL
     return role
-
-
-def _correct_word(match: re.Match[str]) -> str:
-    """Return the keyword that is one misread character from the matched word, if any."""
-    nearest = process.extractOne(match[0], KNOWN_WORDS, scorer=Levenshtein.distance, score_cutoff=1)
-    return nearest[0] if nearest else match[0]

@@ -7,6 +7,7 @@ import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from functools import cached_property
+from itertools import pairwise
 from statistics import median
 
 from anyascii import anyascii
@@ -15,6 +16,9 @@ from anyascii import anyascii
 LINE_TOLERANCE = 0.5
 # The slope of a line is estimated from the boxes within about this many text heights.
 SLOPE_WINDOW = 3
+# Words of one phrase are at most this many text heights apart, and about equally high.
+MAX_WORD_GAP = 1.5
+MAX_HEIGHT_RATIO = 1.7
 
 
 @dataclass(frozen=True)
@@ -25,6 +29,8 @@ class TextBox:
     start: complex
     end: complex
     height: float
+    # The recogniser's confidence, from 0 to 1.
+    score: float = 1.0
 
     @cached_property
     def centre(self) -> complex:
@@ -62,6 +68,17 @@ class Line:
     @property
     def centre(self) -> complex:
         return (self.boxes[0].start + self.boxes[-1].end) / 2
+
+    def split_columns(self) -> list["Line"]:
+        """Split the line at each wide gap and each change of text size."""
+        columns = [[self.boxes[0]]]
+        for left, right in pairwise(self.boxes):
+            smaller_height, larger_height = sorted((left.height, right.height))
+            is_apart = (right.start - left.end).real > MAX_WORD_GAP * smaller_height
+            if is_apart or larger_height > MAX_HEIGHT_RATIO * smaller_height:
+                columns.append([])
+            columns[-1].append(right)
+        return [Line(tuple(column)) for column in columns]
 
 
 def normalise_text(text: str) -> str:

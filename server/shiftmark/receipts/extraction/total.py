@@ -18,6 +18,8 @@ SCORE_BY_ROLE = {
     Role.CASH: 1,
 }
 CHECK_SCORE = 2
+# The totals of a category or of one tax rate are smaller than the whole.
+LARGEST_TOTAL_SCORE = 2
 PARTIAL_SUM_PENALTY = 6
 MAX_ROUNDING = Decimal("0.5")
 MAX_TAX_RATE = Decimal("0.3")
@@ -39,7 +41,7 @@ def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
         if amount.value > 0 and (amount.value in labelled_values or check_counts[amount.value])
     }
     if not candidates:
-        return None
+        return _find_unlabelled_total(amounts)
     total = max(
         candidates,
         key=lambda value: (_score_label(value, amounts) + CHECK_SCORE * check_counts[value], value),
@@ -50,6 +52,14 @@ def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
 
 def has_payment_label(amounts: Sequence[Amount]) -> bool:
     return any(amount.value > 0 and amount.role in SCORE_BY_ROLE for amount in amounts)
+
+
+def _find_unlabelled_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
+    """Return the last amount, if it is the largest and is printed more than once."""
+    values = [amount.value for amount in amounts]
+    if values and 0 < values[-1] == max(values) and values.count(values[-1]) > 1:
+        return Finding(values[-1], is_confirmed=False)
+    return None
 
 
 def _is_mislabelled_total(amount: Amount, amounts: Sequence[Amount]) -> bool:
@@ -67,7 +77,10 @@ def _is_mislabelled_total(amount: Amount, amounts: Sequence[Amount]) -> bool:
 def _score_label(value: Decimal, amounts: Sequence[Amount]) -> int:
     label_score = max(SCORE_BY_ROLE.get(each.role, 0) for each in amounts if each.value == value)
     penalty = PARTIAL_SUM_PENALTY if _is_partial_sum(value, amounts) else 0
-    return label_score - penalty
+    # A payment in whole units may be the banknote that was handed over.
+    exact_payments = {each for each in _get_values(amounts, Role.PAYMENT) if each % 1}
+    is_largest = value == max(_get_values(amounts, *TOTAL_ROLES) | exact_payments, default=None)
+    return label_score - penalty + LARGEST_TOTAL_SCORE * is_largest
 
 
 def _count_checks(amounts: Sequence[Amount]) -> Counter[Decimal]:

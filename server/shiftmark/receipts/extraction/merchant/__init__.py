@@ -1,0 +1,1 @@
+"""Finds the name of the business: candidates, the evidence for each, and the selection."""

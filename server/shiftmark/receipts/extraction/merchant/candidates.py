@@ -1,0 +1,143 @@
+"""Finds the texts on a receipt that could be the name of the business."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+from itertools import pairwise
+
+from shiftmark.receipts.extraction.layout import Line, normalise_text
+from shiftmark.receipts.extraction.merchant.names import (
+    contains_name,
+    extract_name,
+    has_legal_form,
+    is_generic,
+    is_town,
+)
+from shiftmark.receipts.extraction.merchant.page import Page
+from shiftmark.receipts.extraction.merchant.vocabulary import INTRODUCTION_PATTERN
+
+MAX_JOINED_WORD_COUNT = 5
+# A branch or an address after the name.
+SUFFIX_PATTERN = re.compile(r"(?: - |, | \(| \*).*")
+CONNECTOR_PATTERN = re.compile(
+    r"(?:&|\b(?:and|of|the|de|del|la|le|el|und|et|zum|zur|am|chez|di|da|du))$"
+)
+
+
+class Origin(Enum):
+    PHRASE = auto()
+    # The rest of the phrase may be something else, such as a branch or a second logo.
+    PHRASE_PART = auto()
+    # Two phrases that may be one name on two lines.
+    JOINED_LINES = auto()
+    HOST_NAME = auto()
+
+
+@dataclass(frozen=True)
+class Candidate:
+    name: str
+    origin: Origin
+    # The part of each printed line that holds the name.
+    parts: tuple[Line, ...]
+    line_indexes: range
+    is_introduced: bool = False
+
+    @property
+    def score(self) -> float:
+        """The recogniser's confidence in the least legible word."""
+        return min(box.score for part in self.parts for box in part.boxes)
+
+
+def find_phrases(page: Page) -> list[Candidate]:
+    """Return the possible names of the header, and below it those of a company or a greeting."""
+    return [
+        phrase
+        for phrase in _join_wrapped_names(list(_find_printed_names(page)))
+        if phrase.line_indexes.start < page.header_line_count
+        or phrase.is_introduced
+        or has_legal_form(phrase.name)
+    ]
+
+
+def add_variants(phrases: Sequence[Candidate], page: Page) -> list[Candidate]:
+    header = [each for each in phrases if each.line_indexes.start < page.header_line_count]
+    parts = [part for phrase in header for part in _split_phrase(phrase)]
+    return [*phrases, *parts, *_join_short_names(header), *_find_host_names(page)]
+
+
+def _find_printed_names(page: Page) -> Iterator[Candidate]:
+    follows_introduction = False
+    for index, line in enumerate(page.lines):
+        for column in line.split_columns():
+            if name := extract_name(column.text):
+                is_introduced = follows_introduction or INTRODUCTION_PATTERN.search(column.text)
+                yield Candidate(
+                    name, Origin.PHRASE, (column,), range(index, index + 1), bool(is_introduced)
+                )
+        *introductions, remainder = INTRODUCTION_PATTERN.split(line.normalised_text)
+        follows_introduction = bool(introductions) and not remainder.strip(" :*")
+
+
+def _split_phrase(candidate: Candidate) -> Iterator[Candidate]:
+    for box in (box for part in candidate.parts for box in part.boxes):
+        name = extract_name(SUFFIX_PATTERN.sub("", box.text))
+        if name and name != candidate.name and not is_generic(name):
+            yield replace(candidate, name=name, parts=(Line((box,)),), origin=Origin.PHRASE_PART)
+
+
+def _find_host_names(page: Page) -> Iterator[Candidate]:
+    """Yield the name in each web address, spelt as elsewhere on the receipt if it is there."""
+    for host, index in page.line_index_by_host.items():
+        letters = "[ '&-]{0,3}".join(host)
+        pattern = re.compile(rf"(?<!\S){letters}(?![\w@]|\.\w)", re.IGNORECASE)
+        spellings = (match[0] for line in page.lines if (match := pattern.search(line.text)))
+        name = next(spellings, host.capitalize())
+        yield Candidate(name, Origin.HOST_NAME, (page.lines[index],), range(index, index + 1))
+
+
+def _join_wrapped_names(candidates: Sequence[Candidate]) -> list[Candidate]:
+    joined: list[Candidate] = []
+    for candidate in candidates:
+        joined.append(candidate)
+        while len(joined) > 1 and _can_join(*joined[-2:]) and _is_wrapped(*joined[-2:]):
+            joined[-2:] = [_join_names(*joined[-2:])]
+    return joined
+
+
+def _join_short_names(candidates: Sequence[Candidate]) -> Iterator[Candidate]:
+    for first, second in pairwise(candidates):
+        joined = _join_names(first, second)
+        if _can_join(first, second) and len(joined.name.split()) <= MAX_JOINED_WORD_COUNT:
+            yield replace(joined, origin=Origin.JOINED_LINES)
+
+
+def _join_names(first: Candidate, second: Candidate) -> Candidate:
+    return replace(
+        first,
+        name=f"{first.name} {second.name}",
+        parts=first.parts + second.parts,
+        line_indexes=range(first.line_indexes.start, second.line_indexes.stop),
+    )
+
+
+def _can_join(first: Candidate, second: Candidate) -> bool:
+    upper, lower = first.parts[-1], second.parts[0]
+    return (
+        first.line_indexes.stop == second.line_indexes.start
+        and abs((upper.centre - lower.centre).real) < max(upper.width, lower.width) / 2
+        and not has_legal_form(first.name)
+        and not is_town(second.name)
+        and not contains_name(second.name, first.name)
+    )
+
+
+def _is_wrapped(first: Candidate, second: Candidate) -> bool:
+    """Return whether one of the two is incomplete without the other."""
+    return (
+        first.name.count("(") > first.name.count(")")
+        or CONNECTOR_PATTERN.search(normalise_text(first.name)) is not None
+        or second.name.startswith("&")
+        or is_generic(first.name)
+        or is_generic(second.name)
+    )

@@ -1,0 +1,63 @@
+"""Rules out the candidates that only look like a name."""
+
+from collections.abc import Sequence
+
+from rapidfuzz import fuzz
+
+from shiftmark.receipts.extraction.merchant.candidates import Candidate
+from shiftmark.receipts.extraction.merchant.names import is_generic, remove_punctuation
+from shiftmark.receipts.extraction.merchant.page import Page
+
+MIN_LOGO_SIMILARITY = 65
+# A fraction of half the paper's width.
+MIN_NOTE_OFFSET = 0.4
+# A multiple of the note's height.
+MIN_NOTE_SPACING = 1.5
+
+
+def remove_noise(phrases: Sequence[Candidate], page: Page) -> list[Candidate]:
+    return [
+        phrase
+        for phrase in phrases
+        if not (
+            is_generic(phrase.name)
+            or _is_misread_logo(phrase, phrases, page)
+            or _is_margin_note(phrase, page)
+            or _is_town_of_address(phrase, page)
+        )
+    ]
+
+
+def _is_misread_logo(phrase: Candidate, phrases: Sequence[Candidate], page: Page) -> bool:
+    """Return whether `phrase` is one large word that is nearly a word of a name in plain print."""
+    if " " in phrase.name or not page.is_logo(phrase.parts[0]):
+        return False
+    similarities = (
+        fuzz.ratio(phrase.name, word, processor=remove_punctuation)
+        for other in phrases
+        if not page.is_logo(other.parts[0]) and other.score >= phrase.score
+        for word in other.name.split()
+    )
+    is_similar = max(similarities, default=0) >= MIN_LOGO_SIMILARITY
+    return is_similar and not page.is_repeated(phrase.name, phrase.line_indexes)
+
+
+def _is_margin_note(phrase: Candidate, page: Page) -> bool:
+    """Return whether `phrase` is large, off centre and apart from the print, as handwriting is."""
+    part = phrase.parts[-1]
+    gaps = ((line.centre - part.centre).imag for line in page.lines[phrase.line_indexes.stop :])
+    return (
+        page.is_logo(part)
+        and page.get_offset(part) > MIN_NOTE_OFFSET
+        and all(gap > MIN_NOTE_SPACING * part.height for gap in gaps)
+        and not page.is_repeated(phrase.name, phrase.line_indexes)
+    )
+
+
+def _is_town_of_address(phrase: Candidate, page: Page) -> bool:
+    return (
+        phrase.line_indexes.start - 1 in page.address_indexes
+        and " " not in phrase.name
+        and not page.is_logo(phrase.parts[0])
+        and not page.is_repeated(phrase.name, phrase.line_indexes)
+    )
