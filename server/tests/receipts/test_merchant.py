@@ -60,6 +60,7 @@ def test_text_around_the_name_is_dropped(printed):
         (("Blue Heron Hardware", "Trading Ltd"), "Blue Heron Hardware Trading Ltd"),
         (("Restaurante", "La Garza"), "Restaurante La Garza"),
         (("Stadtbäckerei", "Reiher"), "Stadtbäckerei Reiher"),
+        (("Heron Wines", "and Delicatessen"), "Heron Wines and Delicatessen"),
         (("Heron &", "Daughters"), "Heron & Daughters"),
         (("Heron (North", "Wales) Ltd"), "Heron (North Wales) Ltd"),
         (("# BLUE", "# HERON"), "BLUE HERON"),
@@ -186,3 +187,7 @@ def test_town_is_not_joined_to_the_name():
 )
 def test_digit_misread_for_a_letter_is_corrected(printed, expected):
     assert read_merchant(printed) == expected
+
+
+def test_item_bought_several_times_is_not_the_merchant():
+    assert read_lines(*["Set menu | 14.00"] * 3, "Total | 42.00").merchant is None

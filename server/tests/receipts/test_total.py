@@ -230,3 +230,15 @@ def test_repeated_largest_amount_is_the_total_of_a_receipt_without_labels():
     fields = read_lines("18/03/2027", "Dosa | 85.00", "163.00", "Rs.163.00")
 
     assert fields.total == Decimal("163.00")
+
+
+@pytest.mark.parametrize(
+    "total_lines",
+    [["Total in Euro | *22.80", "Total CHF | *20.50"], ["Total | € 22,80 CHF 20,50"]],
+)
+def test_amount_converted_to_another_currency_is_not_the_total(total_lines):
+    assert read_lines("CHE-110.061.162 MWST", *total_lines).total == Decimal("20.50")
+
+
+def test_whole_rupees_are_an_amount():
+    assert read_lines("Car | Toll fare:Rs.37", "Lane 15").total == Decimal(37)

@@ -8,6 +8,7 @@ from decimal import Decimal
 from babel.core import get_global
 from price_parser import Price
 
+from shiftmark.receipts.extraction.currency import names_other_currency
 from shiftmark.receipts.extraction.keywords import compile_keywords
 from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role, classify_label
 from shiftmark.receipts.extraction.layout import Line
@@ -16,7 +17,9 @@ from shiftmark.receipts.extraction.layout import Line
 INTEGER_PART = r"(?<!\d)(?<!\d[.,/:\-])(?:(?<![a-z]{3})\d{1,3}(?:[.,' ]\d{3}){1,2}|\d{1,7})"
 OMITTED_ZERO = r"(?<=[ $\-])(?=\.\d)"
 AMOUNT_END = r"(?!\d|[.,/:\-]\d| ?%)"
-WHOLE_AMOUNT = rf"{INTEGER_PART}{AMOUNT_END}(?=\D{{0,6}}$)"
+WHOLE_AMOUNT = rf"{INTEGER_PART}(?:\.0)?{AMOUNT_END}(?=\D{{0,6}}$)"
+# Rupees are often printed without a fraction.
+RUPEE_AMOUNT = rf"(?<=R[Ss][. ])\d{{1,5}}{AMOUNT_END}"
 MISREAD_ZERO_PATTERN = re.compile(r"O(?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[.,]\d)[OoU]\b")
 # "7€50" in France and "7'50" in Spain.
 LOCAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[€'](?=\d\d(?![\d.,]))")
@@ -46,8 +49,10 @@ def find_amounts(lines: Sequence[Line], *, currency: str | None) -> list[Amount]
     digit_count, _, cash_digit_count, _ = fractions.get(currency or "", fractions["DEFAULT"])
     fraction = rf"(?P<separator>[.,]) ?\d{{2,{max(digit_count, 2)}}}"
     decimal_amount = f"(?:{INTEGER_PART}|{OMITTED_ZERO}){fraction}{AMOUNT_END}"
-    decimal_amounts = list(_match_lines(lines, decimal_amount))
-    all_amounts = list(_match_lines(lines, f"{decimal_amount}|{WHOLE_AMOUNT}"))
+    decimal_amounts = list(_match_lines(lines, f"{decimal_amount}|{RUPEE_AMOUNT}", currency))
+    all_amounts = list(
+        _match_lines(lines, f"{decimal_amount}|{RUPEE_AMOUNT}|{WHOLE_AMOUNT}", currency)
+    )
     whole_total = _get_largest_value(all_amounts, *TOTAL_ROLES)
     if cash_digit_count == 0 and whole_total:
         return all_amounts
@@ -61,11 +66,11 @@ def _get_largest_value(amounts: Sequence[Amount], *roles: Role) -> Decimal:
     return max((amount.value for amount in amounts if amount.role in roles), default=Decimal(0))
 
 
-def _match_lines(lines: Sequence[Line], pattern: str) -> Iterator[Amount]:
+def _match_lines(lines: Sequence[Line], pattern: str, currency: str | None) -> Iterator[Amount]:
     previous_label = ""
     has_amounts = is_below_tip_heading = False
     for line_index, line in enumerate(lines):
-        amounts = list(_match_line(line, line_index, pattern))
+        amounts = list(_match_line(line, line_index, pattern, currency))
         if has_amounts and TIP_HEADING_PATTERN.search(line.normalised_text):
             is_below_tip_heading = True
         has_amounts |= bool(amounts)
@@ -79,13 +84,18 @@ def _match_lines(lines: Sequence[Line], pattern: str) -> Iterator[Amount]:
         previous_label = "" if amounts else line.text
 
 
-def _match_line(line: Line, line_index: int, pattern: str) -> Iterator[Amount]:
+def _match_line(
+    line: Line, line_index: int, pattern: str, currency: str | None
+) -> Iterator[Amount]:
     text = LOCAL_SEPARATOR_PATTERN.sub(",", MISREAD_ZERO_PATTERN.sub("0", line.text))
     label_start = 0
     for match in re.finditer(pattern, text):
         price = Price.fromstring(re.sub("[' ]", "", match[0]), decimal_separator=match["separator"])
+        label = text[label_start : match.start()]
+        if names_other_currency(label, currency):
+            continue
         if price.amount is not None:
-            yield Amount(price.amount, _find_role(text[label_start : match.start()]), line_index)
+            yield Amount(price.amount, _find_role(label), line_index)
         label_start = match.end()
 
 

@@ -94,11 +94,9 @@ KEYWORD_PATTERN_BY_COUNTRIES = {
     countries: compile_keywords(keywords) for countries, keywords in KEYWORDS_BY_COUNTRIES.items()
 }
 CALLING_CODE_PATTERN = re.compile(rf"\+ ?({'|'.join(COUNTRY_BY_CALLING_CODE)})[\d ()\-]{{8}}")
-DOMAIN_PATTERN = re.compile(
-    rf"(?:www\.|@|//)[a-z\d.\-]+\.({'|'.join(COUNTRY_BY_DOMAIN)})\b(?!\.\w)"
-)
+DOMAIN_PATTERN = re.compile(rf"(?:ww\.|@|//)[a-z\d.\-]+\.({'|'.join(COUNTRY_BY_DOMAIN)})\b(?!\.\w)")
 VAT_NUMBER_PATTERN = re.compile(
-    r"\b(AT|BE|CH|CZ|DE|DK|FR|GB|IE|IT|NL|PL|SE|SK)[UE]?[ \-]?[\d .]{8}"
+    r"\b(AT|BE|CH|CZ|DE|DK|FR|GB|IE|IT|NL|PL|RO|SE|SK)[UE]?[ \-]?\d[\d .]{7}"
 )
 # European receipts name their value-added tax. A plain "Tax" line there suggests a US receipt.
 EUROPEAN_COUNTRIES = """AT BE BG CH CY CZ DE DK EE ES FI FR GB GR HR HU IE IS IT LI LT LU LV MT NL

@@ -30,6 +30,8 @@ CURRENCY_CODES = frozenset(
     for territory in get_global("territory_currencies")
     for currency in get_territory_currencies(territory)
 )
+CONVERSION_CURRENCIES = ("EUR", "USD", "GBP", "CHF")
+MISREAD_AS = {"€": ("GBP",)}
 TOKEN_PATTERN = re.compile(r"\b[A-Za-z]{1,2}\$|[^\W\d_]+|[^\w\s]")
 TOTAL_LINE_WEIGHT = 3
 MIN_WEIGHT = 2
@@ -59,6 +61,17 @@ def find_currency(
     if local and local.is_confirmed and (weights[printed] < MIN_WEIGHT or len(printed) > 1):
         return Finding(local.value, is_confirmed=False)
     return Finding(printed[0], is_confirmed=len(printed) == 1 and weights[printed] >= MIN_WEIGHT)
+
+
+def names_other_currency(label: str, currency: str | None) -> bool:
+    """Return whether `label` ends in another currency, as that of a converted amount does."""
+    token = "".join(TOKEN_PATTERN.findall(label.rstrip(" *:=)"))[-1:])
+    code = "EUR" if CURRENCIES_BY_SYMBOL.get(token.lower()) == "EUR" else token
+    return code in CONVERSION_CURRENCIES and currency not in (
+        code,
+        None,
+        *MISREAD_AS.get(token, ()),
+    )
 
 
 def _rank_marker(currencies: tuple[str, ...], weights: Counter[tuple[str, ...]]) -> int:

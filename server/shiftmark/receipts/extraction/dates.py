@@ -54,13 +54,13 @@ UNAMBIGUOUS_PATTERNS = [
     re.compile(rf"(?<![a-z]){MONTH_NAME} {DAY} \d\d?:[\d:]+ (?P<year>20\d\d)\b"),
     # OCR loses the apostrophe of "Mar18'27 11:23". The time tells it from "Mar 2027".
     re.compile(rf"(?<![a-z]){MONTH_NAME} ?(?P<day>\d\d)\W?(?P<year>\d\d)(?= ?\d\d?:\d\d)"),
-    re.compile(r"(?<!\d)(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)(?= \d\d?:\d\d)"),
+    re.compile(r"(?<!\d)(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)(?= \d\d?:?\d\d)"),
 ]
 SPACED_YEAR = r"(?<=\d\d \d\d )\d\d(?= \d\d?:\d\d)"
 # With a separator missing or misread, digits are a date only beside a date label or a time.
 LOOSE_PATTERN = re.compile(
     rf"(?<![\da-z])(?P<day>[0-3]\d)\W?(?P<month>[0-3]\d)\W?"
-    rf"(?P<year>20\d\d|(?<=[./\-]\d\d[./\-])\d\d(?![./\-]\d)|{SPACED_YEAR}){DATE_END}"
+    rf"(?P<year>20\d\d|(?<=[.,/\-]\d\d[.,/\-])\d\d(?![./\-]\d)|{SPACED_YEAR}){DATE_END}"
 )
 MISREAD_TEXT_REPLACEMENTS = {
     re.compile(r"(?<=[\d/])o(?=[\d/])|\bo(?=\d[./\-])"): "0",

@@ -33,7 +33,7 @@ TOTAL_ROLES = (Role.AMOUNT_DUE, Role.TOTAL)
 KEYWORDS_BY_ROLE = {
     Role.UNRELATED: """qty, quantity, item count, total item, total items, points, punkte, puntos,
         punti, anzahl, aantal, remaining balance, card balance, new balance, available balance,
-        previous balance, saldo, guthaben, suggested""",
+        previous balance, saldo, guthaben, spent, suggested""",
     Role.AMOUNT_DUE: """grand total, final total, rounded total, total rounded, after rounding,
         after adj, after adjustment, nett total, total due, amount due, balance due, amt due,
         bal due, please pay, total payable, amount payable, amt payable, payable amount,
@@ -67,7 +67,8 @@ KEYWORDS_BY_ROLE = {
         contactless, cashless, discover, american express, eftpos, ec, dankort, swish, girocard,
         karte, kreditkarte, kartenzahlung, carte, cb, paiement, tarjeta, pagado, carta, bancomat,
         pagato, pagamento, cartão, multibanco, pin, pinnen, betaald, karta, kort, bankkort, kortti,
-        bankkártya, bank, betalingskort, pangakaart, eft, purchase, fare, osto, köp, kjøp""",
+        bankkártya, bank, betalingskort, pangakaart, eft, purchase, fare, toll fee, fuel sale, osto,
+        köp, kjøp""",
     Role.TOTAL: """total, totl, ttl, tot, tl, kopā, iš viso, valor, monto, kwota, amount, amt,
         balance, due, summe, gesamt, betrag, brutto, montant, importe, totale, importo, totaal,
         bedrag, suma, razem, celkem, spolu, celkom, totalt, summa, sum, i alt, belopp, yhteensä,

@@ -20,6 +20,8 @@ from shiftmark.receipts.extraction.merchant.vocabulary import INTRODUCTION_PATTE
 MAX_JOINED_WORD_COUNT = 5
 # A branch or an address after the name.
 SUFFIX_PATTERN = re.compile(r"(?: - |, | \(| \*).*")
+NAME_WITH_NUMBER_PATTERN = re.compile(r"[^\W\d]+ \d{3,4}")
+LEADING_CONNECTOR_PATTERN = re.compile(r"&|(?:and|und|en|et|y) \w+$")
 CONNECTOR_PATTERN = re.compile(
     r"(?:&|\b(?:and|of|the|de|del|la|le|el|und|et|zum|zur|am|chez|di|da|du))$"
 )
@@ -47,6 +49,9 @@ class Candidate:
     def score(self) -> float:
         """The recogniser's confidence in the least legible word."""
         return min(box.score for part in self.parts for box in part.boxes)
+
+    def overlaps(self, other: "Candidate") -> bool:
+        return not set(self.line_indexes).isdisjoint(other.line_indexes)
 
 
 def find_phrases(page: Page) -> list[Candidate]:
@@ -80,8 +85,10 @@ def _find_printed_names(page: Page) -> Iterator[Candidate]:
 
 
 def _split_phrase(candidate: Candidate) -> Iterator[Candidate]:
+    """Yield each box of `candidate` without its suffix, or with the number that it ends in."""
     for box in (box for part in candidate.parts for box in part.boxes):
-        name = extract_name(SUFFIX_PATTERN.sub("", box.text))
+        has_number = NAME_WITH_NUMBER_PATTERN.fullmatch(box.text)
+        name = box.text if has_number else extract_name(SUFFIX_PATTERN.sub("", box.text))
         if name and name != candidate.name and not is_generic(name):
             yield replace(candidate, name=name, parts=(Line((box,)),), origin=Origin.PHRASE_PART)
 
@@ -137,7 +144,7 @@ def _is_wrapped(first: Candidate, second: Candidate) -> bool:
     return (
         first.name.count("(") > first.name.count(")")
         or CONNECTOR_PATTERN.search(normalise_text(first.name)) is not None
-        or second.name.startswith("&")
+        or LEADING_CONNECTOR_PATTERN.match(normalise_text(second.name)) is not None
         or is_generic(first.name)
         or is_generic(second.name)
     )

@@ -17,39 +17,43 @@ from shiftmark.receipts.extraction.merchant.names import (
     remove_punctuation,
 )
 from shiftmark.receipts.extraction.merchant.page import Page
-from shiftmark.receipts.extraction.merchant.vocabulary import COMPANY_PATTERN, TRADE_PATTERN
+from shiftmark.receipts.extraction.merchant.vocabulary import (
+    COMPANY_PATTERN,
+    LEGAL_FORM_PATTERN,
+    TRADE_PATTERN,
+)
 
 Evidence = dict[str, float]
 
 # Here a shop goes by its registered name. Elsewhere that name is mostly its operator's.
 REGISTERED_NAME_COUNTRIES = ("MY", "SG", "BN")
+MAX_SHORT_LENGTH = 5
 MIN_LEGIBLE_SCORE = 0.9
 MAX_HANDWRITING_SCORE = 0.93
 MAX_TILT_RADIANS = 0.07
 # Text sizes are relative to the receipt's median line.
 SMALL_PRINT_SIZE = 0.8
 MAX_SIZE = 3
-# Anything but Latin letters, digits and the punctuation of names.
-SYMBOL_PATTERN = re.compile(r"[^\w &'\u2019.,()\-]|[^\x00-\u024f\u2019]")
 
 
 def measure_evidence(
-    candidate: Candidate, phrases: Sequence[Candidate], page: Page, *, country: str | None
+    candidate: Candidate, candidates: Sequence[Candidate], page: Page, *, country: str | None
 ) -> Evidence:
     if candidate.origin is Origin.HOST_NAME:
         return {
             "host_name": 1,
             "repeated": page.is_repeated(candidate.name, candidate.line_indexes),
         }
-    others = [each for each in phrases if not set(each.line_indexes) & set(candidate.line_indexes)]
+    others = [
+        each for each in candidates if each.origin is Origin.PHRASE and not each.overlaps(candidate)
+    ]
     return {
         "printed": 1,
-        "wrapped": candidate.origin is Origin.PHRASE and len(candidate.parts) > 1,
-        "phrase_part": candidate.origin is Origin.PHRASE_PART,
         **_measure_position(candidate, others, page),
         **_measure_appearance(candidate, page),
         **_measure_wording(candidate.name, country),
         **_measure_repetition(candidate, others, page),
+        **_measure_completeness(candidate, candidates, page),
         **(_measure_join(candidate, page) if candidate.origin is Origin.JOINED_LINES else {}),
     }
 
@@ -57,18 +61,13 @@ def measure_evidence(
 def _measure_position(candidate: Candidate, others: Sequence[Candidate], page: Page) -> Evidence:
     start = candidate.line_indexes.start
     above = [each for each in others if each.line_indexes.start < start and _is_clear(each, page)]
-    follows_name = any(each.line_indexes.stop == start for each in above)
     introduced = (each for each in others if each.is_introduced)
     precedes_greeting = any(start < each.line_indexes.start <= start + 2 for each in introduced)
     return {
         "first_name": not (above or precedes_greeting),
-        "subtitle": follows_name and not has_legal_form(candidate.name),
-        "lines_above": math.log1p(min(start, page.header_line_count)),
+        "first_line": start == 0 and _is_main_text(candidate, page) and not precedes_greeting,
         "above_address": any(index > start for index in page.address_indexes[:1]),
         "below_address": any(index < start for index in page.address_indexes),
-        "beside_price_or_time": start in page.sale_indexes,
-        "below_header": start >= page.header_line_count,
-        "introduced": candidate.is_introduced and start < page.header_line_count,
     }
 
 
@@ -89,26 +88,25 @@ def _measure_wording(name: str, country: str | None) -> Evidence:
     is_company = has_legal_form(name) or COMPANY_PATTERN.search(normalise_text(name)) is not None
     return {
         "legal_form": has_legal_form(name),
-        "registered_name": is_company and country in REGISTERED_NAME_COUNTRIES,
+        "company_name": is_company and country in REGISTERED_NAME_COUNTRIES,
         "trade": TRADE_PATTERN.search(normalise_text(name)) is not None,
         "fragment": is_fragment(name),
+        "short": len(remove_punctuation(name)) <= MAX_SHORT_LENGTH,
+        "comma_or_dash": "," in name or " - " in name,
         "one_word": " " not in name,
         "sentence": _is_sentence(name),
         "lower_case": name[0].islower(),
         "digits": any(character.isdigit() for character in name),
-        "symbols": SYMBOL_PATTERN.search(name) is not None,
         "town": is_town(name) and not has_legal_form(name),
     }
 
 
 def _measure_repetition(candidate: Candidate, others: Sequence[Candidate], page: Page) -> Evidence:
     letters, hosts = remove_punctuation(candidate.name), page.line_index_by_host
-    beginnings = (remove_punctuation(other.name)[: len(letters)] for other in others)
-    address_indexes = set(page.address_indexes) - set(candidate.line_indexes)
+    later_words = (word for other in others for word in other.name.split()[1:])
     return {
+        "later_word_of_other_name": any(is_same_name(letters, word) for word in later_words),
         "repeated": page.is_repeated(candidate.name, candidate.line_indexes),
-        "begins_other_name": any(is_same_name(letters, each) for each in beginnings),
-        "in_address": any(contains_name(page.lines[i].text, letters) for i in address_indexes),
         "overlaps_host_name": any(
             contains_name(letters, host) or contains_name(host, letters) for host in hosts
         ),
@@ -116,16 +114,35 @@ def _measure_repetition(candidate: Candidate, others: Sequence[Candidate], page:
     }
 
 
+def _measure_completeness(
+    candidate: Candidate, candidates: Sequence[Candidate], page: Page
+) -> Evidence:
+    longer_forms = [
+        each
+        for each in candidates
+        if each.overlaps(candidate) and candidate.name in each.name and each.name != candidate.name
+    ]
+    return {
+        "longer_form_repeated": any(
+            page.is_repeated(each.name, each.line_indexes) for each in longer_forms
+        ),
+        "part_of_wrapped_name": any(
+            each.origin is Origin.PHRASE and len(each.parts) > 1 for each in longer_forms
+        ),
+    }
+
+
 def _measure_join(candidate: Candidate, page: Page) -> Evidence:
     first, *_, last = candidate.parts
     smaller_size, larger_size = sorted(map(page.get_size, (first, last)))
+    last_words = re.findall(r"\w{2,}", LEGAL_FORM_PATTERN.sub("", last.text))
     return {
         "join": 1,
         "join_in_logo": page.is_logo(first) and page.is_logo(last),
         "join_changes_size": math.log(larger_size / smaller_size),
         "join_changes_case": first.text.isupper() != last.text.isupper(),
         "join_starts_with_word": " " not in first.text,
-        "join_ends_with_word": " " not in last.text,
+        "join_ends_with_word": len(last_words) <= 1,
         "join_ends_with_company": has_legal_form(last.text) and not is_generic(last.text),
     }
 
@@ -137,9 +154,13 @@ def _is_clear(candidate: Candidate, page: Page) -> bool:
         and _is_distinctive(candidate.name)
         and not _is_sentence(candidate.name)
         and not _looks_handwritten(candidate, page)
-        and page.get_size(candidate.parts[0]) >= SMALL_PRINT_SIZE
-        and page.get_offset(candidate.parts[0]) < 1
+        and _is_main_text(candidate, page)
     )
+
+
+def _is_main_text(candidate: Candidate, page: Page) -> bool:
+    part = candidate.parts[0]
+    return page.get_size(part) >= SMALL_PRINT_SIZE and page.get_offset(part) < 1
 
 
 def _looks_handwritten(candidate: Candidate, page: Page) -> bool:

@@ -28,9 +28,10 @@ FIELD_LABEL_PATTERN = re.compile(r"^[^:]*:")
 DATA_PATTERN = re.compile(
     r"\d{5}|\d[a-z]\d|\d{3}[ \-]\d{3}|\d[.,:/]\d\d|ww\.|\.com\b|\w@\w+\.|//|:(?![a-z]$)"
 )
-# A house number or postal code before a word or beside a comma, or a US state and postal code.
+# A number before a word or beside a comma, or a British or US postal code.
 NUMBERED_ADDRESS_PATTERN = re.compile(
     r"^(?:\d{3,5}|\d\d-\d{3}|\d{3} \d\d) [a-z]|^(?:no\W*)?\d[\w\-]*, ?[a-z]|"
+    r"\b[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}\b|"
     r"[a-z], ?\d{1,3}\b(?![.,:/])|\b[a-z]{2}[., ]+\d{5}(?:-\d{4})?$"
 )
 # Without a comma, "CO" is a company.
@@ -78,8 +79,12 @@ def is_address(text: str) -> bool:
 
 def has_legal_form(name: str) -> bool:
     text = FALSE_LEGAL_FORM_PATTERN.sub("", normalise_text(name))
-    has_prefix = vocabulary.LEGAL_PREFIX_PATTERN.match(text) and " " in text
-    return bool(has_prefix or vocabulary.LEGAL_FORM_PATTERN.search(text, pos=1))
+    prefix = vocabulary.LEGAL_PREFIX_PATTERN.match(text)
+    return bool(
+        (prefix and prefix.end() < len(text))
+        or vocabulary.LEGAL_SUFFIX_PATTERN.search(text)
+        or vocabulary.LEGAL_FORM_PATTERN.search(text, pos=1)
+    )
 
 
 def is_generic(name: str) -> bool:

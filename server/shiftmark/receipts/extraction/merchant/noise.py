@@ -1,5 +1,6 @@
 """Rules out the candidates that only look like a name."""
 
+import re
 from collections.abc import Sequence
 
 from rapidfuzz import fuzz
@@ -8,6 +9,7 @@ from shiftmark.receipts.extraction.merchant.candidates import Candidate
 from shiftmark.receipts.extraction.merchant.names import is_generic, remove_punctuation
 from shiftmark.receipts.extraction.merchant.page import Page
 
+PRICE_PATTERN = re.compile(r" \W?\d+[.,]\d\d(?: +\S)?$")
 MIN_LOGO_SIMILARITY = 65
 # A fraction of half the paper's width.
 MIN_NOTE_OFFSET = 0.4
@@ -21,11 +23,17 @@ def remove_noise(phrases: Sequence[Candidate], page: Page) -> list[Candidate]:
         for phrase in phrases
         if not (
             is_generic(phrase.name)
+            or _is_item(phrase, page)
             or _is_misread_logo(phrase, phrases, page)
             or _is_margin_note(phrase, page)
             or _is_town_of_address(phrase, page)
         )
     ]
+
+
+def _is_item(phrase: Candidate, page: Page) -> bool:
+    has_price = PRICE_PATTERN.search(page.lines[phrase.line_indexes.start].text)
+    return has_price is not None and not page.is_logo(phrase.parts[0])
 
 
 def _is_misread_logo(phrase: Candidate, phrases: Sequence[Candidate], page: Page) -> bool:

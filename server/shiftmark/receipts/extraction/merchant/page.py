@@ -21,7 +21,6 @@ HOST_PATTERN = re.compile(
     r"(?:ww\. ?|@|//(?!ww))([a-z][a-z\d\-]+)(?=\. ?[a-z]{2,3}\b)"
     r"|([a-z][a-z\d\-]+)\.(?:com|co\.\w\w)\b"
 )
-PRICE_OR_TIME_PATTERN = re.compile(r"[a-z]{3}.* \d+[.,]\d\d\b(?![.,])|\d/\d\d/\d\d|\d:\d\d:\d\d")
 
 
 @dataclass(frozen=True)
@@ -41,11 +40,6 @@ class Page:
     def address_indexes(self) -> list[int]:
         header = self.lines[:MAX_HEADER_LINE_COUNT]
         return [index for index, line in enumerate(header) if is_address(line.text)]
-
-    @cached_property
-    def sale_indexes(self) -> list[int]:
-        texts = (line.normalised_text for line in self.lines)
-        return [index for index, text in enumerate(texts) if PRICE_OR_TIME_PATTERN.search(text)]
 
     @cached_property
     def header_line_count(self) -> int:

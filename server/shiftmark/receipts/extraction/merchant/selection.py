@@ -7,59 +7,62 @@ from collections.abc import Sequence
 from shiftmark.receipts.extraction.finding import Finding
 from shiftmark.receipts.extraction.layout import Line
 from shiftmark.receipts.extraction.merchant.candidates import add_variants, find_phrases
-from shiftmark.receipts.extraction.merchant.evidence import Evidence, measure_evidence
+from shiftmark.receipts.extraction.merchant.evidence import (
+    REGISTERED_NAME_COUNTRIES,
+    Evidence,
+    measure_evidence,
+)
+from shiftmark.receipts.extraction.merchant.names import has_legal_form
 from shiftmark.receipts.extraction.merchant.noise import remove_noise
 from shiftmark.receipts.extraction.merchant.page import Page
 
 MAX_NAME_LENGTH = 100
+# Odds are relative to the receipt having no legible name. A doubtful name is shown as unsure.
 NO_NAME_ODDS = 1
-MIN_CONFIRMED_PROBABILITY = 0.6
+MIN_ODDS = 0.3
+MIN_CONFIRMED_PROBABILITY = 0.7
 # Position alone does not confirm a name.
-CONFIRMING_EVIDENCE = ("above_address", "introduced", "legal_form", "trade", "repeated")
+CONFIRMING_EVIDENCE = ("above_address", "legal_form", "trade", "repeated")
 
 # What each kind adds to a name's log odds. `python -m benchmarks.merchant_weights` fits these.
 WEIGHT_BY_EVIDENCE = {
-    "printed": 1.9,
-    "wrapped": 0.9,
-    "phrase_part": -0.4,
-    "first_name": 1.9,
-    "subtitle": -0.3,
-    "lines_above": -0.8,
-    "above_address": 0.3,
-    "below_address": -0.5,
-    "beside_price_or_time": -0.9,
-    "below_header": 0.9,
-    "introduced": -0.2,
-    "size": 1.1,
-    "small_print": -0.7,
+    "printed": 0.9,
+    "first_name": 2.1,
+    "first_line": 1.3,
+    "above_address": 0.1,
+    "below_address": -1.2,
+    "size": 0.9,
+    "small_print": -0.4,
     "off_centre": -1.4,
-    "tilted": -0.8,
-    "illegible": -1.2,
-    "handwritten": -1.5,
-    "shares_line": -1.0,
-    "legal_form": 1.7,
-    "registered_name": 1.5,
+    "tilted": -1.0,
+    "illegible": -1.3,
+    "handwritten": -1.6,
+    "shares_line": -0.9,
+    "legal_form": 1.4,
+    "company_name": 0.5,
     "trade": 1.1,
-    "fragment": -0.7,
-    "one_word": -1.1,
-    "sentence": -1.2,
-    "lower_case": -1.3,
-    "digits": -1.5,
-    "symbols": -0.6,
-    "town": -0.5,
-    "repeated": 1.0,
-    "begins_other_name": 0.4,
-    "in_address": -0.8,
-    "overlaps_host_name": 0.8,
+    "fragment": -0.6,
+    "short": -0.8,
+    "comma_or_dash": -0.9,
+    "one_word": -1.0,
+    "sentence": -1.3,
+    "lower_case": -0.9,
+    "digits": -1.8,
+    "town": -0.9,
+    "later_word_of_other_name": -0.5,
+    "repeated": 1.6,
+    "overlaps_host_name": 0.6,
     "equals_host_name": 1.3,
-    "join": -1.6,
-    "join_in_logo": 1.2,
-    "join_changes_size": -0.9,
-    "join_changes_case": -1.4,
-    "join_starts_with_word": 0.4,
-    "join_ends_with_word": 1.6,
-    "join_ends_with_company": -0.9,
-    "host_name": 0.7,
+    "longer_form_repeated": -0.7,
+    "part_of_wrapped_name": -1.3,
+    "join": -1.5,
+    "join_in_logo": 0.9,
+    "join_changes_size": -1.4,
+    "join_changes_case": -1.5,
+    "join_starts_with_word": 0.7,
+    "join_ends_with_word": 1.4,
+    "join_ends_with_company": -0.8,
+    "host_name": 0.5,
 }
 
 
@@ -72,7 +75,7 @@ def find_merchant(lines: Sequence[Line], *, country: str | None) -> Finding[str]
         if any(map(evidence.get, CONFIRMING_EVIDENCE)):
             supported_names.add(name)
     best_name = max(odds_by_name, key=odds_by_name.__getitem__, default=None)
-    if best_name is None or odds_by_name[best_name] < NO_NAME_ODDS:
+    if best_name is None or odds_by_name[best_name] < MIN_ODDS:
         return None
     probability = odds_by_name[best_name] / (NO_NAME_ODDS + sum(odds_by_name.values()))
     is_confirmed = probability >= MIN_CONFIRMED_PROBABILITY and best_name in supported_names
@@ -82,8 +85,15 @@ def find_merchant(lines: Sequence[Line], *, country: str | None) -> Finding[str]
 def collect_evidence(lines: Sequence[Line], *, country: str | None) -> list[tuple[str, Evidence]]:
     """Return each possible name with its evidence."""
     page = Page(lines)
-    phrases = remove_noise(find_phrases(page), page)
+    candidates = add_variants(remove_noise(find_phrases(page), page), page)
+    if country in REGISTERED_NAME_COUNTRIES:
+        registered = [
+            each
+            for each in candidates
+            if has_legal_form(each.name) and each.line_indexes.start < page.header_line_count
+        ]
+        candidates = registered or candidates
     return [
-        (candidate.name, measure_evidence(candidate, phrases, page, country=country))
-        for candidate in add_variants(phrases, page)
+        (candidate.name, measure_evidence(candidate, candidates, page, country=country))
+        for candidate in candidates
     ]

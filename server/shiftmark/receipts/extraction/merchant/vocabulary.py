@@ -7,10 +7,12 @@ from shiftmark.receipts.extraction.keywords import compile_keywords, split_keywo
 LEGAL_FORM_PATTERN = compile_keywords(
     """ltd, limited, llc, llp, plc, inc, corp, pty ltd, pte ltd, pvt ltd, pvt, private limited,
     co ltd, gmbh, gmbh & co kg, ohg, co kg, ag, sarl, s a r l, sas, s.a.s, eurl, s a, s l, s l u,
-    s a u, s a de c v, s r l, s p a, s n c, lda, ltda, limitada, b v, bvba, sprl, n.v, v o f, e.k,
-    gbr, s r o, spol s r o, a.s, v.o.s, sp z o o, sp.k, sp.j, kft, zrt, d o o, d.o.0, d.0.0, d.d,
-    ab, oy, oyj, aps, a/s, sia, uab, sdn bhd, sdn, bhd, berhad, s/b, plt"""
+    s a u, s a de c v, s r l, s.r.1, s p a, s n c, lda, ltda, limitada, b v, bvba, sprl, n.v, v o f,
+    e.k, gbr, s r o, spol s r o, a.s, v.o.s, sp z o o, sp.k, sp.j, kft, zrt, d o o, d.o.0, d.0.0,
+    d.d, oy, oyj, aps, a/s, sia, uab, sdn bhd, sdn, bhd, berhad, s/b, plt"""
 )
+# These are also ordinary words or units, so they count only at the end of a name.
+LEGAL_SUFFIX_PATTERN = re.compile(r"[a-z\d]{3} (?:ab|as|asa|se|ou|kg)(?:$|/)")
 LEGAL_PREFIX_PATTERN = compile_keywords("sia, uab, sarl, eurl, m/s")
 TRADE_PATTERN = compile_keywords(
     """restaurant, restaurants, restaurante, ristorante, restoran, restauracja, restaurace,
@@ -54,10 +56,10 @@ BOILERPLATE_KEYWORDS = """receipt, invoice, tax invoice, customer copy, merchant
     cash sale, cash memo, terminal id, survey, feedback, subtotal, qty, amt, amount, description,
     visa, mastercard, debit, contactless, rechnung, quittung, kassenbon, beleg, kundenbeleg, tisch,
     kartenzahlung, willkommen, danke, dank, öffnungszeiten, ticket, facture, bienvenue, merci,
-    carte bancaire, bancaire, sans contact, factura, simplificada, fatura, boleta, bienvenido,
-    bienvenidos, gracias, scontrino, documento, fiscal, fiscale, grazie, kassabon, welkom, paragon,
-    fiskalny, účtenka, nyugta, kvitto, kvittering, kuitti, välkommen, velkommen, resit,
-    領収書, 領収証"""
+    carte bancaire, bancaire, sans contact, factura, simplificada, comanda, voucher, supervisor,
+    shot on, triple camera, dual camera, quad camera, fatura, boleta, bienvenido, bienvenidos,
+    gracias, scontrino, documento, fiscal, fiscale, grazie, kassabon, welkom, paragon, fiskalny,
+    účtenka, nyugta, kvitto, kvittering, kuitti, välkommen, velkommen, resit, 領収書, 領収証"""
 BOILERPLATE_PATTERN = compile_keywords(BOILERPLATE_KEYWORDS)
 BOILERPLATE_WORDS = split_keywords(BOILERPLATE_KEYWORDS)
 # These are no name on their own, but can be a word of one.
