@@ -30,6 +30,8 @@ def read_merchant(*header_lines):
         "# PLRCHASE",
         "CARTE BANCAIRE EMV",
         "RE-PRINT",
+        "# JUSTIFICATIF",
+        "* VENTE *",
     ],
 )
 def test_line_that_is_no_name_is_skipped(first_line):
@@ -191,3 +193,7 @@ def test_digit_misread_for_a_letter_is_corrected(printed, expected):
 
 def test_item_bought_several_times_is_not_the_merchant():
     assert read_lines(*["Set menu | 14.00"] * 3, "Total | 42.00").merchant is None
+
+
+def test_printed_name_is_preferred_to_the_large_word_of_its_logo():
+    assert read_merchant("# Heron", "Chez Heron") == "Chez Heron"

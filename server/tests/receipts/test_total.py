@@ -242,3 +242,18 @@ def test_amount_converted_to_another_currency_is_not_the_total(total_lines):
 
 def test_whole_rupees_are_an_amount():
     assert read_lines("Car | Toll fare:Rs.37", "Lane 15").total == Decimal(37)
+
+
+@pytest.mark.parametrize("printed", ["Total | 32-50", "Total | 32 | 50"])
+def test_misread_decimal_point_of_a_total_is_restored(printed):
+    assert read_lines(printed).total == Decimal("32.50")
+
+
+def test_cash_is_the_total_where_neither_a_total_nor_change_is_printed():
+    assert read_lines("Subtotal | 138.00", "Cash | 145.00").total == Decimal("145.00")
+
+
+def test_total_beside_the_tax_label_of_a_skewed_photo_is_found():
+    fields = read_lines("79.50", "Subtotal | 6.76", "Tax | 86.26", "Total")
+
+    assert fields.total == Decimal("86.26")

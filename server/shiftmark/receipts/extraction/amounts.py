@@ -23,6 +23,8 @@ RUPEE_AMOUNT = rf"(?<=R[Ss][. ])\d{{1,5}}{AMOUNT_END}"
 MISREAD_ZERO_PATTERN = re.compile(r"O(?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[.,]\d)[OoU]\b")
 # "7€50" in France and "7'50" in Spain.
 LOCAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[€'](?=\d\d(?![\d.,]))")
+# The point of a total in large print is read as a hyphen, a colon or a gap.
+MISREAD_POINT_PATTERN = re.compile(r"(?i)(total\W+\d{1,5})(?:[\-:·]| +)(\d\d)$")
 MINUS_PATTERN = re.compile(r"(?<![\w\-])-[$£€]?$")
 COLUMN_END_PATTERN = re.compile(r"\d {2}")
 TABLE_ROW_PATTERN = re.compile(r"\D+[\d., ]+")
@@ -58,7 +60,7 @@ def find_amounts(lines: Sequence[Line], *, currency: str | None) -> list[Amount]
         return all_amounts
     # A whole number below an item's price is a count, as in "Total (3)".
     is_plausible = whole_total and whole_total >= _get_largest_value(decimal_amounts, Role.ITEM)
-    has_decimal_total = _get_largest_value(decimal_amounts, *TOTAL_ROLES) > 0
+    has_decimal_total = _get_largest_value(decimal_amounts, *TOTAL_ROLES, Role.PAYMENT) > 0
     return all_amounts if is_plausible and not has_decimal_total else decimal_amounts
 
 
@@ -88,6 +90,7 @@ def _match_line(
     line: Line, line_index: int, pattern: str, currency: str | None
 ) -> Iterator[Amount]:
     text = LOCAL_SEPARATOR_PATTERN.sub(",", MISREAD_ZERO_PATTERN.sub("0", line.text))
+    text = MISREAD_POINT_PATTERN.sub(r"\1.\2", text)
     label_start = 0
     for match in re.finditer(pattern, text):
         price = Price.fromstring(re.sub("[' ]", "", match[0]), decimal_separator=match["separator"])

@@ -31,7 +31,7 @@ MONTH_BY_NAME = {
         get_month_names("abbreviated", locale=language),
     )
     for month, name in names.items()
-}
+} | {"aou": 8}
 
 DAY = r"(?P<day>[0-3]?\d)"
 MONTH = r"(?P<month>[0-3]?\d)"
@@ -41,7 +41,7 @@ DATE_START = r"(?:(?<!\d)(?<!\d\.)|(?=\d\d\W\d\d\W20\d\d))"
 # A date ends its number, unless it is in full form or joined to a time, as in "18-03-2711:23".
 DATE_END = r"(?:(?![\d:])|(?=\d\d?:\d\d)|(?<=\d\d[./\-]20\d\d)(?!:))"
 YEAR = rf"(?P<year>20\d\d|\d\d(?![.,/\-]\d+(?![\d:]))){DATE_END}"
-GAP = r"[ .,:/'\-]*"
+GAP = r"[ _.,:/'\-]*"
 NUMERIC_PATTERN = re.compile(
     rf"{DATE_START}{DAY} ?(?P<separator>[./\-]) ?{MONTH} ?(?P=separator) ?{YEAR}"
 )
@@ -54,7 +54,7 @@ UNAMBIGUOUS_PATTERNS = [
     re.compile(rf"(?<![a-z]){MONTH_NAME} {DAY} \d\d?:[\d:]+ (?P<year>20\d\d)\b"),
     # OCR loses the apostrophe of "Mar18'27 11:23". The time tells it from "Mar 2027".
     re.compile(rf"(?<![a-z]){MONTH_NAME} ?(?P<day>\d\d)\W?(?P<year>\d\d)(?= ?\d\d?:\d\d)"),
-    re.compile(r"(?<!\d)(?P<year>20\d\d)(?P<month>[01]\d)(?P<day>[0-3]\d)(?= \d\d?:?\d\d)"),
+    re.compile(r"(?<!\d)(?P<year>20\d\d) ?(?P<month>[01]\d) ?(?P<day>[0-3]\d)(?= \d\d?:?\d\d)"),
 ]
 SPACED_YEAR = r"(?<=\d\d \d\d )\d\d(?= \d\d?:\d\d)"
 # With a separator missing or misread, digits are a date only beside a date label or a time.
@@ -64,7 +64,7 @@ LOOSE_PATTERN = re.compile(
 )
 MISREAD_TEXT_REPLACEMENTS = {
     re.compile(r"(?<=[\d/])o(?=[\d/])|\bo(?=\d[./\-])"): "0",
-    re.compile(r"(?<!\d)0(?=[ck]t)|(?<=n)0(?=v)"): "o",
+    re.compile(r"(?<!\d)0(?=[ck]t)|(?<=n)0(?=v)|(?<=\dag)0(?=\d\d\b)|(?<=\d )d(?=ct\b)"): "o",
     re.compile(r"(?<=ju)[1i](?!n|l)"): "l",
 }
 WORD_BEFORE_YEAR_PATTERN = re.compile(r"[a-z]{5,}(?=(?: \d\d?,)? 20\d\d)")

@@ -33,7 +33,7 @@ TOTAL_ROLES = (Role.AMOUNT_DUE, Role.TOTAL)
 KEYWORDS_BY_ROLE = {
     Role.UNRELATED: """qty, quantity, item count, total item, total items, points, punkte, puntos,
         punti, anzahl, aantal, remaining balance, card balance, new balance, available balance,
-        previous balance, saldo, guthaben, spent, suggested""",
+        previous balance, saldo, guthaben, balance before, balance after, itm, spent, suggested""",
     Role.AMOUNT_DUE: """grand total, final total, rounded total, total rounded, after rounding,
         after adj, after adjustment, nett total, total due, amount due, balance due, amt due,
         bal due, please pay, total payable, amount payable, amt payable, payable amount,
@@ -76,8 +76,10 @@ KEYWORDS_BY_ROLE = {
         total sales, net total, total eur""",
 }
 PATTERN_BY_ROLE = {role: compile_keywords(keywords) for role, keywords in KEYWORDS_BY_ROLE.items()}
-# German joins words, as in "Rechnungssumme".
-COMPOUND_TOTAL_PATTERN = re.compile(r"(?:gesamt|kauf|rechnungs|brutto|bon)(?:summe|betrag|preis)")
+# German joins words, as in "Rechnungssumme", and so does OCR, as in "TOTALEUR".
+COMPOUND_TOTAL_PATTERN = re.compile(
+    r"(?:gesamt|kauf|rechnungs|brutto|bon)(?:summe|betrag|preis)|^total"
+)
 
 INCLUDING_KEYWORDS = """incl, inc, including, includes, included, inclusive, with, after, inkl,
     inklusive, incluido, inclusa, inclus, inclusief, con, mit, včetně"""

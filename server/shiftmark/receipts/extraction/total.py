@@ -68,6 +68,12 @@ def _is_mislabelled_total(amount: Amount, amounts: Sequence[Amount]) -> bool:
         # Some tills print the rounded total, and not the difference, beside "Rounding".
         sums = _get_values(earlier, *TOTAL_ROLES, Role.SUBTOTAL)
         return any(abs(value - amount.value) <= MAX_ROUNDING < amount.value for value in sums)
+    if amount.role is Role.CASH and not _get_values(amounts, *TOTAL_ROLES, Role.CHANGE):
+        # Without a total or change, the cash is the exact amount.
+        return True
+    if amount.role is Role.TAX and amount.value == max(each.value for each in amounts):
+        # On a skewed photo, each amount is beside the label of the line above.
+        return len(earlier) > 1 and amount.value == earlier[-2].value + earlier[-1].value
     # The label is torn off or misread, but an earlier sum and its adjustments add up to it.
     return amount.role is Role.ITEM and any(
         amount.value in _compute_adjusted_sums(base, earlier) for base in earlier

@@ -18,12 +18,13 @@ from shiftmark.receipts.extraction.merchant.page import Page
 from shiftmark.receipts.extraction.merchant.vocabulary import INTRODUCTION_PATTERN
 
 MAX_JOINED_WORD_COUNT = 5
+MAX_COMPANY_SIZE_RATIO = 1.25
 # A branch or an address after the name.
 SUFFIX_PATTERN = re.compile(r"(?: - |, | \(| \*).*")
 NAME_WITH_NUMBER_PATTERN = re.compile(r"[^\W\d]+ \d{3,4}")
 LEADING_CONNECTOR_PATTERN = re.compile(r"&|(?:and|und|en|et|y) \w+$")
 CONNECTOR_PATTERN = re.compile(
-    r"(?:&|\b(?:and|of|the|de|del|la|le|el|und|et|zum|zur|am|chez|di|da|du))$"
+    r"(?:&|\b(?:and|of|the|de|des|del|la|le|el|und|et|zum|zur|am|chez|di|da|du))$"
 )
 
 
@@ -115,6 +116,11 @@ def _join_wrapped_names(candidates: Sequence[Candidate]) -> list[Candidate]:
 def _join_short_names(candidates: Sequence[Candidate]) -> Iterator[Candidate]:
     for first, second in pairwise(candidates):
         joined = _join_names(first, second)
+        is_logo_of_company = has_legal_form(second.name) and (
+            first.parts[0].height > MAX_COMPANY_SIZE_RATIO * second.parts[0].height
+        )
+        if is_logo_of_company:
+            continue
         if _can_join(first, second) and len(joined.name.split()) <= MAX_JOINED_WORD_COUNT:
             yield replace(joined, origin=Origin.JOINED_LINES)
 
@@ -134,7 +140,7 @@ def _can_join(first: Candidate, second: Candidate) -> bool:
         first.line_indexes.stop == second.line_indexes.start
         and abs((upper.centre - lower.centre).real) < max(upper.width, lower.width) / 2
         and not has_legal_form(first.name)
-        and not is_town(second.name)
+        and (is_generic(first.name) or not is_town(second.name))
         and not contains_name(second.name, first.name)
     )
 

@@ -26,7 +26,7 @@ BRANCH_PATTERN = re.compile(rf"(?i){vocabulary.BRANCH_LABEL_PATTERN.pattern}[ .:
 FIELD_LABEL_PATTERN = re.compile(r"^[^:]*:")
 # Codes, telephone numbers, prices, times, dates, web addresses and labelled values.
 DATA_PATTERN = re.compile(
-    r"\d{5}|\d[a-z]\d|\d{3}[ \-]\d{3}|\d[.,:/]\d\d|ww\.|\.com\b|\w@\w+\.|//|:(?![a-z]$)"
+    r"\d{5}|\$\d|\d[a-z]\d|\d{3}[ \-]\d{3}|\d[.,:/]\d\d|ww\.|\.com\b|\w@\w+\.|//|:(?![a-z]$)"
 )
 # A number before a word or beside a comma, or a British or US postal code.
 NUMBERED_ADDRESS_PATTERN = re.compile(
@@ -41,6 +41,9 @@ TOWN_AND_STATE_PATTERN = re.compile(
 MISREAD_LETTER_REPLACEMENTS = {
     re.compile(r"(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{3})0\b"): "O",
     re.compile(r"(?i)\bsp\W{0,2}[z2]\W?[o0]\W{0,2}[o0]\b"): "Sp. z o.o",
+    re.compile(r"\bS[DO0]N\b(\W+)BH[O0]\b"): r"SDN\1BHD",
+    # A row of asterisks beside a Latin name is read as Chinese characters.
+    re.compile(r"^[\u4e00-\u9fff]+(?= ?[A-Za-z])|(?<=[A-Za-z]) ?[\u4e00-\u9fff]+$"): "",
     re.compile(r"(?<=[a-z])11(?!\d)"): "ll",
     re.compile(r"(?<=[a-z])[1\]](?!\d)"): "l",
 }
@@ -69,7 +72,7 @@ def extract_name(text: str) -> str | None:
 def is_address(text: str) -> bool:
     text = normalise_text(text)
     last_word = NUMBER_PATTERN.sub("", text).strip(" .").rpartition(" ")[-1]
-    if is_generic(last_word):
+    if is_generic(last_word) and not re.match(r"\d{3,} \w+ \w+ ", text):
         # A business named after its address, such as "5th Street Grill".
         return False
     has_street = vocabulary.STREET_PATTERN.search(text) and re.search(r"(?<![#\d])\d", text)

@@ -6,8 +6,13 @@ from collections.abc import Sequence
 from rapidfuzz import fuzz
 
 from shiftmark.receipts.extraction.merchant.candidates import Candidate
-from shiftmark.receipts.extraction.merchant.names import is_generic, remove_punctuation
+from shiftmark.receipts.extraction.merchant.names import (
+    is_generic,
+    is_same_name,
+    remove_punctuation,
+)
 from shiftmark.receipts.extraction.merchant.page import Page
+from shiftmark.receipts.extraction.merchant.vocabulary import ARTICLE_PATTERN
 
 PRICE_PATTERN = re.compile(r" \W?\d+[.,]\d\d(?: +\S)?$")
 MIN_LOGO_SIMILARITY = 65
@@ -25,6 +30,7 @@ def remove_noise(phrases: Sequence[Candidate], page: Page) -> list[Candidate]:
             is_generic(phrase.name)
             or _is_item(phrase, page)
             or _is_misread_logo(phrase, phrases, page)
+            or _lacks_article(phrase, phrases)
             or _is_margin_note(phrase, page)
             or _is_town_of_address(phrase, page)
         )
@@ -48,6 +54,15 @@ def _is_misread_logo(phrase: Candidate, phrases: Sequence[Candidate], page: Page
     )
     is_similar = max(similarities, default=0) >= MIN_LOGO_SIMILARITY
     return is_similar and not page.is_repeated(phrase.name, phrase.line_indexes)
+
+
+def _lacks_article(phrase: Candidate, phrases: Sequence[Candidate]) -> bool:
+    """Return whether `phrase` is a logo's one large word, as "Georges" of "Chez Georges"."""
+    return any(
+        ARTICLE_PATTERN.match(other.name) and is_same_name(phrase.name, other.name.split()[-1])
+        for other in phrases
+        if other.line_indexes.start == phrase.line_indexes.stop
+    )
 
 
 def _is_margin_note(phrase: Candidate, page: Page) -> bool:

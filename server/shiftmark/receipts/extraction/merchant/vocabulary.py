@@ -13,6 +13,7 @@ LEGAL_FORM_PATTERN = compile_keywords(
 )
 # These are also ordinary words or units, so they count only at the end of a name.
 LEGAL_SUFFIX_PATTERN = re.compile(r"[a-z\d]{3} (?:ab|as|asa|se|ou|kg)(?:$|/)")
+ARTICLE_PATTERN = compile_keywords("the, le, la, les, el, il, au, aux, chez, zum, zur")
 LEGAL_PREFIX_PATTERN = compile_keywords("sia, uab, sarl, eurl, m/s")
 TRADE_PATTERN = compile_keywords(
     """restaurant, restaurants, restaurante, ristorante, restoran, restauracja, restaurace,
@@ -37,9 +38,9 @@ COMPOUND_TRADE_PATTERN = re.compile(
 )
 STREET_PATTERN = compile_keywords(
     """street, st, road, rd, avenue, ave, av, avda, blvd, boulevard, drive, dr, lane, highway, hwy,
-    parkway, pkwy, way, route, square, place, suite, floor, level, unit, lot, rue, quai, bd, calle,
-    carrer, avenida, ctra, plaza, pza, paseo, passeig, rambla, via, viale, piazza, corso, rua, ul,
-    al, ut, utca, iela, cesta, jalan, jln, jl, lorong, taman"""
+    parkway, pkwy, way, route, square, place, suite, floor, level, unit, lot, rue, quai, quay,
+    allée, chemin, cours, bd, calle, carrer, avenida, ctra, plaza, pza, paseo, passeig, rambla, via,
+    viale, piazza, corso, rua, ul, al, ut, utca, iela, cesta, jalan, jln, jl, lorong, taman"""
 )
 STREET_SUFFIXES = """strasse strabe str platz weg allee gasse damm ring straat laan plein gracht
     gatan vagen gade gata vej vei veien katu tie"""
@@ -56,16 +57,22 @@ BOILERPLATE_KEYWORDS = """receipt, invoice, tax invoice, customer copy, merchant
     cash sale, cash memo, terminal id, survey, feedback, subtotal, qty, amt, amount, description,
     visa, mastercard, debit, contactless, rechnung, quittung, kassenbon, beleg, kundenbeleg, tisch,
     kartenzahlung, willkommen, danke, dank, öffnungszeiten, ticket, facture, bienvenue, merci,
-    carte bancaire, bancaire, sans contact, factura, simplificada, comanda, voucher, supervisor,
-    shot on, triple camera, dual camera, quad camera, fatura, boleta, bienvenido, bienvenidos,
-    gracias, scontrino, documento, fiscal, fiscale, grazie, kassabon, welkom, paragon, fiskalny,
-    účtenka, nyugta, kvitto, kvittering, kuitti, välkommen, velkommen, resit, 領収書, 領収証"""
+    carte bancaire, bancaire, sans contact, factura, simplificada, justificatif, encaissement,
+    relevé de compte, note de frais, duplicata, couvert, couverts, sur place, emporter, caisse,
+    recibo, comprobante, pro forma, ricevuta, preconto, consulta de mesa, zwischenrechnung,
+    bewirtungsbeleg, kassenzettel, kassenbeleg, rekening, klantenbon, rachunek, faktura,
+    potwierdzenie, doklad, račun, čeks, kviitung, lasku, bon fiscal, official, statement,
+    opening hours, comanda, voucher, supervisor, shot on, triple camera, dual camera, quad camera,
+    fatura, boleta, bienvenido, bienvenidos, gracias, scontrino, documento, fiscal, fiscale, grazie,
+    kassabon, welkom, paragon, fiskalny, účtenka, nyugta, kvitto, kvittering, kuitti, välkommen,
+    velkommen, resit, 領収書, 領収証"""
 BOILERPLATE_PATTERN = compile_keywords(BOILERPLATE_KEYWORDS)
 BOILERPLATE_WORDS = split_keywords(BOILERPLATE_KEYWORDS)
 # These are no name on their own, but can be a word of one.
 STAMP_PATTERN = compile_keywords(
     """paid, cash, cash paid, posted, received, copy, copia, kopie, original, sale, open, eur, euro,
-    chf, promo, cb, emv, card, price, item, items, tax, total"""
+    chf, promo, addition, note, vente, venta, compra, cuenta, conto, bon, nota, nro, cb, emv, card,
+    price, item, items, tax, total"""
 )
 # These are labels only at the start of a line or before a number: "The Farm Table" is a name.
 LABEL_PATTERN = re.compile(
@@ -77,8 +84,8 @@ BRANCH_LABEL_PATTERN = compile_keywords(
 )
 # Words of a slogan or an offer, which address the customer.
 ADVERTISING_PATTERN = compile_keywords(
-    """you, your, our, we, with us, please, tell us, get, valid, win, ihren, wir, vous, votre,
-    nuestro, nuestra"""
+    """you, your, our, we, with us, follow us, let's, authorised, authorized, please, tell us, get,
+    valid, win, ihren, wir, vous, votre, nuestro, nuestra"""
 )
 INTRODUCTION_PATTERN = compile_keywords(
     """welcome to, for shopping at, for shopping, for visiting, for choosing, for dining at,
