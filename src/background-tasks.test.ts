@@ -11,7 +11,7 @@ import { getClockQueryKey, getMeQueryKey } from '@/api/generated/@tanstack/react
 import { queryClient } from '@/api/query-client';
 import { saveQueryCache } from '@/api/query-persistence';
 import { createApp } from '@/create-app';
-import { useLastUploadUptimeMs } from '@/stores/live-sharing';
+import { resetLiveSharing } from '@/stores/live-sharing';
 import { type QueuedPunch, saveQueuedPunch } from '@/stores/punch-queue';
 
 const SHIFT_END = [
@@ -94,7 +94,7 @@ describe('the periodic task', () => {
 });
 
 describe('the location task', () => {
-  afterEach(() => useLastUploadUptimeMs.setState(null));
+  afterEach(resetLiveSharing);
 
   test('uploads a fix during the saved shift', async () => {
     const { api, deliverFix } = await launchHeadless();

@@ -15,8 +15,21 @@ export const SHARING_INTERVAL_MS = 5 * MINUTE_MS;
 // Android delivers a fix slightly before or after the interval; iOS delivers fixes continuously.
 const MIN_UPLOAD_GAP_MS = SHARING_INTERVAL_MS - 15_000;
 
-/** The monotonic time of the latest upload, or null when the next fix is to be uploaded. */
-export const useLastUploadUptimeMs = create<number | null>(() => null);
+interface LiveSharingState {
+  /** The monotonic time of the task's latest upload. */
+  lastUploadUptimeMs: number;
+  /** The latest fix that arrived while a punch was unsent. */
+  deferredFix: DeviceFix | null;
+}
+
+const useLiveSharing = create<LiveSharingState>(() => ({
+  lastUploadUptimeMs: -Infinity,
+  deferredFix: null,
+}));
+
+export function resetLiveSharing(): void {
+  useLiveSharing.setState(useLiveSharing.getInitialState());
+}
 
 function isSharingNow(): boolean {
   const me = queryClient.getQueryData(getMeOptions().queryKey);
@@ -29,14 +42,6 @@ function isSharingNow(): boolean {
   return isSharingPosition(me.member, view);
 }
 
-function isUploadDue(uptimeMs: number): boolean {
-  // The server refuses a position until it has the punch that opened the shift or ended the break.
-  if (usePunchQueue.getState().punches.some(isUnsent)) {
-    return false;
-  }
-  return uptimeMs - (useLastUploadUptimeMs.getState() ?? -Infinity) >= MIN_UPLOAD_GAP_MS;
-}
-
 /** Fetches with no screen mounted too, so that the next launch does not resume the reads. */
 async function refreshSharingState(): Promise<void> {
   await Promise.all([
@@ -45,17 +50,7 @@ async function refreshSharingState(): Promise<void> {
   ]);
 }
 
-/** Handles one fix of the background location task, and stops the task when sharing has ended. */
-export async function shareFix(adapters: Adapters, { lat, lon }: DeviceFix): Promise<void> {
-  if (!isSharingNow()) {
-    await adapters.backgroundLocation.stopUpdates();
-    return;
-  }
-  const uptimeMs = adapters.system.getUptimeMs();
-  if (!isUploadDue(uptimeMs)) {
-    return;
-  }
-  useLastUploadUptimeMs.setState(uptimeMs);
+async function uploadFix(adapters: Adapters, { lat, lon }: DeviceFix): Promise<void> {
   try {
     await updateLivePosition({ body: { lat, lon } });
   } catch (error) {
@@ -64,5 +59,32 @@ export async function shareFix(adapters: Adapters, { lat, lon }: DeviceFix): Pro
       await adapters.backgroundLocation.stopUpdates();
       await refreshSharingState();
     }
+  }
+}
+
+/** Handles one fix of the background location task, and stops the task when sharing has ended. */
+export async function shareFix(adapters: Adapters, fix: DeviceFix): Promise<void> {
+  if (!isSharingNow()) {
+    await adapters.backgroundLocation.stopUpdates();
+    return;
+  }
+  // The server refuses a position until it has the punch that opened the shift or ended the break.
+  if (usePunchQueue.getState().punches.some(isUnsent)) {
+    useLiveSharing.setState({ deferredFix: fix });
+    return;
+  }
+  const uptimeMs = adapters.system.getUptimeMs();
+  if (uptimeMs - useLiveSharing.getState().lastUploadUptimeMs >= MIN_UPLOAD_GAP_MS) {
+    useLiveSharing.setState({ lastUploadUptimeMs: uptimeMs, deferredFix: null });
+    await uploadFix(adapters, fix);
+  }
+}
+
+/** Uploads the fix that waited for the punch queue, without delaying the task's next upload. */
+export async function shareDeferredFix(adapters: Adapters): Promise<void> {
+  const { deferredFix } = useLiveSharing.getState();
+  useLiveSharing.setState({ deferredFix: null });
+  if (deferredFix) {
+    await uploadFix(adapters, deferredFix);
   }
 }

@@ -5,6 +5,7 @@ import { getMeQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { isOperationQuery, queryClient } from '@/api/query-client';
 import { deleteQueryCache, restoreQueryCache } from '@/api/query-persistence';
 import { clearAccountStores, restoreAccountStores } from '@/stores/account-store';
+import { resetLiveSharing } from '@/stores/live-sharing';
 import { cancelLongShiftReminder } from '@/stores/long-shift-reminder';
 import { loadPunchQueue, unloadPunchQueue } from '@/stores/punch-queue';
 import { useSession, useSessionToken } from '@/stores/session';
@@ -52,6 +53,7 @@ export async function endSession(adapters: Adapters): Promise<void> {
   queryClient.clear();
   clearAccountStores();
   unloadPunchQueue();
+  resetLiveSharing();
   // One step that fails must not prevent the others.
   await Promise.allSettled([
     adapters.backgroundLocation.stopUpdates(),

@@ -5,13 +5,14 @@ import { useIsSharing } from '@/hooks/clock/use-is-sharing';
 import { useUnsentPunches } from '@/hooks/clock/use-unsent-punches';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useIsForeground } from '@/hooks/use-is-foreground';
-import { SHARING_INTERVAL_MS, useLastUploadUptimeMs } from '@/stores/live-sharing';
+import { resetLiveSharing, shareDeferredFix, SHARING_INTERVAL_MS } from '@/stores/live-sharing';
 import { usePunchQueue } from '@/stores/punch-queue';
 
 /** Keeps the background location task, whose registration outlives the app, in step with the shift. */
 export function useBackgroundSharing(): void {
   const { t } = useTranslation();
-  const { backgroundLocation, crashReports } = useAdapters();
+  const adapters = useAdapters();
+  const { backgroundLocation, crashReports } = adapters;
   const isSharing = useIsSharing();
   const isForeground = useIsForeground();
   const hasUnsentPunch = useUnsentPunches().length > 0;
@@ -29,8 +30,14 @@ export function useBackgroundSharing(): void {
   }, [canStart, backgroundLocation, crashReports, t]);
 
   useEffect(() => {
+    if (isSharing && !hasUnsentPunch) {
+      shareDeferredFix(adapters).catch(crashReports.recordError);
+    }
+  }, [isSharing, hasUnsentPunch, adapters, crashReports]);
+
+  useEffect(() => {
     if (!isSharing) {
-      useLastUploadUptimeMs.setState(null);
+      resetLiveSharing();
       backgroundLocation.stopUpdates().catch(crashReports.recordError);
     }
   }, [isSharing, backgroundLocation, crashReports]);

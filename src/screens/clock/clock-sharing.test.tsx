@@ -76,3 +76,34 @@ test('the task stops itself without an upload 24 hours after clock-in', async ()
   expect(backgroundLocation.stopUpdates).toHaveBeenCalled();
   expect(api.getRequests('PUT /live-position')).toEqual([]);
 });
+
+describe('a fix that arrives while a punch is queued', () => {
+  async function deferFix() {
+    const phone = await renderSharingClock();
+    await phone.updateDevice({ isOnline: false });
+    await pressPunchButton('Start break');
+    await pressPunchButton('End break');
+    await phone.deliverFix();
+    return phone;
+  }
+
+  test('is uploaded as soon as the punch is sent', async () => {
+    const { api, updateDevice } = await deferFix();
+
+    await updateDevice({ isOnline: true });
+    await advanceTime(100);
+
+    expect(api.getRequests('PUT /live-position')).toHaveLength(1);
+  });
+
+  test('is discarded at clock-out', async () => {
+    const { api, updateDevice } = await deferFix();
+    await pressPunchButton('Clock out');
+    await pressPunchButton('Clock in');
+
+    await updateDevice({ isOnline: true });
+    await advanceTime(100);
+
+    expect(api.getRequests('PUT /live-position')).toEqual([]);
+  });
+});
