@@ -1,3 +1,5 @@
+import { decideApproval, listCorrections } from '@/api/generated';
+
 import { expect, pressButton, test, updateSimulation } from '../support';
 import { recordEventfulWeek } from '../support/eventful-week';
 import { applyLongNames, LONG_MEMBER_NAME } from '../support/long-names';
@@ -5,7 +7,7 @@ import { openLastWeek, openMemberLastWeek, pickFieldValue } from '../support/shi
 
 test('a worker requests a correction', async ({ team, openApp, t, captureScreen }) => {
   await recordEventfulWeek(team);
-  const page = await openApp(team.worker);
+  const page = await openApp(team.worker, { notificationAccess: 'denied' });
   await openLastWeek(page, t);
   await pressButton(page, t('timesheet.status.autoClosed'));
   await pressButton(page, t('corrections.request'));
@@ -27,6 +29,15 @@ test('a worker requests a correction', async ({ team, openApp, t, captureScreen 
   await pressButton(page, t('corrections.action.edit'));
   await expect(page.getByRole('button', { name: t('corrections.openShift') })).toBeVisible();
   await captureScreen(page, 'status');
+
+  const [correction] = (await listCorrections({ client: team.worker.client })).data.items;
+  await decideApproval({
+    client: team.manager.client,
+    path: { id: correction?.id ?? '' },
+    body: { decision: 'reject', version: 1, comment: 'The gate log has you leaving at 16:00.' },
+  });
+  await expect(page.getByRole('button', { name: t('requests.form.resend') })).toBeVisible();
+  await captureScreen(page, 'rejected');
 
   await page.reload();
   await page.getByRole('tab', { name: t('common.tabs.timesheet') }).click();

@@ -30,7 +30,7 @@ export function CorrectionOfferSheet({
       cancelLabel={t('approvals.offer.cancel')}
       onConfirm={() => {
         onClose();
-        navigation.navigate('CorrectionForm', { shiftId, reason: rejectionComment });
+        navigation.navigate('CorrectionForm', { shiftId, prefill: { reason: rejectionComment } });
       }}
     />
   );

@@ -3,22 +3,25 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CorrectionRead } from '@/api/generated';
+import { ResendFooter } from '@/components/corrections/resend-footer';
 import { WithdrawSheet } from '@/components/requests/withdraw-sheet';
 import { Button } from '@/components/ui/button';
 import { ScreenFooter } from '@/components/ui/screen-footer';
 import { useMembership } from '@/hooks/account/use-membership';
 
-/** The footer of a pending correction: its member can withdraw it, and a manager can review it. */
+/** A member can withdraw a pending correction or resend a rejected one. A manager can review it. */
 export function CorrectionActions({ correction }: { correction: CorrectionRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useMembership();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const isOwn = correction.memberId === member.id;
   return (
     <>
+      {correction.status === 'rejected' && isOwn && <ResendFooter correction={correction} />}
       {correction.status === 'pending' && (
         <ScreenFooter>
-          {correction.memberId === member.id ? (
+          {isOwn ? (
             <Button
               label={t('requests.withdrawal.action')}
               variant="secondary"

@@ -7,6 +7,7 @@ import { TimelineStep } from '@/components/requests/timeline-step';
 import { Card } from '@/components/ui/card';
 import { GroupLabel } from '@/components/ui/group-label';
 import { STATUS_STYLES } from '@/constants/request-styles';
+import { useMembership } from '@/hooks/account/use-membership';
 import { useFormat } from '@/hooks/use-format';
 import type { RequestLifecycle } from '@/lib/requests/own-request';
 
@@ -14,6 +15,7 @@ import type { RequestLifecycle } from '@/lib/requests/own-request';
 export function RequestProgress({ request }: { request: RequestLifecycle }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
+  const isOwn = useMembership().member.id === request.memberId;
   const { status, createdAt, decidedAt, reviewerName, reviewComment } = request;
   const decisionTime = decidedAt && formatDateTime(decidedAt);
   return (
@@ -31,7 +33,9 @@ export function RequestProgress({ request }: { request: RequestLifecycle }): Rea
             {...STATUS_STYLES[status]}
             isLast
             title={t(`requests.progress.${status}`, { name: reviewerName ?? '' })}
-            subtitle={status === 'pending' ? t('requests.progress.pendingHint') : decisionTime}
+            subtitle={
+              status === 'pending' && isOwn ? t('requests.progress.pendingHint') : decisionTime
+            }
           />
         </View>
         {reviewComment !== null && <ReviewComment comment={reviewComment} />}

@@ -23,8 +23,8 @@ export function CorrectionLinks({ owner, week, pendingCount }: CorrectionLinksPr
         title={t('corrections.add')}
         leading={<IconTile icon="add" />}
         onPress={() => {
-          const date = week.offset === 0 ? undefined : week.startDate;
-          navigation.navigate('CorrectionForm', { owner, date });
+          const prefill = week.offset === 0 ? undefined : { date: week.startDate };
+          navigation.navigate('CorrectionForm', { owner, prefill });
         }}
       />
       <ListRow

@@ -1,4 +1,4 @@
-import type { ShiftRead } from '@/api/generated';
+import type { CorrectionRead, ShiftRead } from '@/api/generated';
 import { LONG_SHIFT_MS } from '@/lib/clock/clock-view';
 import { applyQueuedPunches, type LocalShift } from '@/lib/clock/local-shifts';
 import type { CorrectionPrefill } from '@/lib/corrections/correction-form';
@@ -33,6 +33,15 @@ export function hasMissedClockOut(shift: ShiftRead, nowMs: number): boolean {
 
 export function createShiftPrefill(shift: ShiftRead): CorrectionPrefill {
   return createPrefill({ ...shift, endAt: getKnownEnd(shift) });
+}
+
+/** Returns the values that `correction` asked for, or null for a removal, which has none. */
+export function createCorrectionPrefill(
+  { siteId, siteName, after, reason }: CorrectionRead,
+  timeZone: string,
+): CorrectionPrefill | null {
+  const site = { id: siteId, name: siteName };
+  return after && { ...after, site, date: getZonedDate(after.startAt, timeZone), reason };
 }
 
 function findLatestStartedBy<Shift extends { startAt: string }>(

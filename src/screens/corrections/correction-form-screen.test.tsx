@@ -88,7 +88,7 @@ test('an auto-closed shift asks for its real end', async () => {
 });
 
 test('a missing shift is added at the only site of the worker', async () => {
-  const { getSentBody } = await renderForm({ params: { date: '2027-01-05' } });
+  const { getSentBody } = await renderForm({ params: { prefill: { date: '2027-01-05' } } });
 
   await pickTime(/^Start:/, '22:00');
   await pickTime(/^End:/, '06:00');

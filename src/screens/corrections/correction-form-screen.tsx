@@ -12,6 +12,7 @@ import { useRefusedPunches } from '@/hooks/corrections/use-refused-punches';
 import { useShift } from '@/hooks/timesheet/use-shift';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import type { CorrectionPrefill } from '@/lib/corrections/correction-form';
 import {
   createShiftPrefill,
   hasMissedClockOut,
@@ -36,7 +37,13 @@ function FormLoader<Data>({ query, getFormProps }: FormLoaderProps<Data>): React
   return <CorrectionForm key={JSON.stringify(formProps.prefill)} {...formProps} />;
 }
 
-function StoredShiftForm({ shiftId, reason }: { shiftId: string; reason?: string }): ReactElement {
+function StoredShiftForm({
+  shiftId,
+  prefill,
+}: {
+  shiftId: string;
+  prefill?: Partial<CorrectionPrefill>;
+}): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow(HOUR_MS);
   return (
@@ -49,7 +56,11 @@ function StoredShiftForm({ shiftId, reason }: { shiftId: string; reason?: string
         return {
           owner: shift,
           shift,
-          prefill: { ...createShiftPrefill(shift), reason: reason ?? defaultReason },
+          prefill: {
+            ...createShiftPrefill(shift),
+            ...prefill,
+            reason: prefill?.reason ?? defaultReason,
+          },
           draftName: shiftId,
         };
       }}
@@ -79,7 +90,13 @@ function RefusedPunchForm({
   );
 }
 
-function MissingShiftForm({ owner, date }: { owner: ShiftOwner; date?: string }): ReactElement {
+function MissingShiftForm({
+  owner,
+  prefill,
+}: {
+  owner: ShiftOwner;
+  prefill?: Partial<CorrectionPrefill>;
+}): ReactElement {
   const { member } = useMembership();
   const { getToday } = useFormat();
   return (
@@ -88,7 +105,11 @@ function MissingShiftForm({ owner, date }: { owner: ShiftOwner; date?: string })
       getFormProps={({ sites }) => {
         const onlySite = sites.length === 1 && owner.memberId === member.id ? sites[0] : undefined;
         const site = onlySite ? { id: onlySite.id, name: onlySite.name } : null;
-        return { owner, prefill: { site, date: date ?? getToday() }, draftName: owner.memberId };
+        return {
+          owner,
+          prefill: { site, date: getToday(), ...prefill },
+          draftName: owner.memberId,
+        };
       }}
     />
   );
@@ -102,9 +123,8 @@ export function CorrectionFormScreen({
   refusedPunchId?: string;
   /** With neither of the above, the form adds a shift: by default the member's own, today. */
   owner?: ShiftOwner;
-  date?: string;
-  /** The initial reason for correcting `shiftId`. */
-  reason?: string;
+  /** Overrides the initial values for `shiftId` or for an added shift. */
+  prefill?: Partial<CorrectionPrefill>;
 }>): ReactElement {
   const { member } = useMembership();
   const refusedPunch = usePunchQueue((queue) =>
@@ -112,10 +132,10 @@ export function CorrectionFormScreen({
   );
   const owner = params.owner ?? { memberId: member.id, memberName: member.name };
   if (params.shiftId !== undefined) {
-    return <StoredShiftForm shiftId={params.shiftId} reason={params.reason} />;
+    return <StoredShiftForm shiftId={params.shiftId} prefill={params.prefill} />;
   }
   if (refusedPunch !== undefined) {
     return <RefusedPunchForm owner={owner} punch={refusedPunch} />;
   }
-  return <MissingShiftForm owner={owner} date={params.date} />;
+  return <MissingShiftForm owner={owner} prefill={params.prefill} />;
 }
