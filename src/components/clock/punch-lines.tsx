@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { joinDetails } from '@/lib/details';
 import type { QueuedPunch } from '@/stores/punch-queue';
 
@@ -18,14 +19,18 @@ export function PunchLines({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
+  const isLargeText = useIsLargeText();
   const siteNames = new Set(punches.map((punch) => punch.siteName));
   return (
     <View className="py-1">
-      {punches.map((punch) => (
-        <Text key={punch.localId} variant="label" color={tone}>
-          {joinDetails(t(`clock.punch.${punch.kind}`), formatDateTime(punch.deviceAt))}
-        </Text>
-      ))}
+      {punches.map((punch) => {
+        const details = [t(`clock.punch.${punch.kind}`), formatDateTime(punch.deviceAt)];
+        return (
+          <Text key={punch.localId} variant="label" color={tone}>
+            {isLargeText ? details.join('\n') : joinDetails(...details)}
+          </Text>
+        );
+      })}
       <Text variant="label" color={tone}>
         {joinDetails(...siteNames)}
       </Text>

@@ -11,6 +11,7 @@ import { useIsLargeText } from '@/hooks/use-is-large-text';
 import type { ClockSite } from '@/lib/clock/clock-view';
 import { countNetMinutes, type LocalShift } from '@/lib/clock/local-shifts';
 import { MINUTE_MS } from '@/lib/durations';
+import { preventWrap } from '@/lib/line-breaks';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 360;
 
@@ -25,7 +26,8 @@ export function ShiftStatus({
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormat();
   const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_SIDE_BY_SIDE_WIDTH;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || width < MIN_SIDE_BY_SIDE_WIDTH;
   const { runningBreak } = shift;
   const timerStartMs = runningBreak
     ? Date.parse(runningBreak.startAt)
@@ -36,9 +38,11 @@ export function ShiftStatus({
       <View className={isStacked ? 'gap-1' : 'flex-row items-center justify-between gap-2'}>
         <View className="shrink">
           <View className="flex-row items-center gap-1.5">
-            <View
-              className={clsx('size-2 rounded-full', runningBreak ? 'bg-info' : 'bg-success')}
-            />
+            {!isLargeText && (
+              <View
+                className={clsx('size-2 rounded-full', runningBreak ? 'bg-info' : 'bg-success')}
+              />
+            )}
             <Text variant="overline" color={runningBreak ? 'info' : 'success'} className="shrink">
               {runningBreak
                 ? t('clock.state.onBreak', { time: formatTime(runningBreak.startAt) })
@@ -52,7 +56,7 @@ export function ShiftStatus({
       {runningBreak && (
         <Text variant="paragraph" color="secondary">
           {t(runningBreak.paid ? 'clock.break.paidSummary' : 'clock.break.unpaidSummary', {
-            duration: formatDuration(countNetMinutes(shift, runningBreak.startAt)),
+            duration: preventWrap(formatDuration(countNetMinutes(shift, runningBreak.startAt))),
           })}
         </Text>
       )}

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { TIME_STATUS_STYLES } from '@/constants/time-status-styles';
 import type { OffsiteCover } from '@/hooks/requests/use-offsite-cover';
 import { useCurrentPunch } from '@/hooks/timesheet/use-current-punch';
+import { isolateText } from '@/lib/bidi';
 
 function getStoredData(punch: PunchRead): 'coordinates' | 'wifi' | 'distance' {
   if (punch.lat !== null) {
@@ -48,7 +49,7 @@ export function VerdictCard({ sentPunch, offsiteAction }: VerdictCardProps): Rea
       <Notice
         {...TIME_STATUS_STYLES[punch.reviewStatus]}
         title={t(`timesheet.punch.${punch.reviewStatus}`, { name: punch.reviewerName ?? '' })}
-        message={punch.reviewComment ?? firstReason}
+        message={punch.reviewComment ? isolateText(punch.reviewComment) : firstReason}
         isAnnounced
       />
     );

@@ -1,4 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { endSession, startSession } from '@/stores/session-lifecycle';
 import { buildMe } from '@test/builders/account';
 import { buildClock } from '@test/builders/clock';
 import {
@@ -10,10 +14,6 @@ import {
 import { ApiResponse, type ApiRoutes, buildApiError, failConnection } from '@test/fake-api';
 import { queuePunches } from '@test/punch-queue';
 import { advanceTime } from '@test/render';
-import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
-
-import { endSession, startSession } from '@/stores/session-lifecycle';
 
 const SITE_REFUSAL = buildApiError(409, 'site_unavailable', 'You can’t clock in at this site.');
 const EXPIRED_SESSION = buildApiError(401, 'not_signed_in', 'Sign in to continue.');
