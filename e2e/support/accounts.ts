@@ -1,12 +1,16 @@
 import { randomInt } from 'node:crypto';
+import { Agent } from 'node:http';
 
-import type { AxiosError } from 'axios';
+import axios, { type AxiosError } from 'axios';
 
 import type { Role } from '@/api/generated';
 import { createClient } from '@/api/generated/client';
 
 import { createDevApi } from '../../dev/dev-api';
 import { API_URL } from './environment';
+
+// Uvicorn closes a connection after 5 idle seconds, which fails a request sent on it just then.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 export const devApi = createDevApi(API_URL);
 
