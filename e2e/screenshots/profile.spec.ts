@@ -43,6 +43,7 @@ test('overview and its sheets', async ({ captureScreen, openApp, t, team }) => {
   await captureScreen(page, 'sharing-explanation');
   await pressSheetButton(page, t('profile.sharing.confirm'));
   await expect(page.getByText(t('profile.sharing.whenOn'))).toBeVisible();
+  await page.getByText(t('profile.groups.privacy')).evaluate((label) => label.scrollIntoView());
   await captureScreen(page, 'sharing-on');
 });
 
