@@ -18,9 +18,9 @@ test('a separator cannot start a line', () => {
   expect(adjustLineBreaks('Depot · Paid')).toBe('Depot\u00a0· Paid');
 });
 
-test('an e-mail address can wrap at its punctuation, but not at the full stop after it', () => {
+test('an e-mail address can wrap at its punctuation, but not before its top-level domain', () => {
   expect(adjustLineBreaks('Invite maya.lind@example.com.')).toBe(
-    'Invite maya\u200b.lind\u200b@example\u200b.com.',
+    'Invite maya\u200b.lind\u200b@example.com.',
   );
 });
 

@@ -5,6 +5,8 @@ const WORD_JOINER = '\u2060';
 // A longer word would not fit on one line with its number at 200% text.
 const NUMBER_BEFORE_SHORT_WORD = /(^|[^\w:-])(\d{1,3}) (?=\S{1,9}(?!\S))/g;
 const EMAIL_ADDRESS = /\S+@\S+/g;
+// Not the last dot, which would leave ".com" alone on a line.
+const ADDRESS_BREAK = /@|\.(?=\w\S*[.@]\w)/g;
 
 export function preventWrap(text: string): string {
   // A line can break after a dash even when a no-break space follows.
@@ -17,7 +19,7 @@ export function preventWrap(text: string): string {
  */
 export function adjustLineBreaks(text: string): string {
   return text
-    .replace(EMAIL_ADDRESS, (address) => address.replace(/[@.]\b/g, `${ZERO_WIDTH_SPACE}$&`))
+    .replace(EMAIL_ADDRESS, (address) => address.replace(ADDRESS_BREAK, `${ZERO_WIDTH_SPACE}$&`))
     .replaceAll('_', `_${ZERO_WIDTH_SPACE}`)
     .replace(NUMBER_BEFORE_SHORT_WORD, `$1$2${NO_BREAK_SPACE}`)
     .replaceAll(' · ', `${NO_BREAK_SPACE}· `);
