@@ -143,7 +143,7 @@ test.describe('on a phone in America/Los_Angeles', () => {
 
     await pressButton(page, 'Send for approval');
 
-    await expect(page.getByText(/^8 Mar.* · 1\sworking\sday/)).toBeVisible();
+    await expect(page.getByText(/^8\sMar.*\s· 1\sworking\sday/)).toBeVisible();
     expect((await listLeaveRequests({ client: team.worker.client })).data.items).toMatchObject([
       { startDate: '2027-03-08', endDate: '2027-03-08' },
     ]);
