@@ -8,26 +8,43 @@ from decimal import Decimal
 from babel.core import get_global
 from price_parser import Price
 
-from shiftmark.receipts.extraction.currency import names_other_currency
+from shiftmark.receipts.extraction.currency import ends_with_other_currency
 from shiftmark.receipts.extraction.keywords import compile_keywords
-from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role, classify_label
+from shiftmark.receipts.extraction.labels import SUM_ROLES, TOTAL_ROLES, Role, classify_label
 from shiftmark.receipts.extraction.layout import Line
 
 # An amount is not part of a longer number, a date, a time or a percentage.
-INTEGER_PART = r"(?<!\d)(?<!\d[.,/:\-])(?:(?<![a-z]{3})\d{1,3}(?:[.,' ]\d{3}){1,2}|\d{1,7})"
-OMITTED_ZERO = r"(?<=[ $\-])(?=\.\d)"
+AMOUNT_START = r"(?<!\d)(?<!\d[.,/:\-])"
 AMOUNT_END = r"(?!\d|[.,/:\-]\d| ?%)"
+# "1,234" and "1 234", but not the misread last letter of "Tota1 598,00"
+GROUPED_DIGITS = r"(?<![a-z]{3})\d{1,3}(?:[.,' ]\d{3}){1,2}"
+INTEGER_PART = rf"{AMOUNT_START}(?:{GROUPED_DIGITS}|\d{{1,7}})"
+# "-.02"
+OMITTED_ZERO = r"(?<=[ $\-])(?=\.\d)"
+# "4 590 Ft", at the end of its line
 WHOLE_AMOUNT = rf"{INTEGER_PART}(?:\.0)?{AMOUNT_END}(?=\D{{0,6}}$)"
-# Rupees are often printed without a fraction.
+# Rupees are often printed without a fraction: "Rs.37"
 RUPEE_AMOUNT = rf"(?<=R[Ss][. ])\d{{1,5}}{AMOUNT_END}"
-MISREAD_ZERO_PATTERN = re.compile(r"O(?=[.,]\d\d)|(?<=\d[.,])[OoU](?=\d)|(?<=\d[.,]\d)[OoU]\b")
-# "7€50" in France and "7'50" in Spain.
+
+MISREAD_ZERO_PATTERN = re.compile(
+    r"""
+    O (?=[.,]\d\d)               # "1O.50"
+    | (?<=\d[.,]) [OoU] (?=\d)   # "12.O5"
+    | (?<=\d[.,]\d) [OoU] \b     # "12.5O"
+    """,
+    re.VERBOSE,
+)
+# "7€50" in France and "7'50" in Spain
 LOCAL_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[€'](?=\d\d(?![\d.,]))")
-# The point of a total in large print is read as a hyphen, a colon or a gap.
+# The point of a total in large print is read as a hyphen, a colon or a gap: "Total 32-50"
 MISREAD_POINT_PATTERN = re.compile(r"(?i)(total\W+\d{1,5})(?:[\-:·]| +)(\d\d)$")
-MINUS_PATTERN = re.compile(r"(?<![\w\-])-[$£€]?$")
+# "Member -$", before an amount
+TRAILING_MINUS_PATTERN = re.compile(r"(?<![\w\-])-[$£€]?$")
+# A number that ends its column: "Qty 4  Total"
 COLUMN_END_PATTERN = re.compile(r"\d {2}")
+# A label, then only numbers: "Total  10.00  2.10  12.10"
 TABLE_ROW_PATTERN = re.compile(r"\D+[\d., ]+")
+# Four letters, so that a currency code is no word.
 WORD_PATTERN = re.compile(r"[^\W\d_]{4}")
 TIP_HEADING_PATTERN = compile_keywords(
     "suggested, suggestion, suggestions, tip guide, gratuity guide, quick guide, your convenience"
@@ -50,22 +67,23 @@ def find_amounts(lines: Sequence[Line], *, currency: str | None) -> list[Amount]
     fractions = get_global("currency_fractions")
     digit_count, _, cash_digit_count, _ = fractions.get(currency or "", fractions["DEFAULT"])
     fraction = rf"(?P<separator>[.,]) ?\d{{2,{max(digit_count, 2)}}}"
-    decimal_amount = f"(?:{INTEGER_PART}|{OMITTED_ZERO}){fraction}{AMOUNT_END}"
-    decimal_amounts = list(_match_lines(lines, f"{decimal_amount}|{RUPEE_AMOUNT}", currency))
-    all_amounts = list(
-        _match_lines(lines, f"{decimal_amount}|{RUPEE_AMOUNT}|{WHOLE_AMOUNT}", currency)
-    )
-    whole_total = _get_largest_value(all_amounts, *TOTAL_ROLES)
-    if cash_digit_count == 0 and whole_total:
+    decimal_pattern = f"(?:{INTEGER_PART}|{OMITTED_ZERO}){fraction}{AMOUNT_END}|{RUPEE_AMOUNT}"
+    decimal_amounts = list(_match_lines(lines, decimal_pattern, currency))
+    all_amounts = list(_match_lines(lines, f"{decimal_pattern}|{WHOLE_AMOUNT}", currency))
+
+    largest_total = max(get_values(all_amounts, *TOTAL_ROLES), default=0)
+    if not largest_total:
+        return decimal_amounts
+    if cash_digit_count == 0:
         return all_amounts
-    # A whole number below an item's price is a count, as in "Total (3)".
-    is_plausible = whole_total and whole_total >= _get_largest_value(decimal_amounts, Role.ITEM)
-    has_decimal_total = _get_largest_value(decimal_amounts, *TOTAL_ROLES, Role.PAYMENT) > 0
-    return all_amounts if is_plausible and not has_decimal_total else decimal_amounts
+    has_decimal_total = any(get_values(decimal_amounts, *TOTAL_ROLES, Role.PAYMENT))
+    # A whole number that is less than an item's price is a count, as in "Total (3)".
+    is_count = any(largest_total < price for price in get_values(decimal_amounts, Role.ITEM))
+    return decimal_amounts if has_decimal_total or is_count else all_amounts
 
 
-def _get_largest_value(amounts: Sequence[Amount], *roles: Role) -> Decimal:
-    return max((amount.value for amount in amounts if amount.role in roles), default=Decimal(0))
+def get_values(amounts: Sequence[Amount], *roles: Role) -> set[Decimal]:
+    return {amount.value for amount in amounts if amount.role in roles}
 
 
 def _match_lines(lines: Sequence[Line], pattern: str, currency: str | None) -> Iterator[Amount]:
@@ -89,24 +107,29 @@ def _match_lines(lines: Sequence[Line], pattern: str, currency: str | None) -> I
 def _match_line(
     line: Line, line_index: int, pattern: str, currency: str | None
 ) -> Iterator[Amount]:
-    text = LOCAL_SEPARATOR_PATTERN.sub(",", MISREAD_ZERO_PATTERN.sub("0", line.text))
-    text = MISREAD_POINT_PATTERN.sub(r"\1.\2", text)
+    text = _normalise_numbers(line.text)
     label_start = 0
     for match in re.finditer(pattern, text):
         price = Price.fromstring(re.sub("[' ]", "", match[0]), decimal_separator=match["separator"])
         label = text[label_start : match.start()]
-        if names_other_currency(label, currency):
+        if ends_with_other_currency(label, currency):
             continue
         if price.amount is not None:
             yield Amount(price.amount, _find_role(label), line_index)
         label_start = match.end()
 
 
+def _normalise_numbers(text: str) -> str:
+    text = MISREAD_ZERO_PATTERN.sub("0", text)
+    text = LOCAL_SEPARATOR_PATTERN.sub(",", text)
+    return MISREAD_POINT_PATTERN.sub(r"\1.\2", text)
+
+
 def _label_last_column(amounts: list[Amount], line: Line) -> list[Amount]:
     """Give a table row's label to its sum, as in "Total  10.00  2.10  12.10"."""
     match amounts:
         case [first, *middle, last] if (
-            first.role in (*TOTAL_ROLES, Role.SUBTOTAL)
+            first.role in SUM_ROLES
             and last.value > first.value
             and TABLE_ROW_PATTERN.fullmatch(line.text)
         ):
@@ -118,11 +141,12 @@ def _label_last_column(amounts: list[Amount], line: Line) -> list[Amount]:
 def _find_role(preceding_text: str) -> Role:
     """Return the role of the nearest label: "Total" and not "Qty" in "Qty 4  Total"."""
     roles = map(classify_label, reversed(COLUMN_END_PATTERN.split(preceding_text)))
-    default_role = Role.DISCOUNT if MINUS_PATTERN.search(preceding_text) else Role.ITEM
+    default_role = Role.DISCOUNT if TRAILING_MINUS_PATTERN.search(preceding_text) else Role.ITEM
     return next((role for role in roles if role is not Role.ITEM), default_role)
 
 
 def _is_tip_with_total(amounts: Sequence[Amount]) -> bool:
+    """Return whether `amounts` are those of a line such as "18% Tip 7.20 Total 47.20"."""
     match [amount.role for amount in amounts]:
         case [Role.SURCHARGE, _, *_] | [Role.ITEM, Role.TOTAL]:
             return True

@@ -8,7 +8,7 @@ from shiftmark.receipts.extraction.currency import find_currency
 from shiftmark.receipts.extraction.dates import find_date
 from shiftmark.receipts.extraction.layout import TextBox, group_lines
 from shiftmark.receipts.extraction.merchant.selection import find_merchant
-from shiftmark.receipts.extraction.total import find_total, has_payment_label
+from shiftmark.receipts.extraction.total import find_total, has_sum_or_payment
 
 
 def extract_fields(
@@ -20,7 +20,7 @@ def extract_fields(
     currency = find_currency(lines, country=country, today=today)
     amounts = find_amounts(lines, currency=currency.value if currency else None)
     purchase_date = find_date(lines, country=country, currency=currency, today=today)
-    if not has_payment_label(amounts) and not (amounts and purchase_date):
+    if not has_sum_or_payment(amounts) and not (amounts and purchase_date):
         return ReceiptFields()
 
     total = find_total(amounts)

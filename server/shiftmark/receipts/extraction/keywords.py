@@ -1,14 +1,12 @@
+"""Matches lists of keywords against normalised text."""
+
 import re
 from collections.abc import Collection
 
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 
-from shiftmark.receipts.extraction.layout import normalise_text
-
-SPACED_WORD_PATTERN = re.compile(
-    r"(?<![a-z\d'])[a-z](?:(?:[ \-][a-z]){2,}|(?:\.[a-z])+)(?![a-z\d])"
-)
+from shiftmark.receipts.extraction.text import normalise_text
 
 
 def split_keywords(keywords: str) -> list[str]:
@@ -33,8 +31,3 @@ def correct_word(word: str, known_words: Collection[str]) -> str:
         word, list(known_words), scorer=Levenshtein.distance, score_cutoff=1
     )
     return nearest[0] if nearest else word
-
-
-def join_spaced_letters(text: str) -> str:
-    """Return normalised `text` with "t o t a l" as "total" and "t.v.a" as "tva"."""
-    return SPACED_WORD_PATTERN.sub(lambda match: match[0][::2], text)

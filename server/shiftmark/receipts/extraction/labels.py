@@ -6,10 +6,9 @@ from enum import Enum, auto
 from shiftmark.receipts.extraction.keywords import (
     compile_keywords,
     correct_word,
-    join_spaced_letters,
     split_keywords,
 )
-from shiftmark.receipts.extraction.layout import normalise_text
+from shiftmark.receipts.extraction.text import join_spaced_letters, normalise_text
 
 
 class Role(Enum):
@@ -28,6 +27,8 @@ class Role(Enum):
 
 
 TOTAL_ROLES = (Role.AMOUNT_DUE, Role.TOTAL)
+SUM_ROLES = (*TOTAL_ROLES, Role.SUBTOTAL)
+PAYMENT_ROLES = (Role.CASH, Role.PAYMENT)
 
 # The first role that matches wins, so "total tax" is a tax and "change due" is change.
 KEYWORDS_BY_ROLE = {
@@ -102,15 +103,18 @@ KNOWN_WORDS = sorted(
         for word in re.findall(r"[a-z]{5,}", phrase)
     }
 )
+# OCR reads "o" as "0" and "l" as "1": "t0tal"
+MISREADABLE_WORD_PATTERN = re.compile(r"[a-z01]{5,}")
 
 
 def classify_label(label: str) -> Role:
     text = join_spaced_letters(normalise_text(label))
-    text = re.sub(r"[a-z01]{5,}", lambda match: correct_word(match[0], KNOWN_WORDS), text)
+    text = MISREADABLE_WORD_PATTERN.sub(lambda match: correct_word(match[0], KNOWN_WORDS), text)
     roles = (role for role, pattern in PATTERN_BY_ROLE.items() if pattern.search(text))
     role = next(roles, Role.TOTAL if COMPOUND_TOTAL_PATTERN.search(text) else Role.ITEM)
     if role not in (Role.TAX, Role.SURCHARGE, Role.DISCOUNT, Role.TOTAL):
         return role
+    # "Total excl. VAT" and "Total incl. VAT" name a tax, but are sums.
     total_match = PATTERN_BY_ROLE[Role.TOTAL].search(text)
     if total_match and EXCLUDING_PATTERN.search(text, total_match.end()):
         return Role.SUBTOTAL

@@ -2,7 +2,6 @@
 
 import cmath
 import math
-import re
 import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -10,7 +9,7 @@ from functools import cached_property
 from itertools import pairwise
 from statistics import median
 
-from anyascii import anyascii
+from shiftmark.receipts.extraction.text import normalise_text
 
 # Two boxes share a line when their centres are within this fraction of the text height.
 LINE_TOLERANCE = 0.5
@@ -26,6 +25,7 @@ class TextBox:
     """A run of text. Points are complex numbers, x + yj, with y growing down the image."""
 
     text: str
+    # The middles of the edges at which the text starts and ends.
     start: complex
     end: complex
     height: float
@@ -79,11 +79,6 @@ class Line:
                 columns.append([])
             columns[-1].append(right)
         return [Line(tuple(column)) for column in columns]
-
-
-def normalise_text(text: str) -> str:
-    """Return `text` in lower-case ASCII with single spaces, for keyword matching."""
-    return re.sub(r"\s+", " ", anyascii(re.sub(r"[€£¥₹]", " ", text))).lower().strip()
 
 
 def group_lines(boxes: Sequence[TextBox]) -> list[Line]:

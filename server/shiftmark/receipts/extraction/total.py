@@ -6,26 +6,25 @@ from dataclasses import replace
 from decimal import Decimal
 from itertools import accumulate, chain, pairwise, takewhile
 
-from shiftmark.receipts.extraction.amounts import Amount
+from shiftmark.receipts.extraction.amounts import Amount, get_values
 from shiftmark.receipts.extraction.finding import Finding
-from shiftmark.receipts.extraction.labels import TOTAL_ROLES, Role
+from shiftmark.receipts.extraction.labels import PAYMENT_ROLES, SUM_ROLES, TOTAL_ROLES, Role
 
-SCORE_BY_ROLE = {
+WEIGHT_BY_ROLE = {
     Role.AMOUNT_DUE: 5,
     Role.TOTAL: 4,
     Role.PAYMENT: 3,
     Role.SUBTOTAL: 1,
     Role.CASH: 1,
 }
-CHECK_SCORE = 2
+# For each calculation on the receipt that arrives at a value.
+CHECK_WEIGHT = 2
 # The totals of a category or of one tax rate are smaller than the whole.
-LARGEST_TOTAL_SCORE = 2
+LARGEST_TOTAL_WEIGHT = 2
 PARTIAL_SUM_PENALTY = 6
 MAX_ROUNDING = Decimal("0.5")
 MAX_TAX_RATE = Decimal("0.3")
 MAX_ADJUSTMENT_COUNT = 6
-
-PAYMENT_ROLES = (Role.CASH, Role.PAYMENT)
 
 
 def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
@@ -33,7 +32,7 @@ def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
         replace(amount, role=Role.TOTAL) if _is_mislabelled_total(amount, amounts) else amount
         for amount in amounts
     ]
-    labelled_values = _get_values(amounts, *SCORE_BY_ROLE)
+    labelled_values = get_values(amounts, *WEIGHT_BY_ROLE)
     check_counts = _count_checks(amounts)
     candidates = {
         amount.value
@@ -44,14 +43,17 @@ def find_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
         return _find_unlabelled_total(amounts)
     total = max(
         candidates,
-        key=lambda value: (_score_label(value, amounts) + CHECK_SCORE * check_counts[value], value),
+        key=lambda value: (
+            _weigh_labels(value, amounts) + CHECK_WEIGHT * check_counts[value],
+            value,
+        ),
     )
     evidence_count = (total in labelled_values) + check_counts[total]
     return Finding(total, is_confirmed=evidence_count > 1)
 
 
-def has_payment_label(amounts: Sequence[Amount]) -> bool:
-    return any(amount.value > 0 and amount.role in SCORE_BY_ROLE for amount in amounts)
+def has_sum_or_payment(amounts: Sequence[Amount]) -> bool:
+    return any(amount.value > 0 and amount.role in WEIGHT_BY_ROLE for amount in amounts)
 
 
 def _find_unlabelled_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None:
@@ -64,40 +66,61 @@ def _find_unlabelled_total(amounts: Sequence[Amount]) -> Finding[Decimal] | None
 
 def _is_mislabelled_total(amount: Amount, amounts: Sequence[Amount]) -> bool:
     earlier = [each for each in amounts if each.line_index < amount.line_index]
-    if amount.role is Role.ROUNDING:
-        # Some tills print the rounded total, and not the difference, beside "Rounding".
-        sums = _get_values(earlier, *TOTAL_ROLES, Role.SUBTOTAL)
-        return any(abs(value - amount.value) <= MAX_ROUNDING < amount.value for value in sums)
-    if amount.role is Role.CASH and not _get_values(amounts, *TOTAL_ROLES, Role.CHANGE):
-        # Without a total or change, the cash is the exact amount.
-        return True
-    if amount.role is Role.TAX and amount.value == max(each.value for each in amounts):
-        # On a skewed photo, each amount is beside the label of the line above.
-        return len(earlier) > 1 and amount.value == earlier[-2].value + earlier[-1].value
-    # The label is torn off or misread, but an earlier sum and its adjustments add up to it.
-    return amount.role is Role.ITEM and any(
-        amount.value in _compute_adjusted_sums(base, earlier) for base in earlier
-    )
+    match amount.role:
+        case Role.ROUNDING:
+            return _is_rounded_sum(amount.value, earlier)
+        case Role.CASH:
+            return _is_cash_exact(amounts)
+        case Role.TAX:
+            return _is_total_beside_tax_label(amount.value, earlier, amounts)
+        case Role.ITEM:
+            return _is_adjusted_sum(amount.value, earlier)
+        case _:
+            return False
 
 
-def _score_label(value: Decimal, amounts: Sequence[Amount]) -> int:
-    label_score = max(SCORE_BY_ROLE.get(each.role, 0) for each in amounts if each.value == value)
+def _is_rounded_sum(value: Decimal, earlier: Sequence[Amount]) -> bool:
+    """Some tills print the rounded total, and not the difference, beside "Rounding"."""
+    sums = get_values(earlier, *SUM_ROLES)
+    return value > MAX_ROUNDING and any(abs(each - value) <= MAX_ROUNDING for each in sums)
+
+
+def _is_cash_exact(amounts: Sequence[Amount]) -> bool:
+    """Without a total or change on the receipt, the cash is what was due."""
+    return not get_values(amounts, *TOTAL_ROLES, Role.CHANGE)
+
+
+def _is_total_beside_tax_label(
+    value: Decimal, earlier: Sequence[Amount], amounts: Sequence[Amount]
+) -> bool:
+    """On a skewed photo, each amount is beside the label of the line above."""
+    is_sum = len(earlier) > 1 and value == earlier[-2].value + earlier[-1].value
+    return is_sum and value == max(each.value for each in amounts)
+
+
+def _is_adjusted_sum(value: Decimal, earlier: Sequence[Amount]) -> bool:
+    """A total whose label is torn off or misread still equals a sum plus its adjustments."""
+    return any(value in _compute_adjusted_sums(base, earlier) for base in earlier)
+
+
+def _weigh_labels(value: Decimal, amounts: Sequence[Amount]) -> int:
+    label_score = max(WEIGHT_BY_ROLE.get(each.role, 0) for each in amounts if each.value == value)
     penalty = PARTIAL_SUM_PENALTY if _is_partial_sum(value, amounts) else 0
     # A payment in whole units may be the banknote that was handed over.
-    exact_payments = {each for each in _get_values(amounts, Role.PAYMENT) if each % 1}
-    is_largest = value == max(_get_values(amounts, *TOTAL_ROLES) | exact_payments, default=None)
-    return label_score - penalty + LARGEST_TOTAL_SCORE * is_largest
+    exact_payments = {each for each in get_values(amounts, Role.PAYMENT) if each % 1}
+    is_largest = value == max(get_values(amounts, *TOTAL_ROLES) | exact_payments, default=None)
+    return label_score - penalty + LARGEST_TOTAL_WEIGHT * is_largest
 
 
 def _count_checks(amounts: Sequence[Amount]) -> Counter[Decimal]:
     """Return how many independent calculations on the receipt arrive at each value."""
-    labelled_sums = _get_values(amounts, *TOTAL_ROLES, Role.SUBTOTAL)
-    has_change = any(_get_values(amounts, Role.CHANGE))
+    labelled_sums = get_values(amounts, *SUM_ROLES)
+    has_change = any(get_values(amounts, Role.CHANGE))
     item_sums = _compute_item_sums(amounts)
     return Counter(
         chain(
             _compute_net_payments(amounts),
-            () if has_change else labelled_sums & _get_values(amounts, *PAYMENT_ROLES),
+            () if has_change else labelled_sums & get_values(amounts, *PAYMENT_ROLES),
             {value for base in amounts for value in _compute_adjusted_sums(base, amounts)},
             # The first running sum is only the first item, unless a label repeats it.
             labelled_sums.intersection(item_sums).union(item_sums[1:]),
@@ -109,13 +132,13 @@ def _count_checks(amounts: Sequence[Amount]) -> Counter[Decimal]:
 def _is_partial_sum(value: Decimal, amounts: Sequence[Amount]) -> bool:
     """Return whether tax, a tip, a discount or rounding turns `value` into a later total."""
     last = next(
-        (each for each in reversed(amounts) if each.value == value and each.role in SCORE_BY_ROLE),
+        (each for each in reversed(amounts) if each.value == value and each.role in WEIGHT_BY_ROLE),
         None,
     )
     if last is None or value in _compute_net_payments(amounts):
         return False
     later_amounts = [amount for amount in amounts if amount.line_index > last.line_index]
-    final_values = _get_values(later_amounts, *TOTAL_ROLES, *PAYMENT_ROLES)
+    final_values = get_values(later_amounts, *TOTAL_ROLES, *PAYMENT_ROLES)
     return not _compute_adjusted_sums(last, amounts).isdisjoint(
         final_values | _compute_net_payments(amounts)
     )
@@ -123,8 +146,8 @@ def _is_partial_sum(value: Decimal, amounts: Sequence[Amount]) -> bool:
 
 def _compute_net_payments(amounts: Sequence[Amount]) -> set[Decimal]:
     """Return what was tendered less the change, for all payments together and for each alone."""
-    payments = _get_values(amounts, *PAYMENT_ROLES)
-    changes = _get_values(amounts, Role.CHANGE)
+    payments = get_values(amounts, *PAYMENT_ROLES)
+    changes = get_values(amounts, Role.CHANGE)
     return {sum(payments) - change for change in changes} | {
         payment - change for payment in payments for change in changes if change
     }
@@ -132,10 +155,10 @@ def _compute_net_payments(amounts: Sequence[Amount]) -> set[Decimal]:
 
 def _compute_adjusted_sums(base: Amount, amounts: Sequence[Amount]) -> set[Decimal]:
     """Return what a subtotal or total can become through the adjustments printed below it."""
-    if base.role not in (*TOTAL_ROLES, Role.SUBTOTAL) or not base.value:
+    if base.role not in SUM_ROLES or not base.value:
         return set()
     later_amounts = (amount for amount in amounts if amount.line_index > base.line_index)
-    adjustments = takewhile(lambda amount: amount.role not in SCORE_BY_ROLE, later_amounts)
+    adjustments = takewhile(lambda amount: amount.role not in WEIGHT_BY_ROLE, later_amounts)
     sums = {base.value}
     for amount in list(adjustments)[:MAX_ADJUSTMENT_COUNT]:
         # Each adjustment is optional: a printed tax or discount may be in `base` already.
@@ -161,7 +184,7 @@ def _get_signed_values(adjustment: Amount, base: Amount) -> tuple[Decimal, ...]:
 
 def _compute_item_sums(amounts: Sequence[Amount]) -> list[Decimal]:
     """Return the running sums of the last amount of each line above the first total."""
-    items = takewhile(lambda amount: amount.role not in (*TOTAL_ROLES, Role.SUBTOTAL), amounts)
+    items = takewhile(lambda amount: amount.role not in SUM_ROLES, amounts)
     value_by_line = {
         item.line_index: -item.value if item.role is Role.DISCOUNT else item.value for item in items
     }
@@ -176,7 +199,3 @@ def _compute_tax_row_sums(amounts: Sequence[Amount]) -> set[Decimal]:
         if left.line_index == right.line_index
         and 0 < min(left.value, right.value) <= max(left.value, right.value) * MAX_TAX_RATE
     }
-
-
-def _get_values(amounts: Sequence[Amount], *roles: Role) -> set[Decimal]:
-    return {amount.value for amount in amounts if amount.role in roles}

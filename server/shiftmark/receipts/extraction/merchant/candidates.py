@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 from enum import Enum, auto
 from itertools import pairwise
 
-from shiftmark.receipts.extraction.layout import Line, normalise_text
+from shiftmark.receipts.extraction.layout import Line
 from shiftmark.receipts.extraction.merchant.names import (
     contains_name,
     extract_name,
@@ -15,25 +15,30 @@ from shiftmark.receipts.extraction.merchant.names import (
     is_town,
 )
 from shiftmark.receipts.extraction.merchant.page import Page
-from shiftmark.receipts.extraction.merchant.vocabulary import INTRODUCTION_PATTERN
+from shiftmark.receipts.extraction.merchant.vocabulary import (
+    INTRODUCTION_PATTERN,
+    LEADING_CONNECTOR_PATTERN,
+    TRAILING_CONNECTOR_PATTERN,
+)
+from shiftmark.receipts.extraction.text import normalise_text
 
 MAX_JOINED_WORD_COUNT = 5
-MAX_COMPANY_SIZE_RATIO = 1.25
-# A branch or an address after the name.
+# A line that is this much higher than the company name below it is its logo.
+MIN_LOGO_TO_COMPANY_RATIO = 1.25
+# A branch or an address after the name: "Blue Heron - North Quay"
 SUFFIX_PATTERN = re.compile(r"(?: - |, | \(| \*).*")
+# "Bistro 1900"
 NAME_WITH_NUMBER_PATTERN = re.compile(r"[^\W\d]+ \d{3,4}")
-LEADING_CONNECTOR_PATTERN = re.compile(r"&|(?:and|und|en|et|y) \w+$")
-CONNECTOR_PATTERN = re.compile(
-    r"(?:&|\b(?:and|of|the|de|des|del|la|le|el|und|et|zum|zur|am|chez|di|da|du))$"
-)
 
 
 class Origin(Enum):
+    # One column of a line, with any lines that it clearly wraps onto.
     PHRASE = auto()
     # The rest of the phrase may be something else, such as a branch or a second logo.
     PHRASE_PART = auto()
     # Two phrases that may be one name on two lines.
     JOINED_LINES = auto()
+    # The name in a web or e-mail address.
     HOST_NAME = auto()
 
 
@@ -44,10 +49,11 @@ class Candidate:
     # The part of each printed line that holds the name.
     parts: tuple[Line, ...]
     line_indexes: range
+    # Whether it follows words such as "Welcome to".
     is_introduced: bool = False
 
     @property
-    def score(self) -> float:
+    def recognition_score(self) -> float:
         """The recogniser's confidence in the least legible word."""
         return min(box.score for part in self.parts for box in part.boxes)
 
@@ -67,6 +73,7 @@ def find_phrases(page: Page) -> list[Candidate]:
 
 
 def add_variants(phrases: Sequence[Candidate], page: Page) -> list[Candidate]:
+    """Return `phrases`, the parts and joins of those in the header, and the host names."""
     header = [each for each in phrases if each.line_indexes.start < page.header_line_count]
     parts = [part for phrase in header for part in _split_phrase(phrase)]
     return [*phrases, *parts, *_join_short_names(header), *_find_host_names(page)]
@@ -117,7 +124,7 @@ def _join_short_names(candidates: Sequence[Candidate]) -> Iterator[Candidate]:
     for first, second in pairwise(candidates):
         joined = _join_names(first, second)
         is_logo_of_company = has_legal_form(second.name) and (
-            first.parts[0].height > MAX_COMPANY_SIZE_RATIO * second.parts[0].height
+            first.parts[0].height > MIN_LOGO_TO_COMPANY_RATIO * second.parts[0].height
         )
         if is_logo_of_company:
             continue
@@ -149,7 +156,7 @@ def _is_wrapped(first: Candidate, second: Candidate) -> bool:
     """Return whether one of the two is incomplete without the other."""
     return (
         first.name.count("(") > first.name.count(")")
-        or CONNECTOR_PATTERN.search(normalise_text(first.name)) is not None
+        or TRAILING_CONNECTOR_PATTERN.search(normalise_text(first.name)) is not None
         or LEADING_CONNECTOR_PATTERN.match(normalise_text(second.name)) is not None
         or is_generic(first.name)
         or is_generic(second.name)

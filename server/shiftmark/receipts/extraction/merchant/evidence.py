@@ -5,7 +5,6 @@ import math
 import re
 from collections.abc import Sequence
 
-from shiftmark.receipts.extraction.layout import normalise_text
 from shiftmark.receipts.extraction.merchant.candidates import Candidate, Origin
 from shiftmark.receipts.extraction.merchant.names import (
     contains_name,
@@ -14,7 +13,6 @@ from shiftmark.receipts.extraction.merchant.names import (
     is_generic,
     is_same_name,
     is_town,
-    remove_punctuation,
 )
 from shiftmark.receipts.extraction.merchant.page import Page
 from shiftmark.receipts.extraction.merchant.vocabulary import (
@@ -22,12 +20,15 @@ from shiftmark.receipts.extraction.merchant.vocabulary import (
     LEGAL_FORM_PATTERN,
     TRADE_PATTERN,
 )
+from shiftmark.receipts.extraction.text import keep_alphanumerics, normalise_text
 
+# The value of each kind of evidence: mostly 0 or 1. `selection.py` has a weight for each kind.
 Evidence = dict[str, float]
 
 # Here a shop goes by its registered name. Elsewhere that name is mostly its operator's.
 REGISTERED_NAME_COUNTRIES = ("MY", "SG", "BN")
 MAX_SHORT_LENGTH = 5
+# Scores are the recogniser's confidence, from 0 to 1.
 MIN_LEGIBLE_SCORE = 0.9
 MAX_HANDWRITING_SCORE = 0.93
 MAX_TILT_RADIANS = 0.07
@@ -40,15 +41,16 @@ def measure_evidence(
     candidate: Candidate, candidates: Sequence[Candidate], page: Page, *, country: str | None
 ) -> Evidence:
     if candidate.origin is Origin.HOST_NAME:
+        # Where and how a web address is printed says nothing about the name in it.
         return {
-            "host_name": 1,
+            "host_name_intercept": 1,
             "repeated": page.is_repeated(candidate.name, candidate.line_indexes),
         }
     others = [
         each for each in candidates if each.origin is Origin.PHRASE and not each.overlaps(candidate)
     ]
     return {
-        "printed": 1,
+        "printed_name_intercept": 1,
         **_measure_position(candidate, others, page),
         **_measure_appearance(candidate, page),
         **_measure_wording(candidate.name, country),
@@ -64,7 +66,7 @@ def _measure_position(candidate: Candidate, others: Sequence[Candidate], page: P
     introduced = (each for each in others if each.is_introduced)
     precedes_greeting = any(start < each.line_indexes.start <= start + 2 for each in introduced)
     return {
-        "first_name": not (above or precedes_greeting),
+        "first_clear_name": not (above or precedes_greeting),
         "first_line": start == 0 and _is_main_text(candidate, page) and not precedes_greeting,
         "above_address": any(index > start for index in page.address_indexes[:1]),
         "below_address": any(index < start for index in page.address_indexes),
@@ -74,11 +76,11 @@ def _measure_position(candidate: Candidate, others: Sequence[Candidate], page: P
 def _measure_appearance(candidate: Candidate, page: Page) -> Evidence:
     part = candidate.parts[0]
     return {
-        "size": math.log(min(max(page.get_size(part), 1), MAX_SIZE)),
+        "log_size": math.log(min(max(page.get_size(part), 1), MAX_SIZE)),
         "small_print": min(map(page.get_size, candidate.parts)) < SMALL_PRINT_SIZE,
         "off_centre": min(1, page.get_offset(part)),
         "tilted": abs(cmath.phase(part.boxes[0].weighted_direction)) > MAX_TILT_RADIANS,
-        "illegible": (1 - candidate.score) / (1 - MIN_LEGIBLE_SCORE),
+        "illegible": (1 - candidate.recognition_score) / (1 - MIN_LEGIBLE_SCORE),
         "handwritten": _looks_handwritten(candidate, page),
         "shares_line": part != page.lines[candidate.line_indexes.start],
     }
@@ -88,10 +90,10 @@ def _measure_wording(name: str, country: str | None) -> Evidence:
     is_company = has_legal_form(name) or COMPANY_PATTERN.search(normalise_text(name)) is not None
     return {
         "legal_form": has_legal_form(name),
-        "company_name": is_company and country in REGISTERED_NAME_COUNTRIES,
+        "registered_name": is_company and country in REGISTERED_NAME_COUNTRIES,
         "trade": TRADE_PATTERN.search(normalise_text(name)) is not None,
         "fragment": is_fragment(name),
-        "short": len(remove_punctuation(name)) <= MAX_SHORT_LENGTH,
+        "short": len(keep_alphanumerics(name)) <= MAX_SHORT_LENGTH,
         "comma_or_dash": "," in name or " - " in name,
         "one_word": " " not in name,
         "sentence": _is_sentence(name),
@@ -102,7 +104,7 @@ def _measure_wording(name: str, country: str | None) -> Evidence:
 
 
 def _measure_repetition(candidate: Candidate, others: Sequence[Candidate], page: Page) -> Evidence:
-    letters, hosts = remove_punctuation(candidate.name), page.line_index_by_host
+    letters, hosts = keep_alphanumerics(candidate.name), page.line_index_by_host
     later_words = (word for other in others for word in other.name.split()[1:])
     return {
         "later_word_of_other_name": any(is_same_name(letters, word) for word in later_words),
@@ -137,7 +139,7 @@ def _measure_join(candidate: Candidate, page: Page) -> Evidence:
     smaller_size, larger_size = sorted(map(page.get_size, (first, last)))
     last_words = re.findall(r"\w{2,}", LEGAL_FORM_PATTERN.sub("", last.text))
     return {
-        "join": 1,
+        "joined_lines": 1,
         "join_in_logo": page.is_logo(first) and page.is_logo(last),
         "join_changes_size": math.log(larger_size / smaller_size),
         "join_changes_case": first.text.isupper() != last.text.isupper(),
@@ -150,7 +152,7 @@ def _measure_join(candidate: Candidate, page: Page) -> Evidence:
 def _is_clear(candidate: Candidate, page: Page) -> bool:
     """Return whether `candidate` is legible, on the paper, and no slogan, note or small print."""
     return (
-        candidate.score >= MIN_LEGIBLE_SCORE
+        candidate.recognition_score >= MIN_LEGIBLE_SCORE
         and _is_distinctive(candidate.name)
         and not _is_sentence(candidate.name)
         and not _looks_handwritten(candidate, page)
@@ -180,7 +182,7 @@ def _is_distinctive(name: str) -> bool:
 
 
 def _is_sentence(name: str) -> bool:
-    """Return whether a later word is in lower case, as in a name only "of" or "bar" would be."""
+    """Return whether a later word is in lower case, other than a short word or a trade."""
     return not has_legal_form(name) and any(
         word.islower() and _is_distinctive(word) for word in name.split()[1:]
     )

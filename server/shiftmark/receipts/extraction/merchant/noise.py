@@ -6,13 +6,10 @@ from collections.abc import Sequence
 from rapidfuzz import fuzz
 
 from shiftmark.receipts.extraction.merchant.candidates import Candidate
-from shiftmark.receipts.extraction.merchant.names import (
-    is_generic,
-    is_same_name,
-    remove_punctuation,
-)
+from shiftmark.receipts.extraction.merchant.names import is_generic, is_same_name
 from shiftmark.receipts.extraction.merchant.page import Page
 from shiftmark.receipts.extraction.merchant.vocabulary import ARTICLE_PATTERN
+from shiftmark.receipts.extraction.text import keep_alphanumerics
 
 PRICE_PATTERN = re.compile(r" \W?\d+[.,]\d\d(?: +\S)?$")
 MIN_LOGO_SIMILARITY = 65
@@ -47,9 +44,9 @@ def _is_misread_logo(phrase: Candidate, phrases: Sequence[Candidate], page: Page
     if " " in phrase.name or not page.is_logo(phrase.parts[0]):
         return False
     similarities = (
-        fuzz.ratio(phrase.name, word, processor=remove_punctuation)
+        fuzz.ratio(phrase.name, word, processor=keep_alphanumerics)
         for other in phrases
-        if not page.is_logo(other.parts[0]) and other.score >= phrase.score
+        if not page.is_logo(other.parts[0]) and other.recognition_score >= phrase.recognition_score
         for word in other.name.split()
     )
     is_similar = max(similarities, default=0) >= MIN_LOGO_SIMILARITY

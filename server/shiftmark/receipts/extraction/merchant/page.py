@@ -7,19 +7,18 @@ from functools import cached_property
 from statistics import median
 
 from shiftmark.receipts.extraction.layout import Line
-from shiftmark.receipts.extraction.merchant.names import (
-    contains_name,
-    is_address,
-    remove_punctuation,
-)
+from shiftmark.receipts.extraction.merchant.names import contains_name, is_address
 from shiftmark.receipts.extraction.merchant.vocabulary import SHARED_HOSTS
+from shiftmark.receipts.extraction.text import keep_alphanumerics
 
 MIN_HEADER_LINE_COUNT = 10
 MAX_HEADER_LINE_COUNT = 20
-LOGO_SIZE = 1.35
+# A multiple of the median line's height.
+MIN_LOGO_SIZE = 1.35
+HOST = r"[a-z][a-z\d\-]+"
 HOST_PATTERN = re.compile(
-    r"(?:ww\. ?|@|//(?!ww))([a-z][a-z\d\-]+)(?=\. ?[a-z]{2,3}\b)"
-    r"|([a-z][a-z\d\-]+)\.(?:com|co\.\w\w)\b"
+    rf"(?:ww\. ?|@|//(?!ww))({HOST})(?=\. ?[a-z]{{2,3}}\b)"  # "www.heron.es", "info@heron.es"
+    rf"|({HOST})\.(?:com|co\.\w\w)\b"  # "heron.com", "heron.co.uk"
 )
 
 
@@ -53,7 +52,7 @@ class Page:
             host: index
             for index, line in enumerate(self.lines)
             for match in HOST_PATTERN.finditer(line.normalised_text)
-            if (host := remove_punctuation(match[1] or match[2])) not in SHARED_HOSTS.split()
+            if (host := keep_alphanumerics(match[1] or match[2])) not in SHARED_HOSTS.split()
         }
 
     def get_size(self, line: Line) -> float:
@@ -61,7 +60,7 @@ class Page:
         return line.height / self._median_height
 
     def is_logo(self, line: Line) -> bool:
-        return self.get_size(line) >= LOGO_SIZE
+        return self.get_size(line) >= MIN_LOGO_SIZE
 
     def is_repeated(self, name: str, line_indexes: range) -> bool:
         """Return whether `name` is printed outside `line_indexes` and the address."""

@@ -17,21 +17,23 @@ from shiftmark.receipts.extraction.merchant.noise import remove_noise
 from shiftmark.receipts.extraction.merchant.page import Page
 
 MAX_NAME_LENGTH = 100
-# Odds are relative to the receipt having no legible name. A doubtful name is shown as unsure.
+# Odds are relative to the receipt having no legible name.
 NO_NAME_ODDS = 1
+# Less than NO_NAME_ODDS, because a doubtful name is still shown, as unsure.
 MIN_ODDS = 0.3
 MIN_CONFIRMED_PROBABILITY = 0.7
 # Position alone does not confirm a name.
 CONFIRMING_EVIDENCE = ("above_address", "legal_form", "trade", "repeated")
 
 # What each kind adds to a name's log odds. `python -m benchmarks.merchant_weights` fits these.
+# An intercept is the log odds that a name starts with, before any evidence.
 WEIGHT_BY_EVIDENCE = {
-    "printed": 1.0,
-    "first_name": 2.1,
+    "printed_name_intercept": 1.0,
+    "first_clear_name": 2.1,
     "first_line": 1.2,
     "above_address": 0.3,
     "below_address": -1.1,
-    "size": 0.7,
+    "log_size": 0.7,
     "small_print": -0.6,
     "off_centre": -1.8,
     "tilted": -0.8,
@@ -39,7 +41,7 @@ WEIGHT_BY_EVIDENCE = {
     "handwritten": -1.1,
     "shares_line": -1.0,
     "legal_form": 1.4,
-    "company_name": 0.4,
+    "registered_name": 0.4,
     "trade": 1.1,
     "fragment": -0.7,
     "short": -0.7,
@@ -55,8 +57,8 @@ WEIGHT_BY_EVIDENCE = {
     "equals_host_name": 1.1,
     "longer_form_repeated": -0.7,
     "part_of_wrapped_name": -1.2,
-    "host_name": 0.6,
-    "join": -1.6,
+    "host_name_intercept": 0.6,
+    "joined_lines": -1.6,
     "join_in_logo": 0.9,
     "join_changes_size": -1.2,
     "join_changes_case": -1.5,
@@ -68,17 +70,17 @@ WEIGHT_BY_EVIDENCE = {
 
 def find_merchant(lines: Sequence[Line], *, country: str | None) -> Finding[str] | None:
     odds_by_name = defaultdict[str, float](float)
-    supported_names = set()
+    confirmable_names = set()
     for name, evidence in collect_evidence(lines, country=country):
         log_odds = sum(WEIGHT_BY_EVIDENCE[kind] * value for kind, value in evidence.items())
         odds_by_name[name] += math.exp(log_odds)
         if any(map(evidence.get, CONFIRMING_EVIDENCE)):
-            supported_names.add(name)
+            confirmable_names.add(name)
     best_name = max(odds_by_name, key=odds_by_name.__getitem__, default=None)
     if best_name is None or odds_by_name[best_name] < MIN_ODDS:
         return None
     probability = odds_by_name[best_name] / (NO_NAME_ODDS + sum(odds_by_name.values()))
-    is_confirmed = probability >= MIN_CONFIRMED_PROBABILITY and best_name in supported_names
+    is_confirmed = probability >= MIN_CONFIRMED_PROBABILITY and best_name in confirmable_names
     return Finding(best_name[:MAX_NAME_LENGTH], is_confirmed)
 
 

@@ -6,15 +6,21 @@ from shiftmark.receipts.extraction.keywords import compile_keywords, split_keywo
 
 LEGAL_FORM_PATTERN = compile_keywords(
     """ltd, limited, llc, llp, plc, inc, corp, pty ltd, pte ltd, pvt ltd, pvt, private limited,
-    co ltd, gmbh, gmbh & co kg, ohg, co kg, ag, sarl, s a r l, sas, s.a.s, eurl, s a, s l, s l u,
+    co ltd, gmbh, gmbh & co kg, ohg, co kg, ag, s a r l, sas, s.a.s, eurl, s a, s l, s l u,
     s a u, s a de c v, s r l, s.r.1, s p a, s n c, lda, ltda, limitada, b v, bvba, sprl, n.v, v o f,
     e.k, gbr, s r o, spol s r o, a.s, v.o.s, sp z o o, sp.k, sp.j, kft, zrt, d o o, d.o.0, d.0.0,
     d.d, oy, oyj, aps, a/s, sia, uab, sdn bhd, sdn, bhd, berhad, s/b, plt"""
 )
 # These are also ordinary words or units, so they count only at the end of a name.
 LEGAL_SUFFIX_PATTERN = re.compile(r"[a-z\d]{3} (?:ab|as|asa|se|ou|kg)(?:$|/)")
-ARTICLE_PATTERN = compile_keywords("the, le, la, les, el, il, au, aux, chez, zum, zur")
+# These also come before a name.
 LEGAL_PREFIX_PATTERN = compile_keywords("sia, uab, sarl, eurl, m/s")
+ARTICLE_PATTERN = compile_keywords("the, le, la, les, el, il, au, aux, chez, zum, zur")
+# A name continues on the next line after "Heron &", and from the line above in "and Daughters".
+TRAILING_CONNECTOR_PATTERN = re.compile(
+    r"(?:&|\b(?:and|of|the|de|des|del|la|le|el|und|et|zum|zur|am|chez|di|da|du))$"
+)
+LEADING_CONNECTOR_PATTERN = re.compile(r"&|(?:and|und|en|et|y) \w+$")
 TRADE_PATTERN = compile_keywords(
     """restaurant, restaurants, restaurante, ristorante, restoran, restauracja, restaurace,
     restaurang, ravintola, trattoria, pizzeria, brasserie, bistro, bistrot, grill, grille, diner,
@@ -42,9 +48,11 @@ STREET_PATTERN = compile_keywords(
     allée, chemin, cours, bd, calle, carrer, avenida, ctra, plaza, pza, paseo, passeig, rambla, via,
     viale, piazza, corso, rua, ul, al, ut, utca, iela, cesta, jalan, jln, jl, lorong, taman"""
 )
+# OCR reads the "ß" of "Straße" as "B".
 STREET_SUFFIXES = """strasse strabe str platz weg allee gasse damm ring straat laan plein gracht
     gatan vagen gade gata vej vei veien katu tie"""
-STREET_SUFFIX_PATTERN = re.compile(rf"(?:{'|'.join(STREET_SUFFIXES.split())})\.? ?\d|^c[/\\]")
+# "hauptstr. 5", and "c/ mayor" for the Spanish "calle"
+STREET_AFFIX_PATTERN = re.compile(rf"(?:{'|'.join(STREET_SUFFIXES.split())})\.? ?\d|^c[/\\]")
 # The labels of the telephone and registration numbers that follow a name.
 CONTACT_LABEL_PATTERN = compile_keywords(
     """tel, te1, telephone, phone, ph, fax, telefon, telefono, telf, tlf, tfn, puh, email, e-mail,
@@ -52,7 +60,7 @@ CONTACT_LABEL_PATTERN = compile_keywords(
     ust id, siret, n i f, c i f, r f c, r u t, cnpj, p iva, partita iva, nip, cvr, oib, kvk"""
 )
 BOILERPLATE_KEYWORDS = """receipt, invoice, tax invoice, customer copy, merchant copy, duplicate,
-    re print, reprint, purchase, transaction, cash bill, guest check, guests, server, cashier,
+    re print, purchase, transaction, cash bill, guest check, guests, server, cashier,
     manager, to go, eat in, cash sales, thank, thanks, welcome, dine in, take away, take out,
     cash sale, cash memo, terminal id, survey, feedback, subtotal, qty, amt, amount, description,
     visa, mastercard, debit, contactless, rechnung, quittung, kassenbon, beleg, kundenbeleg, tisch,
@@ -69,13 +77,13 @@ BOILERPLATE_KEYWORDS = """receipt, invoice, tax invoice, customer copy, merchant
 BOILERPLATE_PATTERN = compile_keywords(BOILERPLATE_KEYWORDS)
 BOILERPLATE_WORDS = split_keywords(BOILERPLATE_KEYWORDS)
 # These are no name on their own, but can be a word of one.
-STAMP_PATTERN = compile_keywords(
+STANDALONE_WORD_PATTERN = compile_keywords(
     """paid, cash, cash paid, posted, received, copy, copia, kopie, original, sale, open, eur, euro,
     chf, promo, addition, note, vente, venta, compra, cuenta, conto, bon, nota, nro, cb, emv, card,
     price, item, items, tax, total"""
 )
 # These are labels only at the start of a line or before a number: "The Farm Table" is a name.
-LABEL_PATTERN = re.compile(
+ORDER_LABEL_PATTERN = re.compile(
     r"^(?:bill|check|date|guest|order|table|time)\b(?!')|\b(?:bill|check|order|table)\W*\d"
 )
 BRANCH_LABEL_PATTERN = compile_keywords(
