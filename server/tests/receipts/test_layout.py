@@ -29,3 +29,9 @@ def test_lines_follow_a_slope_that_changes_down_the_receipt():
     ]
 
     assert [line.text for line in group_lines(boxes)] == ["Green tea  4.00"] * 20
+
+
+def test_box_without_height_is_ignored():
+    label, price = build_boxes("Tea | 4.00")
+
+    assert [line.text for line in group_lines([label, replace(price, height=0)])] == ["Tea"]

@@ -83,6 +83,8 @@ class Line:
 
 def group_lines(boxes: Sequence[TextBox]) -> list[Line]:
     """Return the lines from top to bottom, whatever the rotation of the photo."""
+    # Distances are measured in text heights, so a box without height has no position.
+    boxes = [box for box in boxes if box.height > 0]
     rows: list[list[TextBox]] = []
     for box in sorted(_straighten_lines(_rotate_upright(boxes)), key=lambda box: box.centre.imag):
         if rows and all(_is_on_same_line(box, other) for other in rows[-1]):
