@@ -1,6 +1,7 @@
 """Finds the amounts of money on a receipt, each with the role that its label gives it."""
 
 import re
+from bisect import bisect_left, bisect_right
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from decimal import Decimal
@@ -84,6 +85,16 @@ def find_amounts(lines: Sequence[Line], *, currency: str | None) -> list[Amount]
 
 def get_values(amounts: Sequence[Amount], *roles: Role) -> set[Decimal]:
     return {amount.value for amount in amounts if amount.role in roles}
+
+
+def get_amounts_above(amount: Amount, amounts: Sequence[Amount]) -> Sequence[Amount]:
+    """Return the amounts on the lines above `amount`. `amounts` must be in reading order."""
+    return amounts[: bisect_left(amounts, amount.line_index, key=lambda each: each.line_index)]
+
+
+def get_amounts_below(amount: Amount, amounts: Sequence[Amount]) -> Sequence[Amount]:
+    """Return the amounts on the lines below `amount`. `amounts` must be in reading order."""
+    return amounts[bisect_right(amounts, amount.line_index, key=lambda each: each.line_index) :]
 
 
 def _match_lines(lines: Sequence[Line], pattern: str, currency: str | None) -> Iterator[Amount]:
