@@ -17,5 +17,9 @@ def build_boxes(*lines):
     return boxes
 
 
+def read_boxes(boxes, home_country="ES"):
+    return extract_fields(boxes, home_country=home_country, today=TODAY)
+
+
 def read_lines(*lines, home_country="ES"):
-    return extract_fields(build_boxes(*lines), home_country=home_country, today=TODAY)
+    return read_boxes(build_boxes(*lines), home_country)

@@ -1,14 +1,24 @@
+from string import ascii_uppercase
+
 import pytest
 
-from shiftmark.receipts.extraction.fields import extract_fields
-from shiftmark.receipts.extraction.layout import TextBox
-from tests.receipts.printed_text import TODAY, build_boxes, read_lines
+from shiftmark.receipts.extraction.layout import TextBox, group_lines
+from shiftmark.receipts.extraction.merchant.selection import (
+    CONFIRMING_EVIDENCE,
+    WEIGHT_BY_EVIDENCE,
+    collect_evidence,
+)
+from tests.receipts.printed_text import build_boxes, read_boxes, read_lines
 
 BODY_LINES = ("12 Wharf Road", "18/03/2027", "Tea | 4.00", "Cake | 5.00", "Total | 9.00")
 
 
 def read_merchant(*header_lines):
     return read_lines(*header_lines, *BODY_LINES).merchant
+
+
+def collect_candidates(*lines):
+    return collect_evidence(group_lines(build_boxes(*lines)), country="ES")
 
 
 @pytest.mark.parametrize(
@@ -136,7 +146,7 @@ def test_large_note_in_the_top_margin_is_skipped():
     note = TextBox("Site lunch", start=-100j, end=120 - 100j, height=50)
     boxes = [note, *build_boxes("Blue Heron", *BODY_LINES)]
 
-    assert extract_fields(boxes, home_country="ES", today=TODAY).merchant == "Blue Heron"
+    assert read_boxes(boxes).merchant == "Blue Heron"
 
 
 def test_large_left_aligned_name_is_no_margin_note():
@@ -150,26 +160,28 @@ def test_poorly_read_lines_of_handwriting_are_skipped():
     ]
     boxes = [*note, *build_boxes("Blue Heron", *BODY_LINES)]
 
-    assert extract_fields(boxes, home_country="ES", today=TODAY).merchant == "Blue Heron"
+    assert read_boxes(boxes).merchant == "Blue Heron"
 
 
 def test_small_text_beside_the_paper_is_skipped():
     key_label = TextBox("Page Up", start=-300 - 50j, end=-230 - 50j, height=14)
     boxes = [key_label, *build_boxes("Blue Heron", *BODY_LINES)]
 
-    assert extract_fields(boxes, home_country="ES", today=TODAY).merchant == "Blue Heron"
+    assert read_boxes(boxes).merchant == "Blue Heron"
 
 
-@pytest.mark.parametrize(
-    ("footer_lines", "expected"),
-    [
-        (["Issued by: Blue Heron Ltd"], "Blue Heron Ltd"),
-        (["www.blueheron.es"], "Blueheron"),
-        (["Find your Blue Heron at", "www.blueheron.es"], "Blue Heron"),
-    ],
-)
-def test_name_is_taken_from_the_footer_when_the_header_has_none(footer_lines, expected):
-    assert read_lines(*BODY_LINES, *footer_lines).merchant == expected
+def test_company_in_the_footer_is_the_name_when_the_header_has_none():
+    assert read_lines(*BODY_LINES, "Issued by: Blue Heron Ltd").merchant == "Blue Heron Ltd"
+
+
+def test_web_address_gives_the_name_when_the_header_has_none():
+    assert read_lines(*BODY_LINES, "www.blueheron.es").merchant == "Blueheron"
+
+
+def test_name_from_a_web_address_is_spelt_as_elsewhere_on_the_receipt():
+    fields = read_lines(*BODY_LINES, "Find your Blue Heron at", "www.blueheron.es")
+
+    assert fields.merchant == "Blue Heron"
 
 
 def test_mail_provider_is_not_the_merchant():
@@ -197,3 +209,34 @@ def test_item_bought_several_times_is_not_the_merchant():
 
 def test_printed_name_is_preferred_to_the_large_word_of_its_logo():
     assert read_merchant("# Heron", "Chez Heron") == "Chez Heron"
+
+
+@pytest.mark.parametrize("printed", ["", "***", "# &", "( )", "_ _ _", "Welcome to", "Store: #"])
+def test_text_that_is_empty_once_trimmed_is_no_name(printed):
+    assert read_merchant(printed) is None
+
+
+def test_measured_kinds_of_evidence_are_the_weighted_ones():
+    candidates = collect_candidates("# BLUE", "# HERON", *BODY_LINES, "www.blueheron.es")
+
+    assert {kind for _, evidence in candidates for kind in evidence} == set(WEIGHT_BY_EVIDENCE)
+
+
+def test_confirming_kinds_of_evidence_exist():
+    assert set(CONFIRMING_EVIDENCE) <= set(WEIGHT_BY_EVIDENCE)
+
+
+def test_list_of_companies_gives_at_most_40_candidates():
+    assert len(collect_candidates(*["Blue Heron Ltd"] * 41)) == 40
+
+
+def test_list_of_web_addresses_gives_at_most_10_candidates():
+    assert len(collect_candidates(*(f"www.heron{index}.es" for index in range(11)))) == 10
+
+
+def test_name_wraps_over_at_most_20_lines():
+    lines = [f"{letter * 5} &" for letter in ascii_uppercase[:21]]
+
+    (name, _), *_ = collect_candidates(*lines)
+
+    assert name == " ".join(lines[:20])

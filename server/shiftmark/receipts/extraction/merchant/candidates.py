@@ -22,6 +22,10 @@ from shiftmark.receipts.extraction.merchant.vocabulary import (
 )
 from shiftmark.receipts.extraction.text import normalise_text
 
+# These bound the time spent on a page of dense text.
+MAX_PHRASE_COUNT = 40
+MAX_WRAPPED_LINE_COUNT = 20
+
 MAX_JOINED_WORD_COUNT = 5
 # A line that is this much higher than the company name below it is its logo.
 MIN_LOGO_TO_COMPANY_RATIO = 1.25
@@ -63,13 +67,14 @@ class Candidate:
 
 def find_phrases(page: Page) -> list[Candidate]:
     """Return the possible names of the header, and below it those of a company or a greeting."""
-    return [
+    phrases = [
         phrase
         for phrase in _join_wrapped_names(list(_find_printed_names(page)))
         if phrase.line_indexes.start < page.header_line_count
         or phrase.is_introduced
         or has_legal_form(phrase.name)
     ]
+    return phrases[:MAX_PHRASE_COUNT]
 
 
 def add_variants(phrases: Sequence[Candidate], page: Page) -> list[Candidate]:
@@ -145,6 +150,7 @@ def _can_join(first: Candidate, second: Candidate) -> bool:
     upper, lower = first.parts[-1], second.parts[0]
     return (
         first.line_indexes.stop == second.line_indexes.start
+        and len(first.parts + second.parts) <= MAX_WRAPPED_LINE_COUNT
         and abs((upper.centre - lower.centre).real) < max(upper.width, lower.width) / 2
         and not has_legal_form(first.name)
         and (is_generic(first.name) or not is_town(second.name))

@@ -63,7 +63,7 @@ HOUSE_NUMBER_PATTERN = re.compile(r"(?<![#\d])\d")
 TOWN_AND_STATE_PATTERN = re.compile(rf"(?:, ?[A-Z]{{2}}| (?!CO){US_STATE})\.?$")
 CHINESE_CHARACTERS = r"[\u4e00-\u9fff]+"
 CORRECTION_BY_PATTERN = {
-    re.compile(r"(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{3})0\b"): "O",  # "HER0N", "BISTR0"
+    re.compile(r"(?<=[A-Z])0(?=[A-Z])|(?<=[A-Z]{3})0\b"): "O",  # "HER0N", "MERCAD0"
     re.compile(r"(?i)\bsp\W{0,2}[z2]\W?[o0]\W{0,2}[o0]\b"): "Sp. z o.o",  # "Sp. 2 0.0"
     re.compile(r"\bS[DO0]N\b(\W+)BH[O0]\b"): r"SDN\1BHD",  # "SON BHO"
     # A row of asterisks beside a Latin name is read as Chinese characters.
@@ -149,8 +149,9 @@ def contains_name(text: str, name: str) -> bool:
     letters, name_letters = keep_alphanumerics(text), keep_alphanumerics(name)
     if is_fragment(name):
         return name_letters in map(keep_alphanumerics, re.split(r"[ .\-]", text))
-    is_similar = fuzz.partial_ratio(name_letters, letters) >= MIN_SIMILARITY
-    return is_similar and len(name_letters) <= len(letters) + 1
+    if len(name_letters) > len(letters) + 1:
+        return False
+    return fuzz.partial_ratio(name_letters, letters, score_cutoff=MIN_SIMILARITY) > 0
 
 
 def _is_possible_name(text: str) -> bool:

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import islice
 from statistics import median
 
 from shiftmark.receipts.extraction.layout import Line
@@ -15,6 +16,8 @@ MIN_HEADER_LINE_COUNT = 10
 MAX_HEADER_LINE_COUNT = 20
 # A multiple of the median line's height.
 MIN_LOGO_SIZE = 1.35
+# Every candidate is compared with every host.
+MAX_HOST_COUNT = 10
 HOST = r"[a-z][a-z\d\-]+"
 HOST_PATTERN = re.compile(
     rf"(?:ww\. ?|@|//(?!ww))({HOST})(?=\. ?[a-z]{{2,3}}\b)"  # "www.heron.es", "info@heron.es"
@@ -48,12 +51,13 @@ class Page:
     @cached_property
     def line_index_by_host(self) -> dict[str, int]:
         """The name in each web or e-mail address, such as "blueheron" in "www.blue-heron.es"."""
-        return {
+        index_by_host = {
             host: index
             for index, line in enumerate(self.lines)
             for match in HOST_PATTERN.finditer(line.normalised_text)
             if (host := keep_alphanumerics(match[1] or match[2])) not in SHARED_HOSTS.split()
         }
+        return dict(islice(index_by_host.items(), MAX_HOST_COUNT))
 
     def get_size(self, line: Line) -> float:
         """Return the height of `line` as a multiple of the median line's."""
