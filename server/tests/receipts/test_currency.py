@@ -79,9 +79,12 @@ def test_currency_is_empty_without_any_clue():
     assert read_lines("Total | 9.00", home_country=None).currency is None
 
 
-@pytest.mark.parametrize(("home_country", "expected"), [("ES", "USD"), ("EG", "EGP")])
-def test_plain_tax_line_suggests_dollars_only_to_a_european_organisation(home_country, expected):
-    assert read_lines("Tax | 1.00", "Total | 9.00", home_country=home_country).currency == expected
+def test_plain_tax_line_suggests_dollars_to_a_european_organisation():
+    assert read_lines("Tax | 1.00", "Total | 9.00", home_country="ES").currency == "USD"
+
+
+def test_plain_tax_line_keeps_the_home_currency_outside_europe():
+    assert read_lines("Tax | 1.00", "Total | 9.00", home_country="EG").currency == "EGP"
 
 
 def test_currency_from_a_plain_tax_line_is_unsure():

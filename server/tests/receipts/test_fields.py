@@ -2,10 +2,34 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from shiftmark.core.receipt_reader import ReceiptFields
-from tests.receipts.printed_text import read_lines
+from shiftmark.receipts.extraction.layout import TextBox
+from tests.receipts.printed_text import build_boxes, read_boxes, read_lines
 
-FRAGMENTS = ["Total", "Cash", "Tax", " ", " | ", "9.00", "1,", "€", "18/03/", "27", "Ltd", "(", "%"]
-lines = st.lists(st.sampled_from(FRAGMENTS) | st.text(max_size=4), max_size=6).map("".join)
+AMOUNT_FRAGMENTS = ["Total", "Cash", "Tax", " ", " | ", "9.00", "1,", "€", "18/03/", "27", "%"]
+NAME_FRAGMENTS = [
+    "# ",
+    "Heron",
+    "Cafe",
+    "Ltd",
+    "Welcome to",
+    "www.",
+    ".com",
+    "(",
+    "&",
+    "*",
+    "_",
+    "-",
+]
+
+fragments = (
+    st.sampled_from(AMOUNT_FRAGMENTS) | st.sampled_from(NAME_FRAGMENTS) | st.text(max_size=4)
+)
+lines = st.lists(fragments, max_size=6).map("".join)
+points = st.builds(complex, st.integers(0, 500), st.integers(0, 500))
+text_boxes = st.builds(
+    TextBox, text=lines, start=points, end=points, height=st.integers(0, 60), score=st.floats(0, 1)
+)
+home_countries = st.sampled_from([None, "ES", "US", "MY", "AQ", "XK"])
 
 
 def test_photo_without_text_gives_empty_fields():
@@ -31,8 +55,16 @@ def test_one_unsure_field_alone_gives_an_eighth_of_the_confidence():
 
 
 @settings(derandomize=True, deadline=None)
-@given(st.lists(lines, max_size=8), st.sampled_from([None, "ES", "US", "AQ", "XK"]))
+@given(st.lists(lines, max_size=8), home_countries)
 def test_any_text_gives_a_positive_total_or_none(printed_lines, home_country):
     total = read_lines(*printed_lines, home_country=home_country).total
 
     assert total is None or total > 0
+
+
+@settings(derandomize=True, deadline=None)
+@given(st.lists(text_boxes, max_size=8), home_countries)
+def test_any_boxes_give_a_non_blank_merchant_or_none(boxes, home_country):
+    merchant = read_boxes([*boxes, *build_boxes("Total 9.00")], home_country).merchant
+
+    assert merchant is None or merchant.strip() != ""

@@ -4,7 +4,7 @@ from io import BytesIO
 
 import numpy as np
 import pytest
-from PIL import Image, ImageOps
+from PIL import Image, ImageDraw, ImageOps
 
 from dev.receipt_images import draw_receipt
 from shiftmark.core.receipt_reader import ReceiptFields
@@ -49,6 +49,15 @@ def test_distant_receipt_is_enlarged(photo):
     assert boxes[-1].centre.imag - boxes[0].centre.imag > receipt.height
 
 
+@pytest.mark.parametrize("degrees", [0, 90])
+def test_narrow_strip_of_a_receipt_is_read(reader, degrees):
+    strip = Image.new("RGB", (3000, 70), "white")
+    ImageDraw.Draw(strip).text((20, 5), "Total 9.00 EUR", fill="black", font_size=48)
+    image = encode_image(strip.rotate(degrees, expand=True))
+
+    assert reader.read_receipt(image, home_country="ES").total == Decimal("9.00")
+
+
 def test_receipt_is_read_when_the_classifier_inverts_it(reader, photo, monkeypatch):
     monkeypatch.setattr(
         TextRecogniser, "_orient_boxes", lambda _self, _pixels, boxes: np.roll(boxes, 2, axis=1)
@@ -57,6 +66,6 @@ def test_receipt_is_read_when_the_classifier_inverts_it(reader, photo, monkeypat
     assert reader.read_receipt(encode_image(photo), home_country="GB") == EXPECTED_FIELDS
 
 
-@pytest.mark.parametrize("size", [(600, 800), (1, 1), (3000, 1)])
+@pytest.mark.parametrize("size", [(600, 800), (1, 1), (3000, 1), (1, 3000), (3000, 20)])
 def test_blank_photo_gives_empty_fields(reader, size):
     assert reader.read_receipt(build_image(size=size), home_country="ES") == ReceiptFields()

@@ -200,12 +200,16 @@ def test_item_count_is_not_a_whole_total():
     assert read_lines("Paint | 49.80", "Total (3)", "Visa | 49.80").total == Decimal("49.80")
 
 
-@pytest.mark.parametrize(
-    "tip_lines",
-    [("18%: 7.20 Total 47.20",), ("Suggested gratuity", "18% | 7.20", "Total with 18% | 47.20")],
-)
-def test_suggested_tip_without_a_tip_label_is_not_included(tip_lines):
-    assert read_lines("Total | 40.00", *tip_lines).total == Decimal("40.00")
+def test_suggested_tip_without_a_tip_label_is_not_included():
+    assert read_lines("Total | 40.00", "18%: 7.20 Total 47.20").total == Decimal("40.00")
+
+
+def test_total_below_a_tip_heading_is_not_the_total():
+    fields = read_lines(
+        "Total | 40.00", "Suggested gratuity", "18% | 7.20", "Total with 18% | 47.20"
+    )
+
+    assert fields.total == Decimal("40.00")
 
 
 def test_request_for_suggestions_is_no_tip_heading():
@@ -238,6 +242,10 @@ def test_repeated_largest_amount_is_the_total_of_a_receipt_without_labels():
 )
 def test_amount_converted_to_another_currency_is_not_the_total(total_lines):
     assert read_lines("CHE-110.061.162 MWST", *total_lines).total == Decimal("20.50")
+
+
+def test_pound_sign_misread_as_a_euro_sign_is_no_conversion():
+    assert read_lines("London EC1A 4JQ", "Tea | £4.00", "Total | €9.00").total == Decimal("9.00")
 
 
 def test_whole_rupees_are_an_amount():
