@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/use-format';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
-import { joinDetails } from '@/lib/details';
+import { joinDetails, stackDetails } from '@/lib/details';
 import type { QueuedPunch } from '@/stores/punch-queue';
 
 /** Lists queued `punches` inside a notice of `tone`. */
@@ -24,10 +24,10 @@ export function PunchLines({
   return (
     <View className="py-1">
       {punches.map((punch) => {
-        const details = [t(`clock.punch.${punch.kind}`), formatDateTime(punch.deviceAt)];
+        const details = joinDetails(t(`clock.punch.${punch.kind}`), formatDateTime(punch.deviceAt));
         return (
           <Text key={punch.localId} variant="label" color={tone}>
-            {isLargeText ? details.join('\n') : joinDetails(...details)}
+            {isLargeText ? stackDetails(details) : details}
           </Text>
         );
       })}
