@@ -240,3 +240,7 @@ def test_name_wraps_over_at_most_20_lines():
     (name, _), *_ = collect_candidates(*lines)
 
     assert name == " ".join(lines[:20])
+
+
+def test_word_that_only_ends_like_a_street_is_no_address():
+    assert read_merchant("Heron Catering 24") == "Heron Catering 24"

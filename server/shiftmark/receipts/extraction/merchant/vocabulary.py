@@ -52,7 +52,9 @@ STREET_PATTERN = compile_keywords(
 STREET_SUFFIXES = """strasse strabe str platz weg allee gasse damm ring straat laan plein gracht
     gatan vagen gade gata vej vei veien katu tie"""
 # "hauptstr. 5", and "c/ mayor" for the Spanish "calle"
-STREET_AFFIX_PATTERN = re.compile(rf"(?:{'|'.join(STREET_SUFFIXES.split())})\.? ?\d|^c[/\\]")
+STREET_AFFIX_PATTERN = re.compile(
+    rf"(?:{'|'.join(STREET_SUFFIXES.split())})(?<!bistr)(?<!catering)(?<!spring)\.? ?\d|^c[/\\]"
+)
 # The labels of the telephone and registration numbers that follow a name.
 CONTACT_LABEL_PATTERN = compile_keywords(
     """tel, te1, telephone, phone, ph, fax, telefon, telefono, telf, tlf, tfn, puh, email, e-mail,
