@@ -10,7 +10,7 @@ function createProject(platform) {
       '\\.css$': '<rootDir>/test/setup/empty-stylesheet.ts',
     },
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup/hermes.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/libraries.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/libraries.ts', '<rootDir>/test/setup/font-scale.ts'],
     clearMocks: true,
   };
 }

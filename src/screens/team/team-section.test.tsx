@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { setFontScale } from '@test/font-scale';
 
 import type { TeamMemberRead } from '@/api/generated';
 import { buildPage } from '@test/builders/page';
@@ -18,15 +18,6 @@ function renderTeam(members = [buildTeamMember()], counts = buildTeamCounts()) {
   const tab = { screen: 'Manage', params: { section: 'team' } } as const;
   return renderScreen('Tabs', tab, { role: 'manager', routes });
 }
-
-function setFontScale(fontScale: number) {
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
-}
-
-// The Jest preset's font scale is 2.
-beforeEach(() => {
-  setFontScale(1);
-});
 
 test.each<[string, Partial<TeamMemberRead>]>([
   [
