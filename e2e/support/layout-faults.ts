@@ -9,7 +9,7 @@ const CONTROL_SELECTOR = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'
 /** Selects the app's displayed elements: not those of a covered screen or the simulation panel. */
 function locateDisplayed(page: Page, selector: string) {
   return page.locator(
-    `#root :is(${selector}):not([aria-hidden=true] *, [aria-hidden=true]):visible`,
+    `:is(#root, [aria-modal]) :is(${selector}):not([aria-hidden=true] *, [aria-hidden=true]):visible`,
   );
 }
 

@@ -36,15 +36,25 @@ async function scrollToEnd(page: Page, scrollView: ElementHandle<Element>) {
   }
 }
 
-/** Saves `<basePath>.png`, and the end of a screen that scrolls as `<basePath>.end.png`. */
+/** Saves `<basePath>.png`. A screen that scrolls adds `.end.png`, and a long one `.middle.png`. */
 export async function saveScreen(page: Page, basePath: string) {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
   await saveScreenshot(page, `${basePath}.png`);
 
   const scrollView = (await findScrollView(page)).asElement();
   if (!scrollView) return;
-  const initialTop = await scrollView.evaluate((element) => element.scrollTop);
+  const getTop = () => scrollView.evaluate((element) => element.scrollTop);
+  const scrollTo = (top: number) =>
+    scrollView.evaluate((element, y) => (element.scrollTop = y), top);
+  const initialTop = await getTop();
   await scrollToEnd(page, scrollView);
   await saveScreenshot(page, `${basePath}.end.png`);
-  await scrollView.evaluate((element, top) => (element.scrollTop = top), initialTop);
+
+  const distance = (await getTop()) - initialTop;
+  if (distance > (await scrollView.evaluate((element) => element.clientHeight))) {
+    await scrollTo(initialTop + distance / 2);
+    await page.waitForTimeout(LIST_RENDER_DURATION_MS);
+    await saveScreenshot(page, `${basePath}.middle.png`);
+  }
+  await scrollTo(initialTop);
 }
