@@ -7,14 +7,17 @@ import { ReviewComment } from '@/components/requests/review-comment';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
+import { useHasNarrowRows } from '@/hooks/use-has-narrow-rows';
 import { addCalendarDays } from '@/lib/calendar';
-import { joinDetails } from '@/lib/details';
+import { joinDetails, stackDetails } from '@/lib/details';
 import { preventWrap } from '@/lib/line-breaks';
 
 export function LockChangeRow({ change }: { change: PeriodLockChangeRead }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatDateTime } = useFormat();
+  const hasNarrowRows = useHasNarrowRows();
   const { lockedThrough, isUnlock, reason } = change;
+  const details = joinDetails(change.authorName, formatDateTime(change.createdAt));
 
   function describeChange(): string {
     if (lockedThrough === null) {
@@ -32,7 +35,7 @@ export function LockChangeRow({ change }: { change: PeriodLockChangeRead }): Rea
           <IconTile icon={isUnlock ? 'unlock' : 'lock'} tone={isUnlock ? 'warning' : 'success'} />
         }
         title={describeChange()}
-        subtitle={joinDetails(change.authorName, formatDateTime(change.createdAt))}
+        subtitle={hasNarrowRows ? stackDetails(details) : details}
       />
       {reason !== null && (
         <View className="pb-3">

@@ -51,6 +51,8 @@ export function SiteCard({ site }: { site: SiteListItem }): ReactElement {
   const navigation = useNavigation();
   const hasNarrowRows = useHasNarrowRows();
   const hasShortLines = useHasShortLines();
+  // Three chips need a narrow card's whole width. An archived site has one.
+  const areChipsIndented = site.archived ? !hasShortLines : !hasNarrowRows;
   const tile = site.archived ? <IconTile icon="archive" isRound /> : <ZoneTile />;
   return (
     <Card
@@ -69,7 +71,7 @@ export function SiteCard({ site }: { site: SiteListItem }): ReactElement {
         </View>
         {!hasShortLines && <Icon name="chevronEnd" color="secondary" />}
       </View>
-      <View className={clsx('flex-row flex-wrap gap-1.5', !hasNarrowRows && 'ps-14')}>
+      <View className={clsx('flex-row flex-wrap gap-1.5', areChipsIndented && 'ps-14')}>
         <SiteChips site={site} />
       </View>
     </Card>

@@ -7,6 +7,7 @@ import { describeError } from '@/api/errors';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SHADOWS } from '@/constants/colors';
+import { useHasShortLines } from '@/hooks/use-has-short-lines';
 import { ColorScope } from '@/providers/color-scope';
 import { useToastClearance } from '@/stores/toast-clearance';
 
@@ -18,6 +19,7 @@ const MIN_BOTTOM_OFFSET = 92;
 type ToastTone = keyof typeof TOAST_ICONS;
 
 function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): ReactElement {
+  const hasShortLines = useHasShortLines();
   const insets = useSafeAreaInsets();
   const clearance = useToastClearance();
   const marginBottom = Math.max(0, clearance.height - insets.bottom - MIN_BOTTOM_OFFSET);
@@ -28,7 +30,7 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
           style={SHADOWS.floating}
           className="flex-row items-center gap-2.5 rounded-field border border-secondary/30 bg-control px-4 py-3"
         >
-          <Icon name={TOAST_ICONS[tone]} color={tone} />
+          {!hasShortLines && <Icon name={TOAST_ICONS[tone]} color={tone} />}
           <Text variant="control" className="shrink">
             {message}
           </Text>
