@@ -59,7 +59,7 @@ export function createFormat(t: TFunction, locale: string, timeZone: string): Fo
 
     formatDateTime: (instant) =>
       t('common.dateTime', {
-        date: formatDate(getDate(instant), 'weekdayShort'),
+        date: preventWrap(formatDate(getDate(instant), 'weekdayShort')),
         time: formatTime(instant),
       }),
 
