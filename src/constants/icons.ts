@@ -24,6 +24,7 @@ export const ICONS = {
   circle: { ios: 'circle', android: 'radio_button_unchecked' },
   clock: { ios: 'clock.fill', android: 'access_time_filled' },
   close: { ios: 'xmark', android: 'close' },
+  closeCircle: { ios: 'xmark.circle.fill', android: 'cancel' },
   correction: { ios: 'calendar.badge.clock', android: 'edit_calendar' },
   currency: { ios: 'banknote.fill', android: 'payments' },
   dark: { ios: 'moon.fill', android: 'dark_mode' },

@@ -9,8 +9,8 @@ export interface TileStyle {
 
 export const STATUS_STYLES: Record<ApprovalStatus, TileStyle> = {
   pending: { icon: 'hourglass', tone: 'warning' },
-  approved: { icon: 'check', tone: 'success' },
-  rejected: { icon: 'close', tone: 'danger' },
+  approved: { icon: 'checkCircle', tone: 'success' },
+  rejected: { icon: 'closeCircle', tone: 'danger' },
   withdrawn: { icon: 'void', tone: 'neutral' },
 };
 

@@ -9,9 +9,9 @@ export const TIME_STATUS_STYLES: Record<TimeStatus, TileStyle> = {
   correctionPending: { icon: 'hourglass', tone: 'warning' },
   autoClosed: { icon: 'warning', tone: 'warning' },
   flagged: { icon: 'flag', tone: 'warning' },
-  rejected: { icon: 'close', tone: 'danger' },
+  rejected: { icon: 'closeCircle', tone: 'danger' },
   corrected: { icon: 'edit', tone: 'info' },
   locked: { icon: 'lock', tone: 'neutral' },
-  accepted: { icon: 'check', tone: 'success' },
+  accepted: { icon: 'checkCircle', tone: 'success' },
   verified: { icon: 'verified', tone: 'success' },
 };

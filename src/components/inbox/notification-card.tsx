@@ -24,7 +24,7 @@ const KIND_TILES: Record<NotificationKind, TileStyle> = {
   shift_voided: { icon: 'void', tone: 'danger' },
   request_submitted: { icon: 'hourglass', tone: 'warning' },
   request_approved: { icon: 'checkCircle', tone: 'success' },
-  request_rejected: { icon: 'close', tone: 'danger' },
+  request_rejected: { icon: 'closeCircle', tone: 'danger' },
   account_deleted: { icon: 'removePerson', tone: 'neutral' },
 };
 
