@@ -28,6 +28,7 @@ export function ReasonSheet({ onConfirm, children, ...props }: ReasonSheetProps)
       {children}
       <TextField
         label={t('corrections.form.reason')}
+        placeholder={t('corrections.form.reasonPlaceholder')}
         multiline
         maxLength={MAX_LONG_TEXT_LENGTH}
         value={text}

@@ -73,7 +73,7 @@ export const clock: Translation<typeof source> = {
   },
   privacy: {
     idle: 'لا تجري قراءة موقعك الآن',
-    checking: 'يظهر على هاتفك فقط، لمدة دقيقة',
+    checking: 'يظهر مكانك لك وحدك، لمدة دقيقة',
     punching: 'تجري قراءة موقعك لهذا التسجيل',
   },
   sharing: {

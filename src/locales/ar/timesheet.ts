@@ -55,7 +55,7 @@ export const timesheet: Translation<typeof source> = {
     punches: 'التسجيلات',
     locked: 'مقفلة لاحتساب الرواتب',
     lockedOwn: 'ما زال بإمكانك طلب تصحيح، وعلى المدير فتح قفل اليوم لتطبيقه.',
-    lockedOther: 'افتح قفل هذا اليوم قبل تغيير الوردية.',
+    lockedOther: 'افتح قفل هذا اليوم قبل تغيير ساعاته.',
     openPeriodLock: 'الانتقال إلى قفل الفترة',
     refused: 'لم تُسجَّل هذه الوردية',
     refusedHint: 'التصحيح يضيف وقتها إلى سجل ساعاتك.',

@@ -56,7 +56,7 @@ export const clock = {
     },
     pending: {
       title: 'Off-site request sent',
-      message: 'A punch from here is flagged until your manager approves it.',
+      message: 'A punch from here is flagged until your manager approves the request.',
     },
     approved: {
       title: 'Off-site work approved',
@@ -65,7 +65,7 @@ export const clock = {
   },
   privacy: {
     idle: 'Your location is not being read',
-    checking: 'Only on your phone, for one minute',
+    checking: 'Only you see your position, for a minute',
     punching: 'Reading your location for this punch',
   },
   sharing: {
