@@ -3,6 +3,7 @@ import { addCalendarDays } from '@/lib/calendar';
 import { getZonedDate } from '@/lib/date-format';
 
 import {
+  API_URL,
   expect,
   openTeamMenuItem,
   pressButton,
@@ -50,4 +51,19 @@ test('a period that is ready to lock', async ({ team, openApp, t, captureScreen 
   await setPeriodLock({ client: team.manager.client, body: { lockedThrough: yesterday } });
   await expect(page.getByText(t('periodLock.upToDate'))).toBeVisible();
   await captureScreen(page, 'lock-up-to-date');
+});
+
+test('loading and failure', async ({ team, openApp, t, captureScreen }) => {
+  const lockUrl = (url: URL) => url.href.startsWith(`${API_URL}/period-lock`);
+  const page = await openApp(team.manager, {
+    preparePage: (newPage) => newPage.route(lockUrl, () => {}),
+  });
+  await openTeamMenuItem(page, t, 'periodLock');
+  await captureScreen(page, 'loading');
+
+  await page.route(lockUrl, (route) => route.abort());
+  await page.reload();
+  await openTeamMenuItem(page, t, 'periodLock');
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'failed');
 });
