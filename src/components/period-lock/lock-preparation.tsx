@@ -68,9 +68,11 @@ export function LockPreparation({
           />
         }
       />
-      <ScreenFooter>
-        <LockButton lockDate={lockDate} isDisabled={unresolvedCount !== 0} />
-      </ScreenFooter>
+      {!query.isLoadingError && (
+        <ScreenFooter>
+          <LockButton lockDate={lockDate} isDisabled={unresolvedCount !== 0} />
+        </ScreenFooter>
+      )}
     </>
   );
 }
