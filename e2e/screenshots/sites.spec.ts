@@ -132,6 +132,16 @@ test('a form that is loading', async ({ team, openApp, t, captureScreen }) => {
   await captureScreen(page, 'form-loading');
 });
 
+test('a saved list while offline', async ({ team, openApp, t, captureScreen }) => {
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'sites');
+  await expect(page.getByText(t('sites.wifi.chip'), { exact: true })).toBeVisible();
+
+  await updateSimulation(page, { isOffline: true });
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await captureScreen(page, 'list-offline');
+});
+
 test('a list that fails to load', async ({ team, openApp, t, captureScreen }) => {
   const page = await openApp(team.manager);
   const failRequests = await holdRequests(page, `${API_URL}/sites*`);

@@ -1,4 +1,4 @@
-import { deleteMe, inviteMember, removeMember, updateMe } from '@/api/generated';
+import { createSite, deleteMe, inviteMember, removeMember, updateMe } from '@/api/generated';
 
 import {
   addMember,
@@ -110,6 +110,44 @@ test('a member', async ({ openApp, captureScreen, t }) => {
   }
 });
 
+test('a member’s site picker with search', async ({ team, openApp, captureScreen, t }) => {
+  const siteNames = [
+    'Airport Cargo',
+    'East Warehouse',
+    'Harbour Office',
+    'Market Hall',
+    'Mill Lane School',
+    'North Clinic',
+    LONG_SITE_NAME,
+  ];
+  for (const [index, name] of siteNames.entries()) {
+    const body = { name, address: `${index + 3} Station Road`, lat: 40, lon: -3, radiusM: 150 };
+    await createSite({ client: team.manager.client, body });
+  }
+  const page = await openApp(team.manager);
+  await openManageSection(page, t, 'team');
+  await pressButton(page, team.worker.member.name);
+  await pressButton(page, t('team.fields.sites'));
+  await expect(page.getByRole('checkbox', { name: 'Airport Cargo' })).toBeVisible();
+  await captureScreen(page, 'member-sites-many');
+
+  await page.getByRole('textbox', { name: t('sites.search') }).fill('river');
+  await expect(page.getByRole('checkbox', { name: 'Airport Cargo' })).toBeHidden();
+  await captureScreen(page, 'member-sites-search');
+});
+
+test('member details that fail to load', async ({ team, openApp, captureScreen, t }) => {
+  const page = await openApp(team.manager);
+  const failRequests = await holdRequests(page, `${API_URL}/members/*`);
+  await openManageSection(page, t, 'team');
+  await pressButton(page, team.worker.member.name);
+  await captureScreen(page, 'member-loading');
+
+  failRequests();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'member-failed');
+});
+
 test('an admin who leaves', async ({ openApp, captureScreen, t }) => {
   const admin = await createAdmin();
   const page = await openApp(admin);
@@ -168,6 +206,18 @@ test('former members', async ({ team, openApp, captureScreen, t }) => {
   await page.getByRole('textbox', { name: t('team.board.search') }).fill('Zoe');
   await expect(page.getByText(t('team.former.noMatchMessage'))).toBeVisible();
   await captureScreen(page, 'former-no-match');
+});
+
+test('former members that fail to load', async ({ team, openApp, captureScreen, t }) => {
+  const page = await openApp(team.manager);
+  const failRequests = await holdRequests(page, `${API_URL}/members?*`);
+  await openTeamMenuItem(page, t, 'formerMembers');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'former-loading');
+
+  failRequests();
+  await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
+  await captureScreen(page, 'former-failed');
 });
 
 test('the live map', async ({ openApp, captureScreen, t }) => {

@@ -6,7 +6,7 @@ import type { RenderOptions } from '@test/render';
 import { renderSiteForm, saveChanges } from '@test/site-form';
 
 const ADD_CURRENT_NETWORK = 'Add the network I’m on';
-const ADD_PUBLIC_ADDRESS = 'Add the current address';
+const ADD_PUBLIC_ADDRESS = 'Add the current IP address';
 
 async function openWifiSheet(options: RenderOptions = {}) {
   const phone = await renderSiteForm(buildSite({ wifiNames: ['Depot-Staff'] }), {

@@ -179,7 +179,7 @@ export const profile = {
     },
     later: {
       title: 'After 28 days',
-      body: 'Your name, e-mail address, requests and files are erased for good. Sign in before then to keep your account.',
+      body: 'Your name, e-\u2060mail address, requests and files are erased for good. Sign in before then to keep your account.',
     },
     kept: {
       title: 'What stays',

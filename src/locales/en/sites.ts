@@ -85,14 +85,15 @@ export const sites = {
     addCurrent: 'Add the network I’m on',
     remove: 'Remove {{name}}',
     openSettings: 'Open Settings',
-    ipTitle: 'Public address',
+    ipTitle: 'Public IP address',
     ipMessage:
       'Phones hide the network’s name when location is denied, but its public address still matches. Add it only if your provider gives it to this site alone.',
-    addIp: 'Add the current address',
+    addIp: 'Add the current IP address',
     problems: {
       notOnWifi: 'Connect to the site’s Wi-Fi first.',
       nameHidden: 'Your phone shows the network’s name only with precise location allowed.',
-      noPublicIp: 'This network has no public address that Shiftmark can see.',
+      noPublicIp:
+        'This network has no public address that Shiftmark can see. Use its name instead.',
       alreadyListed: 'This network is already listed.',
       listFull: 'This list is full. Remove a network first.',
     },

@@ -8,6 +8,7 @@ import { Initials } from '@/components/ui/initials';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryList } from '@/components/ui/query-list';
 import { SearchField } from '@/components/ui/search-field';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useMemberSearch } from '@/hooks/team/use-member-search';
 
@@ -44,6 +45,12 @@ export function FormerMembersScreen(): ReactElement {
               onChangeText={setSearchText}
             />
           )
+        }
+        skeleton={
+          <>
+            {!isSearchable && <SkeletonBlock className="h-14 rounded-field" />}
+            <SkeletonRows isGrouped />
+          </>
         }
         empty={
           <EmptyState
