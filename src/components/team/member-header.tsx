@@ -26,7 +26,7 @@ export function MemberHeader({ member }: { member: MemberDetailRead }): ReactEle
       <View className="flex-row flex-wrap justify-center gap-2 pt-2">
         <Chip label={t(`team.roles.${member.role}`)} tone="neutral" />
         {member.status === 'invited' && (
-          <Chip label={t('team.member.notJoined')} tone="warning" icon="mail" />
+          <Chip label={t('team.member.notJoined')} tone="neutral" icon="mail" />
         )}
         {member.status === 'removed' && <Chip label={t('team.member.removed')} tone="danger" />}
         {member.shareLiveLocation && (

@@ -46,6 +46,9 @@ function SheetHandle(): ReactElement {
   return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-secondary/40" />;
 }
 
+// At a larger scale, "organisation?" does not fit beside the close button at a width of 320 pt.
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 export function SheetHeader({
   title,
   onClose,
@@ -56,7 +59,12 @@ export function SheetHeader({
   const { t } = useTranslation();
   return (
     <View className="flex-row items-start gap-3">
-      <Text role="heading" variant="heading" className="flex-1 self-center">
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        className="flex-1 self-center"
+      >
         {title}
       </Text>
       <IconButton icon="close" variant="control" label={t('common.close')} onPress={onClose} />

@@ -21,7 +21,7 @@ export const team: Translation<typeof source> = {
     filterBySite: 'تصفية حسب الموقع',
     workingSince: 'منذ\u00a0{{time}}',
     workingSinceYesterday: 'منذ\u00a0{{time}} أمس',
-    awayUntil: 'حتى\u00a0{{date}}',
+    awayUntil: 'إجازة حتى\u00a0{{date}}',
     noSite: 'لم يُعيَّن موقع',
     invitedAge: 'دُعي {{age}}',
     noMatch: {
@@ -44,7 +44,7 @@ export const team: Translation<typeof source> = {
     import: 'استيراد الأشخاص',
     importHint: 'ادعُ فريقًا كاملًا من ملف CSV',
     formerMembers: 'الأعضاء السابقون',
-    formerMembersHint: 'سجلات دوام من غادروا الفريق',
+    formerMembersHint: 'سجلات ساعات من غادروا الفريق',
   },
   former: {
     emptyTitle: 'لم يغادر أحد',
@@ -76,7 +76,7 @@ export const team: Translation<typeof source> = {
     notJoined: 'لم ينضم بعد',
     removed: 'لم يعد في الفريق',
     sharing: 'يشارك موقعه المباشر',
-    timesheet: 'سجل الدوام',
+    timesheet: 'سجل الساعات',
     timesheetHint: 'الورديات والساعات والتصحيحات',
     notSet: 'غير محدد',
     noSites: 'لا مواقع بعد. عيّن له موقعًا ليسجّل حضوره.',

@@ -18,7 +18,7 @@ export const team = {
     filterBySite: 'Filter by site',
     workingSince: 'since\u00a0{{time}}',
     workingSinceYesterday: 'since\u00a0{{time}} yesterday',
-    awayUntil: 'until\u00a0{{date}}',
+    awayUntil: 'away until\u00a0{{date}}',
     noSite: 'No site assigned',
     invitedAge: 'Invited {{age}}',
     noMatch: {
@@ -47,7 +47,7 @@ export const team = {
     emptyTitle: 'Nobody has left',
     emptyMessage:
       'People who leave the team stay listed here, so you can still correct their shifts.',
-    noMatchMessage: 'Try another name or e-mail address.',
+    noMatchMessage: 'Try another name or e-\u2060mail address.',
   },
   fields: {
     role: 'Role',

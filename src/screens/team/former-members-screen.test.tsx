@@ -46,5 +46,5 @@ test('a search without a match suggests another search', async () => {
 
   await userEvent.paste(searchField, 'Zoe');
 
-  expect(await screen.findByText('Try another name or e-mail address.')).toBeOnTheScreen();
+  expect(await screen.findByText('Try another name or e-\u2060mail address.')).toBeOnTheScreen();
 });

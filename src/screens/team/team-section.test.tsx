@@ -28,7 +28,10 @@ test.each<[string, Partial<TeamMemberRead>]>([
     'North Clinic · since 22:00 yesterday',
     { presence: 'on_break', shiftSiteName: 'North Clinic', shiftStartAt: '2027-01-06T21:00:00Z' },
   ],
-  ['Manager · until 12 Jan', { presence: 'on_leave', role: 'manager', leaveEndDate: '2027-01-12' }],
+  [
+    'Manager · away until 12 Jan',
+    { presence: 'on_leave', role: 'manager', leaveEndDate: '2027-01-12' },
+  ],
   ['Invited 2 days ago', { presence: 'invited', invitedAt: '2027-01-05T08:00:00Z' }],
   ['Worker · No site assigned', { hasSite: false }],
   ['Invited 2 days ago · No site assigned', { presence: 'invited', hasSite: false }],
