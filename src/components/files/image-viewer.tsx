@@ -57,7 +57,12 @@ export function ImageViewer({ source, title, onClose }: ImageViewerProps): React
         <ColorScope scheme="dark" className="flex-1 bg-page">
           <View className="flex-row items-start gap-3 px-5 py-2" style={{ marginTop: insets.top }}>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            <Text role="heading" variant="rowTitle" className="flex-1 self-center">
+            <Text
+              role="heading"
+              variant="rowTitle"
+              maxFontSizeMultiplier={1.3}
+              className="flex-1 self-center"
+            >
               {title}
             </Text>
           </View>

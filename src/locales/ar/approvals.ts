@@ -124,7 +124,7 @@ export const approvals: Translation<typeof source> = {
     },
     site: 'موقع العمل',
     allSites: 'كل المواقع',
-    siteHint: 'التسجيلات التي تمت فيه وطلبات موظفيه.',
+    siteHint: 'اختر موقعًا لعرض تسجيلاته وطلبات موظفيه.',
     remove: 'إزالة التصفية: {{label}}',
     clear: 'مسح التصفية',
   },

@@ -66,7 +66,7 @@ export const auth: Translation<typeof englishAuth> = {
     title: 'مؤسسة جديدة',
     name: 'اسم المؤسسة',
     nameRequired: 'أدخل اسم مؤسستك.',
-    adminHint: 'ستكون أنت مسؤولها.',
+    adminHint: 'ستكون أنت مسؤول المؤسسة.',
     timeZone: 'المنطقة الزمنية',
     timeZonesUnavailable: 'تعذّر تحميل المناطق الزمنية الأخرى',
     weekStart: 'بداية الأسبوع',

@@ -32,7 +32,7 @@ export const auth = {
   passkeyOffer: {
     title: 'Skip the code next time',
     message:
-      'With a passkey, your face, fingerprint or screen lock signs you in. You can also add one later in Profile.',
+      'A passkey signs you in with your face, fingerprint or screen lock. You can also add one later in Profile.',
     accept: 'Create a passkey',
     decline: 'Not now',
   },
@@ -69,7 +69,7 @@ export const auth = {
     title: 'Create organisation',
     name: 'Organisation name',
     nameRequired: 'Enter your organisation’s name.',
-    adminHint: 'You’ll be its admin.',
+    adminHint: 'You’ll be the organisation’s admin.',
     timeZone: 'Time zone',
     timeZonesUnavailable: 'Couldn’t load the other time zones',
     weekStart: 'Week starts on',
