@@ -22,5 +22,6 @@ export function adjustLineBreaks(text: string): string {
     .replace(EMAIL_ADDRESS, (address) => address.replace(ADDRESS_BREAK, `${ZERO_WIDTH_SPACE}$&`))
     .replaceAll('_', `_${ZERO_WIDTH_SPACE}`)
     .replace(NUMBER_BEFORE_SHORT_WORD, `$1$2${NO_BREAK_SPACE}`)
+    .replaceAll('© ', `©${NO_BREAK_SPACE}`)
     .replaceAll(' · ', `${NO_BREAK_SPACE}· `);
 }

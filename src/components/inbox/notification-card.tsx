@@ -10,8 +10,10 @@ import { APPROVAL_TYPE_STYLES } from '@/constants/approval-styles';
 import type { TileStyle } from '@/constants/request-styles';
 import { useFormat } from '@/hooks/use-format';
 import { useHasShortLines } from '@/hooks/use-has-short-lines';
+import { DAY_MS } from '@/lib/durations';
 
 // The screen that a card opens shows a longer comment in full.
+const MAX_RECENT_AGE_MS = 7 * DAY_MS;
 const MAX_BODY_LINE_COUNT = 8;
 
 const KIND_TILES: Record<NotificationKind, TileStyle> = {
@@ -48,7 +50,9 @@ export function NotificationCard({
   onPress,
 }: NotificationCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormat();
+  const { formatAge, formatDate, getDate } = useFormat();
+  const { createdAt } = notification;
+  const isRecent = nowMs - Date.parse(createdAt) < MAX_RECENT_AGE_MS;
   const { fontScale } = useWindowDimensions();
   const hasShortLines = useHasShortLines();
   const isUnread = notification.readAt === null;
@@ -74,7 +78,7 @@ export function NotificationCard({
             </View>
           )}
           <Text variant="caption" color="secondary">
-            {formatAge(notification.createdAt, nowMs)}
+            {isRecent ? formatAge(createdAt, nowMs) : formatDate(getDate(createdAt), 'medium')}
           </Text>
         </View>
       </View>

@@ -48,7 +48,7 @@ export function IdentityCard(): ReactElement {
         </View>
       </HeroCard>
       <Sheet isOpen={isEditing} onClose={() => setIsEditing(false)} title={t('profile.name.edit')}>
-        <NameForm name={member.name} onSaved={() => setIsEditing(false)} />
+        <NameForm name={member.name} onClose={() => setIsEditing(false)} />
       </Sheet>
     </>
   );

@@ -13,7 +13,7 @@ import { showToast } from '@/components/ui/toast';
 import { useUpdateMe } from '@/hooks/profile/use-update-me';
 import { createOwnNameSchema } from '@/lib/auth/name-schemas';
 
-export function NameForm({ name, onSaved }: { name: string; onSaved: () => void }): ReactElement {
+export function NameForm({ name, onClose }: { name: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const updateMe = useUpdateMe();
   const form = useForm({
@@ -25,7 +25,7 @@ export function NameForm({ name, onSaved }: { name: string; onSaved: () => void 
     updateMe.mutate(values, {
       onSuccess: () => {
         showToast(t('profile.name.saved'));
-        onSaved();
+        onClose();
       },
       onError: (error) => showFieldErrors(error, form.setError),
     }),
@@ -43,6 +43,7 @@ export function NameForm({ name, onSaved }: { name: string; onSaved: () => void 
       />
       <ErrorNotice error={updateMe.error} />
       <Button label={t('common.save')} isBusy={updateMe.isPending} onPress={submitForm} />
+      <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PunchFeedback } from '@/components/clock/punch-feedback';
 import { RefusedPunches } from '@/components/clock/refused-punches';
@@ -14,10 +15,16 @@ import { useMembership } from '@/hooks/account/use-membership';
 import { useClockQuery, useClockView } from '@/hooks/clock/use-clock';
 import { useSelectedSite } from '@/hooks/clock/use-selected-site';
 
+/** The height of the header, the skeleton's other blocks and the tab bar. */
+const HEIGHT_AROUND_MAP = 400;
+
 function ClockSkeleton(): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <>
-      <SkeletonBlock className="aspect-square rounded-panel" />
+      <View style={{ height: height - HEIGHT_AROUND_MAP }}>
+        <SkeletonBlock className="flex-1 rounded-panel" />
+      </View>
       <SkeletonBlock className="h-8 w-3/5 rounded-full" />
       <SkeletonBlock className="h-4 w-2/5 rounded-full" />
       <SkeletonBlock className="h-[68px] rounded-hero" />

@@ -99,3 +99,9 @@ test('a denied permission leads to Settings', async () => {
 
   expect(adapters.system.openSettings).toHaveBeenCalledTimes(1);
 });
+
+test('a notification older than a week shows its date', async () => {
+  await renderInbox([buildNotification({ createdAt: '2026-10-02T10:00:00Z' })]);
+
+  expect(await screen.findByText('2 Oct 2026')).toBeOnTheScreen();
+});
