@@ -6,7 +6,7 @@ import { SitePickerSheet } from '@/components/sites/site-picker-sheet';
 import { Button } from '@/components/ui/button';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { IconButton } from '@/components/ui/icon-button';
-import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
 import { PickerField } from '@/components/ui/picker-field';
 import { Sheet } from '@/components/ui/sheet';
 import { APPROVAL_TYPE_STYLES, APPROVAL_TYPES } from '@/constants/approval-styles';
@@ -42,13 +42,7 @@ export function FilterButton({ filter, onChange }: FilterProps): ReactElement {
               choice={{
                 value: type,
                 label: t(`approvals.filter.types.${type ?? 'all'}`),
-                leading: (
-                  <Icon
-                    name={type ? APPROVAL_TYPE_STYLES[type].icon : 'inbox'}
-                    color={type ? APPROVAL_TYPE_STYLES[type].tone : 'neutral'}
-                    size={22}
-                  />
-                ),
+                leading: <IconTile {...(type ? APPROVAL_TYPE_STYLES[type] : { icon: 'inbox' })} />,
               }}
               isSelected={filter.type === type}
               onSelect={() => {

@@ -54,7 +54,7 @@ export function OffClockStatus({
     view.endedShift ?? (resultShift?.state === 'closed' ? toLocalShift(resultShift) : null);
   return (
     <View className="gap-0.5">
-      <View className="min-h-[26px] flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
+      <View className="mb-1 min-h-[26px] flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
         <Text variant="overline" color="secondary" className="grow">
           {t('clock.state.offClock')}
         </Text>

@@ -26,7 +26,11 @@ export function SiteSummary({
   const hasShortLines = useHasShortLines();
   return (
     <View className="flex-1">
-      <Text variant="rowTitle" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <Text
+        variant="rowTitle"
+        numberOfLines={hasShortLines ? 4 : 2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {siteName}
       </Text>
       {site ? (

@@ -64,7 +64,7 @@ export function VerdictCard({ sentPunch, offsiteAction }: VerdictCardProps): Rea
       isAnnounced
     >
       {otherReasons.map((reason) => (
-        <Text key={reason} variant="control" color="warning">
+        <Text key={reason} variant="control" color="warning" className="py-2">
           {reason}
         </Text>
       ))}

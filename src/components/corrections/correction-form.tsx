@@ -48,9 +48,6 @@ export function CorrectionForm({
   );
   const isOwn = owner.memberId === member.id;
   const editTitle = t(isOwn ? 'corrections.request' : 'corrections.correct');
-  const managerHint = isOwn
-    ? t('corrections.form.managerOwnHint')
-    : t('corrections.form.managerHint', { name: owner.memberName });
 
   return (
     <FormScreen
@@ -64,6 +61,13 @@ export function CorrectionForm({
       }}
     >
       <DraftNotices draft={draft} />
+      {!isOwn && (
+        <Notice
+          tone="info"
+          icon="info"
+          title={t('corrections.form.managerHint', { name: owner.memberName })}
+        />
+      )}
       {shift ? <CorrectionSubject shift={shift} /> : <SiteField control={form.control} />}
       <TimeFields control={form.control} shiftId={shift?.id} submitError={error} />
       <FormTextField
@@ -71,7 +75,7 @@ export function CorrectionForm({
         name="reason"
         label={t('corrections.form.reason')}
         placeholder={t('corrections.form.reasonPlaceholder')}
-        hint={isManager ? managerHint : undefined}
+        hint={isManager && isOwn ? t('corrections.form.managerOwnHint') : undefined}
         multiline
         maxLength={MAX_LONG_TEXT_LENGTH}
       />

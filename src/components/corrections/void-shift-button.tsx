@@ -22,7 +22,7 @@ export function VoidShiftButton({ shift, isOwn, draft }: VoidShiftButtonProps): 
       <Button
         label={t('corrections.void.open')}
         icon="delete"
-        variant="plain"
+        variant="danger"
         size="small"
         onPress={() => {
           setIsConfirming(true);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { UnlockSheet } from '@/components/period-lock/unlock-sheet';
 import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
 import { HeroCard } from '@/components/ui/hero-card';
 import { Text } from '@/components/ui/text';
 import { useFormat } from '@/hooks/use-format';
@@ -30,27 +31,27 @@ export function LockStatusCard({ lockedThrough }: { lockedThrough: string | null
         <Text variant="overline">{t('periodLock.lockedThrough')}</Text>
         <Text variant="title">{formatDate(lockedThrough, 'medium')}</Text>
         {explanation}
-        <View className="mt-2 flex-row flex-wrap gap-2">
-          <Button
-            label={t('exports.title')}
-            icon="share"
-            variant="inverse"
-            size="pill"
-            className="grow"
-            onPress={() => {
-              navigation.navigate('Export', { lastDate: lockedThrough }, { pop: true });
-            }}
-          />
-          <Button
-            label={t('periodLock.unlock.open')}
-            icon="unlock"
-            variant="outline"
-            size="pill"
-            className="grow"
-            onPress={() => {
-              setIsUnlocking(true);
-            }}
-          />
+        <View className="mt-2">
+          <ButtonRow>
+            <Button
+              label={t('exports.title')}
+              icon="share"
+              variant="inverse"
+              size="pill"
+              onPress={() => {
+                navigation.navigate('Export', { lastDate: lockedThrough }, { pop: true });
+              }}
+            />
+            <Button
+              label={t('periodLock.unlock.open')}
+              icon="unlock"
+              variant="outline"
+              size="pill"
+              onPress={() => {
+                setIsUnlocking(true);
+              }}
+            />
+          </ButtonRow>
         </View>
       </HeroCard>
       <UnlockSheet

@@ -8,6 +8,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { useFormat } from '@/hooks/use-format';
 import { joinDetails } from '@/lib/details';
 
+const TONES = {
+  open_shift: 'info',
+  flagged_shift: 'warning',
+  pending_correction: 'neutral',
+} as const;
+
 export function UnresolvedRow({ item }: { item: UnresolvedItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,7 +25,7 @@ export function UnresolvedRow({ item }: { item: UnresolvedItem }): ReactElement 
       subtitle={joinDetails(formatDate(item.date), item.siteName)}
       chip={{
         label: t(`periodLock.unresolved.${item.type}`),
-        tone: item.type === 'flagged_shift' ? 'warning' : 'info',
+        tone: TONES[item.type],
       }}
       onPress={() => {
         if (item.type === 'pending_correction') {

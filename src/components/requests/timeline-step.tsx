@@ -44,7 +44,7 @@ export function TimelineStep({
       )}
       <View className={clsx('flex-1', !isLast && 'pb-4')}>
         <View accessible className="min-h-9 justify-center">
-          <View className="flex-row flex-wrap justify-between gap-x-2">
+          <View className={clsx(!hasShortLines && 'flex-row flex-wrap justify-between gap-x-2')}>
             <Text variant="rowTitle" className="shrink">
               {title}
             </Text>

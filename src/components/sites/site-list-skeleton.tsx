@@ -24,6 +24,7 @@ export function SiteListSkeleton(): ReactElement {
   return (
     <>
       <SkeletonBlock className="h-14 rounded-field" />
+      <SkeletonBlock className="mt-3 h-4 w-16 rounded-full" />
       <SiteCardSkeleton />
       <SiteCardSkeleton />
       <SiteCardSkeleton />

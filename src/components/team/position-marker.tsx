@@ -25,13 +25,19 @@ export function PositionMarker({ position, nowMs, isSelected }: PositionMarkerPr
     <ColorScope scheme="light" className="items-center p-1">
       <View
         style={SHADOWS.raised}
-        className={clsx('rounded-full p-[3px]', isSelected ? 'bg-position' : 'bg-card')}
+        className={clsx(
+          'rounded-full border-2 border-card p-[3px]',
+          isSelected ? 'bg-position' : 'bg-foreground',
+        )}
       >
         <Initials name={position.memberName} />
       </View>
       <View
         style={SHADOWS.raised}
-        className={clsx('-mt-2 rounded-full px-2 py-0.5', isStale ? 'bg-warningFill' : 'bg-card')}
+        className={clsx(
+          '-mt-2 rounded-full border border-secondary px-2 py-0.5',
+          isStale ? 'bg-warningFill' : 'bg-card',
+        )}
       >
         <Text variant="tab" color={isStale ? 'warning' : 'foreground'} numberOfLines={1}>
           {formatAge(position.at, nowMs)}

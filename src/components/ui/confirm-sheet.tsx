@@ -25,13 +25,15 @@ export function ConfirmSheet({
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  // An error notice has the danger fill too, and the two would look like a pair of buttons.
+  const destructiveVariant = error ? 'outline' : 'danger';
   return (
     <Sheet {...sheetProps}>
       {children}
       <ErrorNotice error={error} />
       <Button
         label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
+        variant={isDestructive ? destructiveVariant : 'primary'}
         isBusy={isBusy}
         onPress={onConfirm}
       />

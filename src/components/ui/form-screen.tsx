@@ -32,11 +32,14 @@ interface FormScreenProps extends StackScreenProps {
    * that would cover the fields, above the first field.
    */
   error?: unknown;
+  /** Replaces the description of `error`. */
+  errorMessage?: string;
 }
 
 export function FormScreen({
   submit,
   error,
+  errorMessage,
   children,
   ...screenProps
 }: FormScreenProps): ReactElement {
@@ -74,7 +77,7 @@ export function FormScreen({
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} className="gap-3 px-5 pb-4 pt-1">
-          {isLargeText && <ErrorNotice error={error} />}
+          {isLargeText && <ErrorNotice error={error} message={errorMessage} />}
           <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
         </View>
       </KeyboardAwareScrollView>
@@ -83,7 +86,7 @@ export function FormScreen({
           setFooterHeight(event.nativeEvent.layout.height);
         }}
       >
-        {!isLargeText && <ErrorNotice error={error} />}
+        {!isLargeText && <ErrorNotice error={error} message={errorMessage} />}
         <Button {...submit} onPress={submitForm} />
       </ScreenFooter>
     </StackScreen>

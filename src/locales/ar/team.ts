@@ -79,7 +79,7 @@ export const team: Translation<typeof source> = {
     timesheet: 'سجل الساعات',
     timesheetHint: 'الورديات والساعات والتصحيحات',
     notSet: 'غير محدد',
-    noSites: 'لا مواقع بعد. عيّن له موقعًا ليسجّل حضوره.',
+    noSites: 'لا مواقع بعد. تسجيل الحضور يحتاج إلى موقع.',
     resend: 'إعادة إرسال الدعوة',
     saved: 'تم الحفظ',
     deletionTitle: 'تم حذف الحساب',

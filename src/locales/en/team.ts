@@ -77,7 +77,7 @@ export const team = {
     timesheet: 'Timesheet',
     timesheetHint: 'Shifts, hours and corrections',
     notSet: 'Not set',
-    noSites: 'None yet. Assign one so they can clock in.',
+    noSites: 'None yet. Clocking in needs one.',
     resend: 'Resend invitation',
     saved: 'Saved',
     deletionTitle: 'Account deleted',

@@ -7,7 +7,6 @@ import { LockStatusRow } from '@/components/exports/lock-status-row';
 import { RangeFields } from '@/components/exports/range-fields';
 import { ReportChoices } from '@/components/exports/report-choices';
 import { FormScreen } from '@/components/ui/form-screen';
-import { showToast } from '@/components/ui/toast';
 import { useMembership } from '@/hooks/account/use-membership';
 import { useShareExport } from '@/hooks/exports/use-share-export';
 import { useFormat } from '@/hooks/use-format';
@@ -28,19 +27,17 @@ export function ExportScreen({ route }: ExportScreenProps): ReactElement {
   const [report, setReport] = useState<ReportName>('totals');
   const sharing = useShareExport();
 
-  function showFailure(): void {
-    showToast(t('exports.failed'), 'danger');
-  }
-
   return (
     <FormScreen
       title={t('exports.title')}
+      error={sharing.error}
+      errorMessage={t('exports.failed')}
       submit={{
         label: t('exports.share'),
         icon: 'share',
         isBusy: sharing.isPending,
         onPress: () => {
-          sharing.mutate({ report, range }, { onError: showFailure });
+          sharing.mutate({ report, range });
         },
       }}
     >
