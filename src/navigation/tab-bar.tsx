@@ -62,7 +62,7 @@ function TabButton({
       >
         <Icon name={TABS[name].icon} size={22} color={isSelected ? 'onAccent' : 'secondary'} />
         {badgeCount > 0 && (
-          <View className="absolute -end-3 -top-1.5 min-h-[21px] min-w-[21px] items-center justify-center rounded-full border-2 border-card bg-foreground px-1">
+          <View className="absolute -end-1 -top-2 min-h-[21px] min-w-[21px] items-center justify-center rounded-full border-2 border-card bg-foreground px-1">
             <Text variant="tab" color="card" allowFontScaling={false}>
               {badgeCount > 99 ? '99+' : badgeCount}
             </Text>
