@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { OrganisationRead } from '@/api/generated';
 import { buildMe, buildMember, buildOrganisation } from '@test/builders/account';
+import { buildPage } from '@test/builders/page';
 import { API_URL } from '@test/fake-api';
 import { pressButton } from '@test/interactions';
 import { pickDateTime, type RenderOptions, renderScreen } from '@test/render';
@@ -85,7 +86,9 @@ test('an organisation created this month starts on This month', async () => {
 });
 
 test('an unlocked period opens the period lock on its last day', async () => {
-  await renderExport();
+  await renderExport({
+    routes: { 'GET /period-lock/unresolved': { ...buildPage([]), totalCount: 0 } },
+  });
   await userEvent.press(screen.getByRole('radio', { name: 'Last week' }));
 
   await pressButton(/isn’t locked/);
